@@ -1,0 +1,21 @@
+import { configure } from '@testing-library/react-native';
+import '@/lib/i18n';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [
+    { languageTag: 'en-US', languageCode: 'en', regionCode: 'US', measurementSystem: 'us' },
+  ]),
+  getCalendars: jest.fn(() => [
+    { timeZone: 'America/Los_Angeles', uses24hourClock: false, firstWeekday: 1 },
+  ]),
+}));
+
+require('react-native-reanimated').setUpTests();
+configure({ asyncUtilTimeout: 15_000 });

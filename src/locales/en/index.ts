@@ -1,0 +1,13 @@
+import account from './account.json';
+import common from './common.json';
+import community from './community.json';
+import explore from './explore.json';
+import friends from './friends.json';
+import offline from './offline.json';
+import pro from './pro.json';
+import ranks from './ranks.json';
+import sessions from './sessions.json';
+import settings from './settings.json';
+import ui from './ui.json';
+
+export const en = { account, common, community, explore, friends, offline, pro, ranks, sessions, settings, ui };
