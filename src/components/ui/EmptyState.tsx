@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { radius, type SkyName, spacing } from '@/constants';
+import { createThemedStyles } from '@/lib/theme';
+import { CoverArt } from './art/CoverArt';
+import type { TerrainName } from './art/terrains';
+import { Button } from './Button';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+const MAX_ILLUSTRATION_SIZE = 168;
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  actionLabel?: string;
+  onAction?: () => void;
+  sky?: SkyName;
+  terrain?: TerrainName;
+  /** Shown on the edge of the illustration. */
+  icon?: IconComponent;
+  /** Shown below the action. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  title,
+  message,
+  actionLabel,
+  onAction,
+  sky = 'forest',
+  terrain = 'bowl',
+  icon,
+  children,
+}: EmptyStateProps) {
+  const styles = useStyles();
+  const size = Math.min(useWindowDimensions().height / 5, MAX_ILLUSTRATION_SIZE);
+  return (
+    <View style={styles.container}>
+      <View style={styles.illustration}>
+        <CoverArt
+          seed={sky}
+          sky={sky}
+          terrain={terrain}
+          style={{ width: size, height: size, borderRadius: radius.pill }}
+        />
+        {icon && (
+          <View style={styles.badge}>
+            <Icon icon={icon} color="onAccent" />
+          </View>
+        )}
+      </View>
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center" style={styles.message}>
+        {message}
+      </Text>
+      {actionLabel ? <Button label={actionLabel} onPress={onAction} style={styles.action} /> : null}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xxl,
+    paddingHorizontal: spacing.lg,
+  },
+  illustration: { marginBottom: spacing.lg },
+  badge: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    padding: 10,
+    borderWidth: 4,
+    borderColor: colors.background,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+  message: { maxWidth: 300 },
+  action: { marginTop: spacing.md, paddingHorizontal: 28 },
+}));

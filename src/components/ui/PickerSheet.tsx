@@ -1,0 +1,102 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/constants';
+import { Icon } from './Icon';
+import { Divider, ListRow } from './ListRow';
+import { type ListQuery, PagedList } from './PagedList';
+import { SearchField } from './SearchField';
+import { Sheet, type SheetProps } from './Sheet';
+import { SkeletonRows } from './Skeleton';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+export interface PickerOption<Value> {
+  key: string;
+  value: Value;
+  label: string;
+  subtitle?: string;
+  /** Trailing text, such as a count. */
+  detail?: string;
+}
+
+interface PickerSheetProps<Value> extends Pick<SheetProps, 'visible' | 'onClose' | 'title'> {
+  searchText: string;
+  onSearchTextChange: (text: string) => void;
+  /** The options that match `searchText`. */
+  options: readonly PickerOption<Value>[];
+  /** The request behind `options`, for the loading and error states. */
+  query?: ListQuery;
+  selectedKey?: string | null;
+  onSelect: (value: Value) => void;
+  /** Offers to remove the selection. */
+  onClear?: () => void;
+}
+
+/** A searchable single-choice list that closes itself after a choice. */
+export function PickerSheet<Value>({
+  searchText,
+  onSearchTextChange,
+  options,
+  query,
+  selectedKey,
+  onSelect,
+  onClear,
+  ...sheet
+}: PickerSheetProps<Value>) {
+  const { t } = useTranslation('ui');
+  const clearButton = onClear && selectedKey && (
+    <TextButton
+      label={t('clear')}
+      color="textSecondary"
+      onPress={() => {
+        onClear();
+        sheet.onClose();
+      }}
+    />
+  );
+  return (
+    <Sheet {...sheet} fullHeight action={clearButton || undefined}>
+      <View style={styles.search}>
+        <SearchField
+          placeholder={t('search')}
+          value={searchText}
+          onChangeText={onSearchTextChange}
+        />
+      </View>
+      <PagedList
+        // Remounting returns the list to its top when the matches change.
+        key={searchText}
+        query={query}
+        items={options}
+        keyExtractor={(option) => option.key}
+        ItemSeparatorComponent={Divider}
+        skeleton={<SkeletonRows />}
+        empty={
+          <Text color="textSecondary" align="center" style={styles.empty}>
+            {searchText ? t('noMatches', { searchText }) : t('noOptions')}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            role="radio"
+            aria-checked={item.key === selectedKey}
+            title={item.label}
+            subtitle={item.subtitle}
+            value={item.detail}
+            trailing={item.key === selectedKey ? <Icon icon={Check} color="accentText" /> : null}
+            onPress={() => {
+              onSelect(item.value);
+              sheet.onClose();
+            }}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  empty: { paddingVertical: spacing.xxl },
+});

@@ -1,0 +1,157 @@
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  PanResponder,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { durations, MIN_TOUCH_TARGET, radius, spacing } from '@/constants';
+import { createThemedStyles } from '@/lib/theme';
+import { FillContext } from './FillContext';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+const DISMISS_DRAG_DISTANCE = 80;
+
+export interface SheetProps {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  /** Shown beside the title. */
+  action?: ReactNode;
+  /** Fixed below the content. */
+  footer?: ReactNode;
+  /** Takes the full height and leaves scrolling to `children`, for a virtualized list. */
+  fullHeight?: boolean;
+  children?: ReactNode;
+}
+
+/** A bottom sheet. The backdrop, a downward drag and Android's back gesture call `onClose`. */
+export function Sheet({ visible, ...props }: SheetProps) {
+  if (!visible) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <SheetPanel {...props} />
+    </Modal>
+  );
+}
+
+/** Slides the panel in on mount and lets `panHandlers` drag it down to close. */
+function usePanelMotion(onClose: () => void) {
+  const offset = useSharedValue(useWindowDimensions().height / 2);
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: durations.medium }));
+  }, [offset]);
+
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderMove: (_, { dy }) => offset.set(Math.max(dy, 0)),
+        onPanResponderEnd: (_, { dy }) => {
+          offset.set(withTiming(0, { duration: durations.short }));
+          if (dy > DISMISS_DRAG_DISTANCE) {
+            onClose();
+          }
+        },
+      }),
+    [offset, onClose],
+  );
+  const motionStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  return { panHandlers, motionStyle };
+}
+
+function SheetPanel({
+  onClose,
+  title,
+  action,
+  footer,
+  fullHeight = false,
+  children,
+}: Omit<SheetProps, 'visible'>) {
+  const { t } = useTranslation('ui');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { panHandlers, motionStyle } = usePanelMotion(onClose);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <Pressable
+        role="button"
+        aria-label={t('close')}
+        onPress={onClose}
+        style={{ flexGrow: fullHeight ? 0 : 1, minHeight: insets.top + MIN_TOUCH_TARGET }}
+      />
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.panel,
+          fullHeight && styles.fullHeight,
+          { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+          motionStyle,
+        ]}
+      >
+        <FillContext value="elevated">
+          <View {...panHandlers}>
+            <View style={styles.handle} />
+            <Row style={styles.header}>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              {action}
+            </Row>
+          </View>
+          {fullHeight ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </FillContext>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  fullHeight: { flex: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
+  header: {
+    minHeight: MIN_TOUCH_TARGET,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.screen,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.screen },
+}));

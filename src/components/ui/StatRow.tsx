@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { type ColorName, spacing } from '@/constants';
+import { Card } from './Card';
+import { Text } from './Text';
+
+export interface Stat {
+  label: string;
+  value: string | number;
+  color?: ColorName;
+}
+
+/** A card of large numerals, each above its label. */
+export function StatRow({ stats }: { stats: readonly Stat[] }) {
+  return (
+    <Card style={styles.card}>
+      {stats.map(({ label, value, color }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={styles.stat}
+        >
+          <Text variant="title" color={color} numberOfLines={1} style={styles.value}>
+            {value}
+          </Text>
+          <Text variant="caption" color="textSecondary" align="center">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, paddingHorizontal: spacing.sm },
+  stat: { flexGrow: 1, minWidth: '22%', alignItems: 'center', paddingHorizontal: spacing.xs },
+  value: { fontSize: 34, lineHeight: 38 },
+});

@@ -1,0 +1,70 @@
+import { type Ref, useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { fonts, radius, spacing } from '@/constants';
+import { createThemedStyles, useTheme } from '@/lib/theme';
+import { Field, type FieldProps } from './Field';
+import { useFillStyle } from './FillContext';
+import { Text } from './Text';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  /** Shows a character counter. Longer text is kept, so that a paste loses nothing. */
+  characterLimit?: number;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hint, error, characterLimit, ...input }: TextFieldProps) {
+  const styles = useStyles();
+  const { scheme, colors } = useTheme();
+  const fillStyle = useFillStyle();
+  const [isFocused, setIsFocused] = useState(false);
+  const characterCount = [...(input.value ?? '')].length;
+  const counter = characterLimit !== undefined && (
+    <Text variant="caption" color={characterCount > characterLimit ? 'danger' : 'textSecondary'}>
+      {characterCount}/{characterLimit}
+    </Text>
+  );
+  return (
+    <Field label={label} hint={hint} error={error} counter={counter}>
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={scheme}
+        placeholderTextColor={colors.textSecondary}
+        {...input}
+        onFocus={(event) => {
+          setIsFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          input.onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          fillStyle,
+          input.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      />
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  input: {
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.input,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+  },
+  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  focused: { borderColor: colors.accentText },
+  invalid: { borderColor: colors.danger },
+}));
