@@ -16,7 +16,12 @@ interface ChoiceChipsProps<Value> extends FieldProps {
 }
 
 /** A labelled group of chips with at most one selected. */
-export function ChoiceChips<Value>({ options, value, onChange, ...field }: ChoiceChipsProps<Value>) {
+export function ChoiceChips<Value>({
+  options,
+  value,
+  onChange,
+  ...field
+}: ChoiceChipsProps<Value>) {
   return (
     <Field {...field}>
       <ChipGroup role="radiogroup" aria-label={field.label}>

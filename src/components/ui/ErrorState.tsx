@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { getErrorMessage } from '@/lib/i18n/errorMessage';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 
@@ -13,7 +13,6 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry, compact = false }: ErrorStateProps) {
   const { t } = useTranslation('ui');
-  const getErrorMessage = useErrorMessage();
   const content = {
     icon: CloudOff,
     message: getErrorMessage(error),

@@ -11,7 +11,12 @@ interface ProgressBarProps {
   height?: number;
 }
 
-export function ProgressBar({ progress, label, color = 'accentText', height = 8 }: ProgressBarProps) {
+export function ProgressBar({
+  progress,
+  label,
+  color = 'accentText',
+  height = 8,
+}: ProgressBarProps) {
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
   const shape = { height, borderRadius: radius.pill };
@@ -27,7 +32,10 @@ export function ProgressBar({ progress, label, color = 'accentText', height = 8 
     >
       {progress > 0 && (
         <View
-          style={[shape, { width: `${percent}%`, minWidth: height, backgroundColor: colors[color] }]}
+          style={[
+            shape,
+            { width: `${percent}%`, minWidth: height, backgroundColor: colors[color] },
+          ]}
         />
       )}
     </View>

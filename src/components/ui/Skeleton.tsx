@@ -21,7 +21,11 @@ interface SkeletonProps {
 }
 
 /** One block in the shape of content that is loading. Wrap blocks in a `SkeletonGroup`. */
-export function Skeleton({ width = '100%', height = 14, borderRadius = radius.tag }: SkeletonProps) {
+export function Skeleton({
+  width = '100%',
+  height = 14,
+  borderRadius = radius.tag,
+}: SkeletonProps) {
   const backgroundColor = useTheme().colors.elevated;
   return <View style={{ width, height, borderRadius, backgroundColor }} />;
 }

@@ -34,7 +34,12 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, paddingHorizontal: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
   stat: { flexGrow: 1, minWidth: '22%', alignItems: 'center', paddingHorizontal: spacing.xs },
   value: { fontSize: 34, lineHeight: 38 },
 });

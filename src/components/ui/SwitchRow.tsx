@@ -15,7 +15,9 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durations.short }) }],
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durations.short }) },
+    ],
   }));
   return (
     <ListRow

@@ -100,7 +100,13 @@ export const CoverArt = memo(function CoverArt({
           <Path d={createRidgePath(seed)} fill={mixColors(horizon, top, 0.45)} />
           <Path d={`${outline} ${CLOSE_ALONG_BOTTOM}`} fill={silhouette} />
           {rails && (
-            <Path d={rails} fill="none" stroke={silhouette} strokeWidth={5} strokeLinejoin="round" />
+            <Path
+              d={rails}
+              fill="none"
+              stroke={silhouette}
+              strokeWidth={5}
+              strokeLinejoin="round"
+            />
           )}
           {highlights?.map(([x, y]) => (
             <Circle key={x} cx={x} cy={y} r={5} fill={sun} />
