@@ -8,16 +8,17 @@ import { ErrorState } from './ErrorState';
 import { SkeletonCards } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 
-/** The part of a `useQuery` or `useInfiniteQuery` result that a list needs. */
-export interface ListQuery {
+/** The part of a `useQuery` or `usePagedQuery` result that a list needs. */
+export type ListQuery = {
   isPending: boolean;
-  isFetching: boolean;
   error: unknown;
-  refetch: () => Promise<unknown>;
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
-  isFetchNextPageError?: boolean;
-  fetchNextPage?: () => unknown;
+  loadMore?: () => void;
+} & ({ refresh: () => Promise<unknown> } | { refetch: () => Promise<unknown> });
+
+function reloadQuery(query: ListQuery): Promise<unknown> {
+  return 'refresh' in query ? query.refresh() : query.refetch();
 }
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
@@ -40,8 +41,8 @@ function CardGap() {
 function PagingStatus({ query }: { query: ListQuery }) {
   const { t } = useTranslation('ui');
   const { colors } = useTheme();
-  if (query.isFetchNextPageError && !query.isFetchingNextPage) {
-    return <ErrorState compact error={query.error} onRetry={() => query.fetchNextPage?.()} />;
+  if (query.error && !query.isFetchingNextPage) {
+    return <ErrorState compact error={query.error} onRetry={() => query.loadMore?.()} />;
   }
   return <ActivityIndicator aria-label={t('loadingMore')} color={colors.textSecondary} />;
 }
@@ -57,19 +58,17 @@ export function PagedList<Item>({
   contentContainerStyle,
   ...list
 }: PagedListProps<Item>) {
-  const refreshControl = useRefreshControl(query && (() => query.refetch()));
+  const refreshControl = useRefreshControl(query && (() => reloadQuery(query)));
 
   function renderEmptyContent() {
     if (query?.isPending) {
       return skeleton;
     }
-    return query?.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : empty;
-  }
-
-  function loadNextPage() {
-    if (query?.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      query.fetchNextPage?.();
-    }
+    return query?.error ? (
+      <ErrorState error={query.error} onRetry={() => reloadQuery(query)} />
+    ) : (
+      empty
+    );
   }
 
   const footerContent = query?.hasNextPage ? (
@@ -84,7 +83,7 @@ export function PagedList<Item>({
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      onEndReached={query?.loadMore}
       onEndReachedThreshold={1}
       ItemSeparatorComponent={CardGap}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}

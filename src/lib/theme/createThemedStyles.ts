@@ -10,6 +10,7 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
     dark: StyleSheet.create(createStyles(palettes.dark)),
     light: StyleSheet.create(createStyles(palettes.light)),
   };
+  // biome-ignore lint/correctness/noComponentHookFactories: callers run this once, at module scope.
   return function useStyles() {
     return sheets[useTheme().scheme];
   };
