@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import '@/lib/i18n';
 
@@ -19,3 +20,5 @@ jest.mock('expo-localization', () => ({
 
 require('react-native-reanimated').setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(() => AsyncStorage.clear());

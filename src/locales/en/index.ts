@@ -1,6 +1,7 @@
 import account from './account.json';
 import common from './common.json';
 import community from './community.json';
+import countries from './countries.json';
 import explore from './explore.json';
 import friends from './friends.json';
 import offline from './offline.json';
@@ -10,4 +11,17 @@ import sessions from './sessions.json';
 import settings from './settings.json';
 import ui from './ui.json';
 
-export const en = { account, common, community, explore, friends, offline, pro, ranks, sessions, settings, ui };
+export const en = {
+  account,
+  common,
+  community,
+  countries,
+  explore,
+  friends,
+  offline,
+  pro,
+  ranks,
+  sessions,
+  settings,
+  ui,
+};

@@ -1,0 +1,69 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const BACKGROUND_COLOR = '#121212';
+const ACCENT_COLOR = '#E4FB3C';
+
+const applicationId = process.env.APPLICATION_ID ?? 'app.rollcall';
+
+const cameraPermission = 'Rollcall uses the camera to take photos of your sessions and of parks.';
+
+/** `assetDirectory` is relative to the Expo project, which a dev entry has its own of. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+  return {
+    name: 'Rollcall',
+    slug: 'rollcall',
+    scheme: 'rollcall',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    backgroundColor: BACKGROUND_COLOR,
+    icon: `${assetDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: applicationId,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: applicationId,
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        backgroundColor: ACCENT_COLOR,
+      },
+    },
+    plugins: [
+      [
+        'expo-splash-screen',
+        {
+          image: `${assetDirectory}/splash-icon.png`,
+          imageWidth: 160,
+          backgroundColor: BACKGROUND_COLOR,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Rollcall uses your location to show nearby parks and to check you in when you arrive.',
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Rollcall adds the photos that you pick to your sessions and to parks.',
+          cameraPermission,
+          microphonePermission: false,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
+    ],
+    extra: { apiUrl: process.env.API_URL ?? 'http://127.0.0.1:8000' },
+  };
+}
+
+export default createAppConfig('./assets');

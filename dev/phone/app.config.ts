@@ -1,0 +1,4 @@
+import 'tsx/cjs';
+import { createAppConfig } from '../../app.config';
+
+export default createAppConfig('../../assets');

@@ -1,0 +1,4 @@
+import { nativeDependencies } from '@/nativeDependencies';
+import { registerApp } from '@/registerApp';
+
+registerApp(nativeDependencies);

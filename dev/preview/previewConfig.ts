@@ -1,0 +1,22 @@
+import type { LocationPermission, Position } from '../../src/lib/device/location';
+
+export interface DeviceState {
+  /** Null means that no fix arrives. */
+  position: Position | null;
+  locationPermission: LocationPermission;
+  isOffline: boolean;
+}
+
+/** Set as `window.rollcallPreviewConfig` before the bundle loads; it overrides app.config.ts. */
+export interface PreviewConfig {
+  apiUrl?: string;
+  hideControls?: boolean;
+  device?: Partial<DeviceState>;
+}
+
+declare global {
+  interface Window {
+    rollcallPreviewConfig?: PreviewConfig;
+    rollcallPreview: { setDevice(changes: Partial<DeviceState>): void };
+  }
+}

@@ -1,0 +1,43 @@
+import initSqlJs, { type SqlValue as SqlJsValue } from 'sql.js';
+import { type Database, type SqlValue, serializeTransactions } from '@/lib/device/database';
+import { migrateDatabase } from '@/lib/offline/migrateDatabase';
+
+let sqlJs: ReturnType<typeof initSqlJs> | undefined;
+
+/** A real SQLite database in memory, through sql.js; expo-sqlite does not run in Jest. */
+export async function openTestDatabase(migrations: readonly string[] = []): Promise<Database> {
+  sqlJs ??= initSqlJs();
+  const connection = new (await sqlJs).Database();
+
+  function selectRows<Row>(sql: string, params: SqlValue[] = []): Row[] {
+    const statement = connection.prepare(sql, params as SqlJsValue[]);
+    const rows: Row[] = [];
+    while (statement.step()) rows.push(statement.getAsObject() as Row);
+    statement.free();
+    return rows;
+  }
+
+  const database: Database = {
+    execAsync: async (sql) => void connection.exec(sql),
+    runAsync: async (sql, params) => {
+      selectRows(sql, params);
+      const [row] = selectRows<{ id: number }>('SELECT last_insert_rowid() AS id');
+      return { changes: connection.getRowsModified(), lastInsertRowId: row?.id ?? 0 };
+    },
+    getAllAsync: async <Row>(sql: string, params?: SqlValue[]) => selectRows<Row>(sql, params),
+    getFirstAsync: async <Row>(sql: string, params?: SqlValue[]) =>
+      selectRows<Row>(sql, params)[0] ?? null,
+    withTransactionAsync: serializeTransactions(async (task) => {
+      connection.exec('BEGIN');
+      try {
+        await task();
+        connection.exec('COMMIT');
+      } catch (error) {
+        connection.exec('ROLLBACK');
+        throw error;
+      }
+    }),
+  };
+  await migrateDatabase(database, migrations);
+  return database;
+}

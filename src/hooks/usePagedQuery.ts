@@ -1,0 +1,79 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
+import { useCallback, useMemo, useState } from 'react';
+import type { Page } from '@/lib/api/types';
+
+interface PagedQueryOptions<P> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<P>;
+  enabled?: boolean;
+  /** Shows the previous key's rows while a new key loads, as a search box needs. */
+  keepPrevious?: boolean;
+  staleTime?: number;
+  meta?: { persist?: boolean };
+}
+
+export interface PagedQuery<P extends Page<unknown>> {
+  items: P['items'][number][];
+  /** For the fields that a list carries beside its items. */
+  firstPage: P | undefined;
+  error: Error | null;
+  hasNextPage: boolean;
+  isPending: boolean;
+  isPlaceholderData: boolean;
+  isFetchingNextPage: boolean;
+  /** True during `refresh` only, so that a background refetch shows no spinner. */
+  isRefreshing: boolean;
+  loadMore: () => void;
+  refresh: () => Promise<void>;
+}
+
+/** Reads a keyset-paginated list. */
+export function usePagedQuery<P extends Page<unknown>>({
+  fetchPage,
+  keepPrevious,
+  ...options
+}: PagedQueryOptions<P>): PagedQuery<P> {
+  const query = useInfiniteQuery<P, Error, InfiniteData<P>, QueryKey, string | null>({
+    ...options,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+  const { data, hasNextPage, fetchNextPage, refetch } = query;
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const loadMore = useCallback(async () => {
+    if (!hasNextPage) return;
+    // A refetch in flight absorbs this call, so the next page is requested once it has ended.
+    const pageCount = data?.pages.length;
+    const result = await fetchNextPage({ cancelRefetch: false });
+    if (result.isSuccess && result.hasNextPage && result.data.pages.length === pageCount) {
+      await fetchNextPage({ cancelRefetch: false });
+    }
+  }, [data, hasNextPage, fetchNextPage]);
+  const refresh = useCallback(async () => {
+    setIsRefreshing(true);
+    await refetch();
+    setIsRefreshing(false);
+  }, [refetch]);
+
+  return {
+    items,
+    firstPage: data?.pages[0],
+    error: query.error,
+    hasNextPage,
+    isPending: query.isPending,
+    isPlaceholderData: query.isPlaceholderData,
+    isFetchingNextPage: query.isFetchingNextPage,
+    isRefreshing,
+    loadMore,
+    refresh,
+  };
+}

@@ -1,0 +1,23 @@
+import { createContext } from 'react';
+import type { ApiConfig } from '@/lib/api/transport';
+import type { OpenDatabase } from '@/lib/device/database';
+import type { LocationProvider } from '@/lib/device/location';
+import type { NetworkMonitor } from '@/lib/device/network';
+import type { TokenStore } from '@/lib/device/tokenStore';
+import { useRequiredContext } from '@/lib/useRequiredContext';
+
+/** Everything outside JavaScript that the app uses. The entry point supplies it. */
+export interface Dependencies {
+  api: ApiConfig;
+  location: LocationProvider;
+  network: NetworkMonitor;
+  openDatabase: OpenDatabase;
+  tokenStore: TokenStore;
+}
+
+export const DependenciesContext = createContext<Dependencies | null>(null);
+DependenciesContext.displayName = 'DependenciesContext';
+
+export function useDependencies(): Dependencies {
+  return useRequiredContext(DependenciesContext);
+}

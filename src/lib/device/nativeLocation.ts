@@ -1,0 +1,55 @@
+import * as Location from 'expo-location';
+import {
+  LocationError,
+  type LocationPermission,
+  type LocationProvider,
+  POSITION_TIMEOUT_MS,
+  type Position,
+} from './location';
+
+const RECENT_POSITION_MAX_AGE_MS = 60_000;
+
+/** Android can show its prompt again after one refusal, which counts as not yet decided. */
+function parsePermission(response: Location.LocationPermissionResponse): LocationPermission {
+  if (response.granted) return 'granted';
+  return response.canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function getPermission(): Promise<LocationPermission> {
+  return parsePermission(await Location.getForegroundPermissionsAsync());
+}
+
+/** expo-location has no timeout of its own, and waits indefinitely indoors. */
+async function readPosition(getFix: () => Promise<Location.LocationObject>): Promise<Position> {
+  if ((await getPermission()) !== 'granted') throw new LocationError('denied');
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new LocationError('timeout')), POSITION_TIMEOUT_MS);
+    getFix()
+      .then(({ coords }) =>
+        resolve({
+          lat: coords.latitude,
+          lng: coords.longitude,
+          accuracyMeters: coords.accuracy ?? 0,
+        }),
+      )
+      .catch((cause: unknown) => reject(new LocationError('unavailable', { cause })))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export const nativeLocation: LocationProvider = {
+  getPermission,
+  requestPermission: async () =>
+    parsePermission(await Location.requestForegroundPermissionsAsync()),
+  getCurrentPosition: () =>
+    readPosition(() => Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+  getRecentPosition: () =>
+    readPosition(
+      async () =>
+        (await Location.getLastKnownPositionAsync({ maxAge: RECENT_POSITION_MAX_AGE_MS })) ??
+        Location.getCurrentPositionAsync({
+          accuracy: Location.Accuracy.Balanced,
+          mayShowUserSettingsDialog: false,
+        }),
+    ),
+};

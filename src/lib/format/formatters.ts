@@ -1,0 +1,39 @@
+import type { MomentInput } from 'moment';
+import type { Settings } from '@/lib/stores/settings';
+import { formatCountry } from './countries';
+import {
+  type DateStyle,
+  formatDuration,
+  formatInstant,
+  formatLocalDate,
+  formatRelativeTime,
+  formatTimer,
+} from './dates';
+import { getDeviceTimeZone, resolveLocale, resolveUnits } from './deviceLocale';
+import { formatBytes, formatDistance, formatNumber } from './numbers';
+
+/** Binds the formatting functions to a language, the device's region and the units setting. */
+export function createFormatters(language: string, unitsSetting: Settings['units']) {
+  const locale = resolveLocale(language);
+  const units = resolveUnits(unitsSetting);
+  return {
+    locale,
+    units,
+    formatBytes: (byteCount: number) => formatBytes(byteCount, locale),
+    formatCountry: (code: string) => formatCountry(code, language),
+    formatDate: (instant: MomentInput, style: DateStyle = 'medium', timeZone?: string) =>
+      formatInstant(instant, style, locale, timeZone ?? getDeviceTimeZone()),
+    formatDistance: (meters: number) => formatDistance(meters, locale, units),
+    formatDuration: (seconds: number) => formatDuration(seconds, language),
+    formatLocalDate: (localDate: string, style: DateStyle = 'medium') =>
+      formatLocalDate(localDate, style, locale),
+    formatNumber: (value: number, fractionDigits?: number) =>
+      formatNumber(value, locale, fractionDigits),
+    formatRelativeTime: (instant: MomentInput) => formatRelativeTime(instant, language),
+    formatTime: (instant: MomentInput, timeZone?: string) =>
+      formatInstant(instant, 'time', locale, timeZone ?? getDeviceTimeZone()),
+    formatTimer,
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;

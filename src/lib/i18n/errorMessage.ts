@@ -1,0 +1,31 @@
+import { ApiError } from '@/lib/api/ApiError';
+import { LocationError } from '@/lib/device/location';
+import { createFormatters } from '@/lib/format/formatters';
+import { getSettings } from '@/lib/stores/settings';
+import { catalogues } from '@/locales';
+import { i18n } from './index';
+
+const NAMESPACES = Object.keys(catalogues.en) as (keyof typeof catalogues.en)[];
+
+const getFormatters = () => createFormatters(i18n.language, getSettings().units);
+
+// Catalogues use these as {{distanceMeters, distance}} and {{retryAfterSeconds, duration}}.
+i18n.services.formatter?.add('distance', (meters) => getFormatters().formatDistance(meters));
+i18n.services.formatter?.add('duration', (seconds) => getFormatters().formatDuration(seconds));
+
+/** Words an error code from the `errors` key of whichever namespace has it. */
+export function translateErrorCode(code: string, params: Record<string, unknown> = {}): string {
+  return i18n.t(`errors.${code}`, {
+    ns: NAMESPACES,
+    count: typeof params.count === 'number' ? params.count : undefined,
+    replace: params,
+    defaultValue: i18n.t('errors.unknown'),
+  });
+}
+
+/** Words any thrown value for the rider. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError) return translateErrorCode(error.code, error.params);
+  if (error instanceof LocationError) return translateErrorCode(`location_${error.code}`);
+  return translateErrorCode('unknown');
+}

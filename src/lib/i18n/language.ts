@@ -1,0 +1,7 @@
+import { resolveLanguage } from '@/lib/format/deviceLocale';
+import type { Settings } from '@/lib/stores/settings';
+import { i18n } from './index';
+
+export async function applyLanguageSetting(setting: Settings['language']): Promise<void> {
+  await i18n.changeLanguage(resolveLanguage(setting));
+}

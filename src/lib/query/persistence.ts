@@ -1,0 +1,88 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import { getAuthSession } from '@/lib/auth/authSession';
+import { appVersion } from '@/lib/buildConfig';
+
+// Android cannot read an AsyncStorage value over 2 MB, so the stored cache is bounded.
+const MAX_QUERY_COUNT = 60;
+const MAX_PAGE_COUNT = 2;
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+function getStorageKey(userId: string): string {
+  return `rollcall.queries.${userId}`;
+}
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** Keeps the first pages only, and drops the error of a failed refetch. */
+function compactQuery(query: StoredQuery): StoredQuery {
+  const { data } = query.state;
+  const compactData = isInfiniteData(data)
+    ? {
+        pages: data.pages.slice(0, MAX_PAGE_COUNT),
+        pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+      }
+    : data;
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: compactData,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
+  };
+}
+
+function getLastUseTime({ state }: StoredQuery): number {
+  return Math.max(state.dataUpdatedAt, state.errorUpdatedAt);
+}
+
+export function serializeCache(client: PersistedClient): string {
+  const queries = [...client.clientState.queries]
+    .sort((first, second) => getLastUseTime(second) - getLastUseTime(first))
+    // The profile gates every screen, so it is always kept.
+    .filter((query, index) => index < MAX_QUERY_COUNT || query.queryKey[0] === 'me')
+    .map(compactQuery);
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+export function createPersistOptions(
+  userId: string,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  const storage = {
+    getItem: (key: string) => AsyncStorage.getItem(key),
+    removeItem: (key: string) => AsyncStorage.removeItem(key),
+    // Writes are throttled, and a late one must not restore the cache after a sign-out.
+    setItem: async (key: string, value: string) => {
+      if (getAuthSession()?.userId === userId) await AsyncStorage.setItem(key, value);
+    },
+  };
+  return {
+    persister: createAsyncStoragePersister({
+      storage,
+      key: getStorageKey(userId),
+      serialize: serializeCache,
+    }),
+    buster: appVersion,
+    maxAge: Number.POSITIVE_INFINITY,
+    dehydrateOptions: {
+      // The default keeps successful queries only, so a refetch with no signal would lose the data.
+      shouldDehydrateQuery: (query) =>
+        query.state.data !== undefined && query.meta?.persist !== false,
+    },
+  };
+}
+
+export function deletePersistedQueries(userId: string): Promise<void> {
+  return AsyncStorage.removeItem(getStorageKey(userId));
+}

@@ -1,0 +1,32 @@
+import { useEarlyTokenRefresh } from '@/hooks/account/useEarlyTokenRefresh';
+import { hasProfile, MeContext, useMeQuery } from '@/hooks/account/useMe';
+import { useConnectionMonitor } from '@/hooks/useConnectionMonitor';
+import { useAuthUserId } from '@/lib/auth/authSession';
+import { RiderScope } from '@/providers/RiderScope';
+import { AccountLoadingScreen } from '@/screens/account/AccountLoadingScreen';
+import { RootNavigator } from './RootNavigator';
+
+/** Chooses between Sign-in, Profile Setup and the app itself. */
+export function AuthRouter() {
+  const userId = useAuthUserId();
+  useConnectionMonitor();
+
+  return (
+    <RiderScope key={userId} userId={userId}>
+      {userId ? <SignedInRouter /> : <RootNavigator stage="signIn" />}
+    </RiderScope>
+  );
+}
+
+function SignedInRouter() {
+  const { data: user, error, refetch } = useMeQuery();
+  useEarlyTokenRefresh();
+
+  if (!user) return <AccountLoadingScreen error={error} onRetry={refetch} />;
+  if (!hasProfile(user)) return <RootNavigator stage="profileSetup" />;
+  return (
+    <MeContext value={user}>
+      <RootNavigator stage="main" />
+    </MeContext>
+  );
+}

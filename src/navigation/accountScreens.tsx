@@ -1,0 +1,24 @@
+import type { PathConfigMap } from '@react-navigation/native';
+import { Stack } from './Stack';
+
+export const ProfileScreen = () => null;
+export const SignInScreen = () => null;
+export const ProfileSetupScreen = () => null;
+
+export type AccountParamList = {
+  SignIn: undefined;
+  ProfileSetup: undefined;
+  EditProfile: undefined;
+  Settings: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
+};
+
+export const accountLinks: PathConfigMap<AccountParamList> = {
+  EditProfile: 'profile/edit',
+  Settings: 'settings',
+  DeleteAccount: 'settings/delete-account',
+  About: 'about',
+};
+
+export const accountScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,32 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { Provider as JotaiProvider } from 'jotai';
+import { type ReactNode, useEffect, useState } from 'react';
+import { RetryBanner } from '@/components/shell/RetryBanner';
+import { ScreenBannerContext, ToastHost } from '@/components/ui';
+import { createPersistOptions } from '@/lib/query/persistence';
+import { createQueryClient } from '@/lib/query/queryClient';
+
+const retryBanner = <RetryBanner />;
+
+/** The query cache and feature atoms of one rider. Key it by `userId`, so riders share nothing. */
+export function RiderScope({ userId, children }: { userId?: string; children: ReactNode }) {
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => (userId ? createPersistOptions(userId) : undefined));
+
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  const content = (
+    <JotaiProvider>
+      <ScreenBannerContext value={retryBanner}>{children}</ScreenBannerContext>
+      <ToastHost />
+    </JotaiProvider>
+  );
+  return persistOptions ? (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {content}
+    </PersistQueryClientProvider>
+  ) : (
+    <QueryClientProvider client={queryClient}>{content}</QueryClientProvider>
+  );
+}
