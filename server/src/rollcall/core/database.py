@@ -1,0 +1,104 @@
+"""Engines, and the SQLAlchemy session of the current application context."""
+
+import logging
+from collections.abc import Callable, Mapping
+from typing import Any, cast
+
+from flask import Flask, current_app, g, request
+from sqlalchemy import Engine, Executable, create_engine, event, make_url
+from sqlalchemy.orm import Session, SessionTransaction
+from werkzeug.local import LocalProxy
+
+logger = logging.getLogger(__name__)
+
+CONNECT_TIMEOUT_SECONDS = 5
+# JIT compilation takes longer than any of the API's statements.
+CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off"
+
+
+def create_database_engine(database_url: str, *, is_read_only: bool = False) -> Engine:
+    """A read-only engine runs in autocommit mode, which saves two round trips a request."""
+    options = CONNECTION_OPTIONS
+    if is_read_only:
+        options += " -c default_transaction_read_only=on"
+    return create_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        isolation_level="AUTOCOMMIT" if is_read_only else "READ COMMITTED",
+        pool_pre_ping=not is_read_only,
+        pool_size=4,
+        # Parameters hold positions and notes, which must stay out of logged exceptions.
+        hide_parameters=True,
+        connect_args={"options": options, "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+def init_database(app: Flask, database_url: str) -> None:
+    app.extensions["write_engine"] = create_database_engine(database_url)
+    app.extensions["read_engine"] = create_database_engine(database_url, is_read_only=True)
+    app.before_request(_mark_read_only_request)
+    app.teardown_appcontext(_close_session)
+
+
+def get_engine() -> Engine:
+    return cast(Engine, current_app.extensions["write_engine"])
+
+
+def _mark_read_only_request() -> None:
+    g.is_read_only = request.method in ("GET", "HEAD")
+
+
+def _get_session() -> Session:
+    session: Session | None = g.get("database_session")
+    if session is None:
+        engine = current_app.extensions["read_engine"] if g.get("is_read_only") else get_engine()
+        session = g.database_session = Session(engine, expire_on_commit=False)
+    return session
+
+
+def _close_session(_error: BaseException | None) -> None:
+    if (session := g.pop("database_session", None)) is not None:
+        session.close()
+
+
+db = cast(Session, LocalProxy(_get_session))
+
+
+def fetch_rows(
+    statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> list[dict[str, Any]]:
+    """Run a column query without ORM loading or autoflush; return one dict a row."""
+    result = db.connection().execute(statement, parameters)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+def fetch_row(
+    statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> dict[str, Any] | None:
+    return next(iter(fetch_rows(statement, parameters)), None)
+
+
+def run_after_commit(side_effect: Callable[[], object]) -> None:
+    """Defer `side_effect` until the transaction commits. It must not use `db`.
+
+    Its exception is logged and never fails the write. A rollback discards it.
+    """
+    db.connection()
+    db.info.setdefault("side_effects", []).append(side_effect)
+
+
+@event.listens_for(Session, "after_commit")
+def _run_side_effects(session: Session) -> None:
+    if session.in_nested_transaction():
+        return
+    for side_effect in session.info.pop("side_effects", []):
+        try:
+            side_effect()
+        except Exception:
+            logger.exception("Side effect failed after commit")
+
+
+@event.listens_for(Session, "after_transaction_end")
+def _discard_side_effects(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop("side_effects", None)

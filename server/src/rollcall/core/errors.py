@@ -1,0 +1,103 @@
+"""The one error format: `{code, message, params}`."""
+
+import logging
+import math
+import time
+
+from flask import Flask, Response
+from flask_limiter import RateLimitExceeded
+from pydantic import ValidationError
+from pydantic.alias_generators import to_camel
+from sqlalchemy.exc import DataError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from werkzeug.exceptions import HTTPException
+
+from rollcall.core.rate_limits import limiter
+from rollcall.core.schemas import ResponseModel
+
+logger = logging.getLogger(__name__)
+
+ErrorParameter = str | int | float | bool
+
+HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "payload_too_large"}
+
+
+class ErrorBody(ResponseModel):
+    """`message` is technical; the app words the error from `code` and `params`."""
+
+    code: str
+    message: str
+    params: dict[str, ErrorParameter]
+
+
+class ApiError(Exception):
+    """A refusal. Keyword arguments become `params`, with camelCase names."""
+
+    def __init__(self, status: int, code: str, message: str, **params: ErrorParameter) -> None:
+        super().__init__(message)
+        self.status = status
+        self.code = code
+        self.message = message
+        self.params = {to_camel(name): value for name, value in params.items()}
+
+    def to_response(self) -> Response:
+        body = ErrorBody(code=self.code, message=self.message, params=self.params)
+        response = Response(body.model_dump_json(), self.status, mimetype="application/json")
+        if "retryAfterSeconds" in self.params:
+            response.headers["Retry-After"] = str(self.params["retryAfterSeconds"])
+        return response
+
+
+class NotFoundError(ApiError):
+    """Also answers for a record that exists but that the viewer may not see."""
+
+    def __init__(self, resource: str, identifier: object) -> None:
+        super().__init__(404, "not_found", f"{resource} {identifier} not found", resource=resource)
+
+
+class InvalidFieldError(ApiError):
+    def __init__(self, field: str, message: str) -> None:
+        super().__init__(422, "validation_failed", f"{field}: {message}", field=field)
+
+
+def build_validation_response(error: ValidationError) -> Response:
+    first_error = error.errors()[0]
+    field = ".".join(str(part) for part in first_error["loc"]) or "body"
+    return InvalidFieldError(field, first_error["msg"]).to_response()
+
+
+def _handle_http_error(error: HTTPException) -> Response:
+    status = error.code or 500
+    code = HTTP_ERROR_CODES.get(status, "bad_request" if status < 500 else "internal_error")
+    response = ApiError(status, code, error.description or error.name).to_response()
+    response.headers.extend(header for header in error.get_headers() if header[0] == "Allow")
+    return response
+
+
+def _handle_rate_limit(error: RateLimitExceeded) -> Response:
+    reset_at = limiter.current_limit.reset_at if limiter.current_limit else 0
+    return ApiError(
+        429,
+        "rate_limited",
+        f"Rate limit exceeded: {error.description}",
+        retry_after_seconds=max(1, math.ceil(reset_at - time.time())),
+    ).to_response()
+
+
+def _handle_database_outage(error: Exception) -> Response:
+    logger.error("Database unavailable: %s", error)
+    return ApiError(503, "service_unavailable", "The database is unavailable").to_response()
+
+
+def _handle_unstorable_value(error: DataError) -> Response:
+    logger.warning("PostgreSQL refused a value: %s", type(error.orig).__name__)
+    return ApiError(422, "validation_failed", "A value is out of range").to_response()
+
+
+def init_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApiError, ApiError.to_response)
+    app.register_error_handler(RateLimitExceeded, _handle_rate_limit)
+    app.register_error_handler(HTTPException, _handle_http_error)
+    app.register_error_handler(OperationalError, _handle_database_outage)
+    app.register_error_handler(PoolTimeoutError, _handle_database_outage)
+    app.register_error_handler(DataError, _handle_unstorable_value)

@@ -1,0 +1,15 @@
+"""SQL expression builders that several features share."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal_column
+
+
+def build_json_object(**columns: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    """`json_build_object` with the keyword names as keys, for nested response fields."""
+    arguments = [
+        argument
+        for key, column in columns.items()
+        for argument in (literal_column(f"'{key}'"), column)
+    ]
+    return func.json_build_object(*arguments)

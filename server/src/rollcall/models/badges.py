@@ -1,0 +1,13 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from rollcall.models.base import Base, UserId
+
+
+class UserBadge(Base):
+    __tablename__ = "user_badges"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    badge_id: Mapped[str] = mapped_column(primary_key=True)
+    unlocked_at: Mapped[datetime]

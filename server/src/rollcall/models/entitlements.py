@@ -1,0 +1,27 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Exists, SQLColumnExpression, exists
+from sqlalchemy.orm import Mapped, mapped_column
+
+from rollcall.core.clock import NOW
+from rollcall.models.base import Base, UserId, UuidPrimaryKey
+
+
+class EntitlementPeriod(Base):
+    """A span of Pro, from `starts_at` inclusive to `ends_at` exclusive."""
+
+    __tablename__ = "entitlement_periods"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UserId] = mapped_column(index=True)
+    starts_at: Mapped[datetime]
+    ends_at: Mapped[datetime]
+
+
+def build_is_pro(user_id: SQLColumnExpression[UUID]) -> Exists:
+    return exists().where(
+        EntitlementPeriod.user_id == user_id,
+        EntitlementPeriod.starts_at <= NOW,
+        EntitlementPeriod.ends_at > NOW,
+    )

@@ -1,0 +1,43 @@
+"""Who may see what, as SQL expressions. Statements that use them take `viewer_id`."""
+
+from datetime import date, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal_column, select, union_all
+
+from rollcall.core.viewer import VIEWER_ID, Viewer
+from rollcall.models.friends import Block, Friendship, FriendshipStatus
+from rollcall.models.sessions import IS_COMPLETED, RideSession
+
+FREE_HISTORY_DAYS = 30
+
+
+def get_history_start(viewer: Viewer) -> date:
+    """The earliest `local_date` of the viewer's own sessions that may be listed."""
+    return date.min if viewer.is_pro else viewer.today - timedelta(days=FREE_HISTORY_DAYS - 1)
+
+
+def select_friend_ids(user_id: SQLColumnExpression[UUID] | UUID = VIEWER_ID) -> Select[UUID]:
+    """A block ends a friendship, so no friend is blocked."""
+    return select(Friendship.from_user_id).where(
+        Friendship.to_user_id == user_id,
+        Friendship.status == literal_column(f"'{FriendshipStatus.ACCEPTED}'"),
+    )
+
+
+def build_is_friend(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return user_id.in_(select_friend_ids())
+
+
+def build_is_blocked(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """True when the viewer blocked `user_id` or was blocked by it."""
+    return user_id.in_(
+        union_all(
+            select(Block.blocked_id).where(Block.blocker_id == VIEWER_ID),
+            select(Block.blocker_id).where(Block.blocked_id == VIEWER_ID),
+        )
+    )
+
+
+IS_SESSION_SHARED = IS_COMPLETED & ~RideSession.is_private
+IS_FRIENDS_SESSION = IS_SESSION_SHARED & build_is_friend(RideSession.user_id)
