@@ -11,3 +11,11 @@ class UserBadge(Base):
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     badge_id: Mapped[str] = mapped_column(primary_key=True)
     unlocked_at: Mapped[datetime]
+
+
+class BackfilledBadge(Base):
+    """A badge that has been awarded for all the history that preceded it in the catalogue."""
+
+    __tablename__ = "backfilled_badges"
+
+    badge_id: Mapped[str] = mapped_column(primary_key=True)

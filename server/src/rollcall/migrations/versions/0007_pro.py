@@ -35,3 +35,8 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "badge_id", name=op.f("pk_user_badges")),
     )
+    op.create_table(
+        "backfilled_badges",
+        sa.Column("badge_id", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("badge_id", name=op.f("pk_backfilled_badges")),
+    )
