@@ -28,6 +28,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       package: applicationId,
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetDirectory}/adaptive-icon.png`,
         backgroundColor: ACCENT_COLOR,
       },
     },

@@ -1,6 +1,8 @@
 import { buildConfig } from '@/lib/buildConfig';
 import type { Dependencies } from '@/lib/dependencies';
+import { NativeMapView } from '@/lib/device/NativeMapView';
 import { openNativeDatabase } from '@/lib/device/nativeDatabase';
+import { nativeFileSharer } from '@/lib/device/nativeFileSharer';
 import { nativeLocation } from '@/lib/device/nativeLocation';
 import { nativeNetwork } from '@/lib/device/nativeNetwork';
 import { nativeTokenStore } from '@/lib/device/nativeTokenStore';
@@ -8,6 +10,8 @@ import { nativeTokenStore } from '@/lib/device/nativeTokenStore';
 export const nativeDependencies: Dependencies = {
   api: { baseUrl: buildConfig.apiUrl },
   location: nativeLocation,
+  MapView: NativeMapView,
+  fileSharer: nativeFileSharer,
   network: nativeNetwork,
   openDatabase: openNativeDatabase,
   tokenStore: nativeTokenStore,

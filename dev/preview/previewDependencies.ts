@@ -3,7 +3,9 @@ import { buildConfig } from '@/lib/buildConfig';
 import type { Dependencies } from '@/lib/dependencies';
 import { openNativeDatabase } from '@/lib/device/nativeDatabase';
 import type { TokenStore } from '@/lib/device/tokenStore';
+import { PreviewMapView } from './PreviewMapView';
 import { previewDevice } from './previewDevice';
+import { previewFileSharer } from './previewFileSharer';
 
 const TOKEN_KEY = 'rollcall.token';
 
@@ -24,6 +26,8 @@ export const previewDependencies: Dependencies = {
     adapter: sendUnlessOffline,
   },
   location: previewDevice.location,
+  MapView: PreviewMapView,
+  fileSharer: previewFileSharer,
   network: previewDevice.network,
   openDatabase: openNativeDatabase,
   tokenStore,

@@ -1,7 +1,9 @@
 import { createContext } from 'react';
 import type { ApiConfig } from '@/lib/api/transport';
 import type { OpenDatabase } from '@/lib/device/database';
+import type { FileSharer } from '@/lib/device/fileSharer';
 import type { LocationProvider } from '@/lib/device/location';
+import type { MapView } from '@/lib/device/mapView';
 import type { NetworkMonitor } from '@/lib/device/network';
 import type { TokenStore } from '@/lib/device/tokenStore';
 import { useRequiredContext } from '@/lib/useRequiredContext';
@@ -10,6 +12,8 @@ import { useRequiredContext } from '@/lib/useRequiredContext';
 export interface Dependencies {
   api: ApiConfig;
   location: LocationProvider;
+  MapView: MapView;
+  fileSharer: FileSharer;
   network: NetworkMonitor;
   openDatabase: OpenDatabase;
   tokenStore: TokenStore;

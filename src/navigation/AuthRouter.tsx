@@ -1,5 +1,7 @@
 import { useEarlyTokenRefresh } from '@/hooks/account/useEarlyTokenRefresh';
 import { hasProfile, MeContext, useMeQuery } from '@/hooks/account/useMe';
+import { useSignOutCleanup } from '@/hooks/account/useSignOutCleanup';
+import { useTimeZoneSync } from '@/hooks/account/useTimeZoneSync';
 import { useConnectionMonitor } from '@/hooks/useConnectionMonitor';
 import { useAuthUserId } from '@/lib/auth/authSession';
 import { RiderScope } from '@/providers/RiderScope';
@@ -13,14 +15,16 @@ export function AuthRouter() {
 
   return (
     <RiderScope key={userId} userId={userId}>
-      {userId ? <SignedInRouter /> : <RootNavigator stage="signIn" />}
+      {userId ? <SignedInRouter userId={userId} /> : <RootNavigator stage="signIn" />}
     </RiderScope>
   );
 }
 
-function SignedInRouter() {
+function SignedInRouter({ userId }: { userId: string }) {
   const { data: user, error, refetch } = useMeQuery();
   useEarlyTokenRefresh();
+  useTimeZoneSync(user?.timeZone);
+  useSignOutCleanup(userId);
 
   if (!user) return <AccountLoadingScreen error={error} onRetry={refetch} />;
   if (!hasProfile(user)) return <RootNavigator stage="profileSetup" />;

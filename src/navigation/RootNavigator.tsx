@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { getNavigationTheme, useTheme } from '@/lib/theme';
-import { accountScreens, ProfileSetupScreen, SignInScreen } from './accountScreens';
+import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
+import { SignInScreen } from '@/screens/account/SignInScreen';
+import { accountScreens } from './accountScreens';
 import { communityScreens, publicCommunityScreens } from './communityScreens';
 import { exploreScreens } from './exploreScreens';
 import { linking } from './linking';

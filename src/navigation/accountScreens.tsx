@@ -1,9 +1,8 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
 import { Stack } from './Stack';
 
 export const ProfileScreen = () => null;
-export const SignInScreen = () => null;
-export const ProfileSetupScreen = () => null;
 
 export type AccountParamList = {
   SignIn: undefined;
@@ -21,4 +20,8 @@ export const accountLinks: PathConfigMap<AccountParamList> = {
   About: 'about',
 };
 
-export const accountScreens = <Stack.Group>{null}</Stack.Group>;
+export const accountScreens = (
+  <Stack.Group>
+    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+  </Stack.Group>
+);

@@ -22,7 +22,7 @@ export function createQueryClient(): QueryClient {
         gcTime: 24 * 60 * 60 * 1000,
       },
       // The API client retries writes itself.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always' },
     },
   });
 }
