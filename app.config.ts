@@ -1,8 +1,14 @@
+import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const BACKGROUND_COLOR = '#121212';
 const ACCENT_COLOR = '#E4FB3C';
+
+const NOTIFEE_MAVEN_REPOSITORY = path.join(
+  path.dirname(require.resolve('@notifee/react-native/package.json')),
+  'android/libs',
+);
 
 const applicationId = process.env.APPLICATION_ID ?? 'app.rollcall';
 
@@ -59,6 +65,11 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           cameraPermission,
           microphonePermission: false,
         },
+      ],
+      [
+        'expo-build-properties',
+        // Notifee ships its core library in a Maven repository inside its npm package.
+        { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],

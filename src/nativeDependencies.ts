@@ -1,10 +1,14 @@
 import { buildConfig } from '@/lib/buildConfig';
 import type { Dependencies } from '@/lib/dependencies';
 import { NativeMapView } from '@/lib/device/NativeMapView';
+import { nativeCamera } from '@/lib/device/nativeCamera';
 import { openNativeDatabase } from '@/lib/device/nativeDatabase';
 import { nativeFileSharer } from '@/lib/device/nativeFileSharer';
 import { nativeLocation } from '@/lib/device/nativeLocation';
 import { nativeNetwork } from '@/lib/device/nativeNetwork';
+import { nativePhotoLibrary } from '@/lib/device/nativePhotoLibrary';
+import { nativePhotoStore } from '@/lib/device/nativePhotoStore';
+import { nativeReminders } from '@/lib/device/nativeReminders';
 import { nativeTokenStore } from '@/lib/device/nativeTokenStore';
 
 export const nativeDependencies: Dependencies = {
@@ -12,6 +16,10 @@ export const nativeDependencies: Dependencies = {
   location: nativeLocation,
   MapView: NativeMapView,
   fileSharer: nativeFileSharer,
+  camera: nativeCamera,
+  photoLibrary: nativePhotoLibrary,
+  photoStore: nativePhotoStore,
+  reminders: nativeReminders,
   network: nativeNetwork,
   openDatabase: openNativeDatabase,
   tokenStore: nativeTokenStore,

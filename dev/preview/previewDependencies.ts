@@ -2,10 +2,14 @@ import axios, { type AxiosAdapter, AxiosError } from 'axios';
 import { buildConfig } from '@/lib/buildConfig';
 import type { Dependencies } from '@/lib/dependencies';
 import { openNativeDatabase } from '@/lib/device/nativeDatabase';
+import { nativePhotoLibrary } from '@/lib/device/nativePhotoLibrary';
 import type { TokenStore } from '@/lib/device/tokenStore';
+import { createMemoryReminders } from '../memoryReminders';
 import { PreviewMapView } from './PreviewMapView';
+import { previewCamera } from './previewCamera';
 import { previewDevice } from './previewDevice';
 import { previewFileSharer } from './previewFileSharer';
+import { previewPhotoStore } from './previewPhotoStore';
 
 const TOKEN_KEY = 'rollcall.token';
 
@@ -28,6 +32,10 @@ export const previewDependencies: Dependencies = {
   location: previewDevice.location,
   MapView: PreviewMapView,
   fileSharer: previewFileSharer,
+  camera: previewCamera,
+  photoLibrary: nativePhotoLibrary,
+  photoStore: previewPhotoStore,
+  reminders: createMemoryReminders(),
   network: previewDevice.network,
   openDatabase: openNativeDatabase,
   tokenStore,

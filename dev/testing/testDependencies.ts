@@ -1,7 +1,10 @@
 import type { Dependencies } from '@/lib/dependencies';
 import type { MemoryApi } from '../memory-api/core';
+import { createMemoryReminders } from '../memoryReminders';
 import type { SimulatedDevice } from '../simulatedDevice';
 import { openTestDatabase } from './database';
+import { createMemoryPhotoStore } from './memoryPhotoStore';
+import { createTestCamera, createTestPhotoLibrary } from './photoDevices';
 import { TestMapView } from './TestMapView';
 import { createMemoryTokenStore } from './tokens';
 
@@ -15,6 +18,10 @@ export function createTestDependencies(
     location: device.location,
     MapView: TestMapView,
     fileSharer: { shareFile: jest.fn(async () => {}), deleteSharedFiles: jest.fn() },
+    camera: createTestCamera(),
+    photoLibrary: createTestPhotoLibrary(),
+    photoStore: createMemoryPhotoStore(),
+    reminders: createMemoryReminders(),
     network: device.network,
     openDatabase: () => openTestDatabase(),
     tokenStore: createMemoryTokenStore(token),

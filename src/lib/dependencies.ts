@@ -1,10 +1,14 @@
 import { createContext } from 'react';
 import type { ApiConfig } from '@/lib/api/transport';
+import type { Camera } from '@/lib/device/camera';
 import type { OpenDatabase } from '@/lib/device/database';
 import type { FileSharer } from '@/lib/device/fileSharer';
 import type { LocationProvider } from '@/lib/device/location';
 import type { MapView } from '@/lib/device/mapView';
 import type { NetworkMonitor } from '@/lib/device/network';
+import type { PhotoLibrary } from '@/lib/device/photoLibrary';
+import type { PhotoStore } from '@/lib/device/photoStore';
+import type { Reminders } from '@/lib/device/reminders';
 import type { TokenStore } from '@/lib/device/tokenStore';
 import { useRequiredContext } from '@/lib/useRequiredContext';
 
@@ -14,6 +18,10 @@ export interface Dependencies {
   location: LocationProvider;
   MapView: MapView;
   fileSharer: FileSharer;
+  camera: Camera;
+  photoLibrary: PhotoLibrary;
+  photoStore: PhotoStore;
+  reminders: Reminders;
   network: NetworkMonitor;
   openDatabase: OpenDatabase;
   tokenStore: TokenStore;

@@ -10,7 +10,11 @@ import { meQueryKey } from './useMe';
 /** The form behind Profile Setup and Edit Profile. */
 export function useProfileForm(defaultValues: DefaultValues<ProfileValues>) {
   const queryClient = useQueryClient();
-  const form = useForm<ProfileValues>({ resolver: yupResolver(profileSchema), defaultValues, mode: 'onTouched' });
+  const form = useForm<ProfileValues>({
+    resolver: yupResolver(profileSchema),
+    defaultValues,
+    mode: 'onTouched',
+  });
 
   const save = useMutation({
     mutationFn: ({ homeState, homeCity, ...profile }: ProfileValues) =>

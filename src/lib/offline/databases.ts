@@ -2,6 +2,7 @@ import { createContext } from 'react';
 import type { Database, OpenDatabase } from '@/lib/device/database';
 import { useRequiredContext } from '@/lib/useRequiredContext';
 import { migrateDatabase } from './migrateDatabase';
+import { outboxMigrations } from './outboxMigrations';
 
 /** Two files, so that a long or failed pack import can neither delay nor undo a check-in. */
 export interface Databases {
@@ -12,7 +13,7 @@ export interface Databases {
 export async function openDatabases(openDatabase: OpenDatabase): Promise<Databases> {
   const outbox = await openDatabase('outbox.db');
   const parks = await openDatabase('parks.db');
-  await Promise.all([migrateDatabase(outbox, []), migrateDatabase(parks, [])]);
+  await Promise.all([migrateDatabase(outbox, outboxMigrations), migrateDatabase(parks, [])]);
   return { outbox, parks };
 }
 
