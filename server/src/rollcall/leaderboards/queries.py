@@ -1,0 +1,125 @@
+"""The read statements. They take `viewer_id`, `country` and `city_id` of the viewer."""
+
+from functools import cache
+from typing import Any
+
+from sqlalchemy import (
+    BigInteger,
+    Executable,
+    FromClause,
+    Select,
+    bindparam,
+    func,
+    literal_column,
+    select,
+    true,
+    union_all,
+)
+
+from rollcall.core.sql import build_json_object
+from rollcall.core.viewer import VIEWER_ID
+from rollcall.leaderboards.ranking import (
+    IS_ACTIVE,
+    IS_PUBLICLY_RANKED,
+    METRICS,
+    select_ranked_users,
+)
+from rollcall.models.accounts import User
+from rollcall.models.entitlements import build_is_pro
+from rollcall.models.leaderboards import (
+    LeaderboardCategory,
+    LeaderboardEntry,
+    LeaderboardRun,
+    LeaderboardScope,
+)
+from rollcall.visibility import build_is_blocked, select_friend_ids
+
+COUNTRY = bindparam("country", type_=User.home_country.type)
+CITY_ID = bindparam("city_id", type_=User.home_city_id.type)
+AFTER_RANK = bindparam("after_rank", type_=BigInteger())
+
+# For each stored scope: its rank column, and the entries whose user still belongs to it.
+STORED_SCOPES = {
+    LeaderboardScope.GLOBAL: (LeaderboardEntry.global_rank, true()),
+    LeaderboardScope.NATIONAL: (
+        LeaderboardEntry.national_rank,
+        (LeaderboardEntry.country == COUNTRY) & (User.home_country == COUNTRY),
+    ),
+    LeaderboardScope.LOCAL: (
+        LeaderboardEntry.local_rank,
+        (LeaderboardEntry.city_id == CITY_ID) & (User.home_city_id == CITY_ID),
+    ),
+}
+PROFILE_COLUMNS = (User.handle, User.discipline, User.home_country)
+
+
+def _build_leaderboard(category: LeaderboardCategory, scope: LeaderboardScope) -> FromClause:
+    """The visible rows of one leaderboard: `user_id`, `value`, `rank` and PROFILE_COLUMNS."""
+    if scope is LeaderboardScope.FRIENDS:
+        is_member = User.id.in_(union_all(select_friend_ids(), select(VIEWER_ID)))
+        ranked_users = select_ranked_users(category, IS_ACTIVE & is_member)
+        return ranked_users.add_columns(*PROFILE_COLUMNS).cte()
+
+    rank, is_in_scope = STORED_SCOPES[scope]
+    return (
+        select(
+            LeaderboardEntry.user_id, LeaderboardEntry.value, rank.label("rank"), *PROFILE_COLUMNS
+        )
+        .join(User, User.id == LeaderboardEntry.user_id)
+        .where(LeaderboardEntry.category == category.value, is_in_scope, IS_PUBLICLY_RANKED)
+        .subquery()
+    )
+
+
+def _limit_rows(statement: Select[*tuple[Any, ...]], row_count: int) -> Select[*tuple[Any, ...]]:
+    """A literal LIMIT lets PostgreSQL reuse the prepared statement's plan."""
+    return statement.limit(literal_column(str(row_count)))
+
+
+@cache
+def build_page_query(
+    category: LeaderboardCategory, scope: LeaderboardScope, row_count: int
+) -> Executable:
+    """The first `row_count` rows after `after_rank`."""
+    leaderboard = _build_leaderboard(category, scope)
+    page = _limit_rows(
+        select(leaderboard).where(leaderboard.c.rank > AFTER_RANK).order_by(leaderboard.c.rank),
+        row_count,
+    ).subquery()
+    return select(
+        page.c.rank,
+        page.c.value,
+        page.c.user_id.label("id"),
+        page.c.handle,
+        page.c.discipline,
+        page.c.home_country.label("country"),
+        build_is_pro(page.c.user_id).label("is_pro"),
+        build_is_blocked(page.c.user_id).label("is_blocked"),
+    ).order_by(page.c.rank)
+
+
+@cache
+def build_standing_query(category: LeaderboardCategory, scope: LeaderboardScope) -> Executable:
+    leaderboard = _build_leaderboard(category, scope)
+    own, other = leaderboard.alias("own"), leaderboard.alias("other")
+    from_last_rank = other.c.rank.desc()
+
+    last_rank = select(other.c.rank).order_by(from_last_rank)
+    next_position = (
+        select(build_json_object(rank=other.c.rank, value=other.c.value))
+        .where(other.c.rank < own.c.rank)
+        .order_by(from_last_rank)
+    )
+    return (
+        select(
+            select(LeaderboardRun.computed_at).label("computed_at"),
+            func.coalesce(_limit_rows(last_rank, 1).scalar_subquery(), 0).label("rider_count"),
+            METRICS[category].value.label("current_value"),
+            own.c.rank,
+            own.c.value,
+            _limit_rows(next_position, 1).label("next_position"),
+        )
+        .select_from(User)
+        .outerjoin(own, own.c.user_id == VIEWER_ID)
+        .where(User.id == VIEWER_ID)
+    )
