@@ -1,4 +1,5 @@
-from sqlalchemy import ForeignKey
+from sqlalchemy import Computed, ForeignKey, Index
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rollcall.models.base import Base
@@ -14,6 +15,11 @@ class State(Base):
 
 class City(Base):
     __tablename__ = "cities"
+    __table_args__ = (
+        Index(None, "country", "population", "id"),
+        Index(None, "state_id", "population", "id"),
+        Index(None, "search_vector", postgresql_using="gin"),
+    )
 
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     country: Mapped[str]
@@ -22,3 +28,6 @@ class City(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     population: Mapped[int]
+    search_vector: Mapped[str] = mapped_column(
+        TSVECTOR, Computed("build_search_vector(name)", persisted=True), deferred=True
+    )

@@ -1,9 +1,22 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import (
+    BigInteger,
+    Computed,
+    FetchedValue,
+    ForeignKey,
+    Index,
+    Text,
+    literal_column,
+    text,
+)
+from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy.dialects.postgresql.base import ischema_names
 from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.types import UserDefinedType
 
 from rollcall.models.base import Base, CreatedAt, UserId, UuidPrimaryKey
 
@@ -39,10 +52,55 @@ class Feature(StrEnum):
     STAIRS = "stairs"
 
 
+class Cube(UserDefinedType[str]):
+    cache_ok = True
+
+    def get_col_spec(self, **_options: Any) -> str:
+        return "cube"
+
+
+# Lets Alembic read the column's type back from the database.
+ischema_names["cube"] = Cube
+
+
+def _build_listed_index(name: str, *columns: str, where: str = "true", **options: Any) -> Index:
+    """An index over the approved parks that also satisfy `where`."""
+    condition = text(f"status = 'approved' AND {where}")
+    return Index(f"ix_parks_{name}", *columns, postgresql_where=condition, **options)
+
+
+def _build_nearest_index(name: str, *columns: str, where: str = "true") -> Index:
+    """Lists parks nearest first without visiting the ones that a filter excludes."""
+    return _build_listed_index(
+        f"nearest_{name}", *columns, "position", where=where, postgresql_using="gist"
+    )
+
+
 class Park(Base):
     """A null attribute is unknown."""
 
     __tablename__ = "parks"
+    __table_args__ = (
+        _build_nearest_index("all"),
+        _build_nearest_index("country", "country"),
+        _build_nearest_index("state", "state_id"),
+        _build_nearest_index("surface", "surface", where="surface IS NOT NULL"),
+        _build_nearest_index("features", where="features <> '{}'"),
+        _build_nearest_index("free", where="admission = 'free'"),
+        _build_nearest_index("kid_friendly", where="kid_friendly IS TRUE"),
+        _build_nearest_index("indoor", where="indoor IS TRUE"),
+        _build_nearest_index("lit", where="lit IS TRUE"),
+        _build_listed_index("name", "sort_name", "id"),
+        _build_listed_index("country_name", "country", "sort_name", "id"),
+        _build_listed_index("city", "city_id"),
+        _build_listed_index("box", "lat", "lng", postgresql_include=["id"]),
+        _build_listed_index(
+            "features", "features", where="features <> '{}'", postgresql_using="gin"
+        ),
+        _build_listed_index(
+            "search", "search_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     name: Mapped[str]
@@ -78,6 +136,41 @@ class Park(Base):
     review_count: Mapped[int] = mapped_column(server_default="0")
     photo_count: Mapped[int] = mapped_column(server_default="0")
     cover_photo_id: Mapped[UUID | None]
+
+    # The point on the unit sphere: chord length orders parks as great-circle distance does.
+    position: Mapped[str] = mapped_column(
+        Cube(),
+        Computed(
+            "cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)])", persisted=True
+        ),
+        deferred=True,
+    )
+    sort_name: Mapped[str] = mapped_column(
+        Text(collation="C"), Computed("fold_text(name)", persisted=True), deferred=True
+    )
+    # The trigger `prepare_park` sets these two. The vector holds the park's and its city's words.
+    search_vector: Mapped[str] = mapped_column(TSVECTOR, FetchedValue(), deferred=True)
+    revision: Mapped[int] = mapped_column(BigInteger, FetchedValue(), index=True, deferred=True)
+
+
+# Written as constants, so that prepared statements can use the partial indexes.
+IS_LISTED = Park.status == literal_column(f"'{ParkStatus.APPROVED}'")
+HAS_FEATURES = Park.features != literal_column("'{}'")
+
+
+class ParkWord(Base):
+    """The words of the approved parks, filled by the trigger `prepare_park`."""
+
+    __tablename__ = "park_words"
+    __table_args__ = (
+        Index(None, "variants", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+    )
+
+    word: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    # The word and each deletion of one letter. Two words a typo apart share a variant.
+    variants: Mapped[list[str]] = mapped_column(
+        Computed("list_word_variants(word)", persisted=True)
+    )
 
 
 class ParkSource(Base):

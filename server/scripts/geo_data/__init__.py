@@ -1,0 +1,1 @@
+"""Builds the files in rollcall/geo/data from Natural Earth and GeoNames."""

@@ -1,0 +1,29 @@
+"""Rebuild rollcall/geo/data: python -m scripts.geo_data NATURAL_EARTH_DIRECTORY CITIES500_FILE"""
+
+import argparse
+from pathlib import Path
+
+from rollcall.geo.layers import write_layer
+from rollcall.geo.localities import write_localities
+
+from .basemap import build_basemap_layers
+from .localities import build_localities
+from .states import build_state_layer
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument(
+        "natural_earth_directory", type=Path, help="holds the 10m shapefiles, at any depth"
+    )
+    parser.add_argument("cities_file", type=Path, help="cities500.txt from GeoNames")
+    arguments = parser.parse_args()
+
+    write_layer("states", build_state_layer(arguments.natural_earth_directory))
+    write_localities(build_localities(arguments.cities_file))
+    for name, layer in build_basemap_layers(arguments.natural_earth_directory).items():
+        write_layer(name, layer)
+
+
+if __name__ == "__main__":
+    main()

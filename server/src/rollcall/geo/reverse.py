@@ -1,0 +1,48 @@
+"""Reverse geocoding from the bundled data, without a database or a network call."""
+
+from dataclasses import dataclass
+
+from tzfpy import get_tz
+
+from rollcall.geo.localities import Locality, get_gazetteer
+from rollcall.geo.states import StateShape, find_state
+
+
+@dataclass(frozen=True)
+class Address:
+    """Where a point is. `locality` is the nearest named place, which may be a district."""
+
+    state: StateShape
+    city: Locality | None
+    locality: Locality | None
+    time_zone: str
+
+    @property
+    def country(self) -> str:
+        return self.state.country
+
+    @property
+    def park_fields(self) -> dict[str, str | int | None]:
+        """The values of a park's columns that follow from its position."""
+        return {
+            "country": self.country,
+            "state_id": self.state.id,
+            "city_id": self.city.id if self.city else None,
+            "time_zone": self.time_zone,
+        }
+
+
+def reverse_geocode(lat: float, lng: float) -> Address | None:
+    """Return the address of the point, or None on the open sea."""
+    state = find_state(lat, lng)
+    if state is None:
+        return None
+    gazetteer = get_gazetteer()
+    index = gazetteer.indexes_by_state_id.get(state.id)
+    enclosing = index.find_enclosing(lat, lng) if index else None
+    return Address(
+        state=state,
+        city=gazetteer.cities_by_id[enclosing.city_id] if enclosing else None,
+        locality=index.find_nearest(lat, lng) if index else None,
+        time_zone=get_tz(lng, lat),
+    )

@@ -1,0 +1,83 @@
+from sqlalchemy import func, select, tuple_
+
+from rollcall.core.database import db, fetch_rows
+from rollcall.core.errors import ApiError, InvalidFieldError
+from rollcall.core.pagination import CursorCodec
+from rollcall.geo.columns import build_state_column
+from rollcall.geo.reverse import Address, reverse_geocode
+from rollcall.geo.schemas import (
+    CitiesQuery,
+    CityName,
+    CityPage,
+    ReverseGeocodeResult,
+    StateList,
+    StateName,
+)
+from rollcall.models.geo import City, State
+from rollcall.search.terms import SEARCH_QUERY, resolve_search
+
+CITY_CURSOR = CursorCodec(tuple[int, int])
+
+
+def require_address(lat: float, lng: float) -> Address:
+    address = reverse_geocode(lat, lng)
+    if address is None:
+        raise ApiError(404, "no_land_here", "The position is not in or near any country")
+    return address
+
+
+def describe_point(lat: float, lng: float) -> ReverseGeocodeResult:
+    address = require_address(lat, lng)
+    return ReverseGeocodeResult(
+        country=address.country,
+        state=StateName(id=address.state.id, name=address.state.name),
+        city=CityName(id=address.city.id, name=address.city.name) if address.city else None,
+        time_zone=address.time_zone,
+    )
+
+
+def list_states(country: str) -> StateList:
+    statement = (
+        select(State.id, State.name)
+        .where(State.country == country)
+        .order_by(func.fold_text(State.name))
+    )
+    return StateList.model_validate({"items": fetch_rows(statement)})
+
+
+def list_cities(query: CitiesQuery) -> CityPage:
+    columns = (City.id, City.name, City.country, City.lat, City.lng, City.population)
+    statement = (
+        select(*columns, build_state_column(City.state_id))
+        .order_by(City.population.desc(), City.id.desc())
+        .limit(query.limit + 1)
+    )
+    if query.country:
+        statement = statement.where(City.country == query.country)
+    if query.state_id:
+        statement = statement.where(City.state_id == query.state_id)
+    if query.cursor:
+        statement = statement.where(
+            tuple_(City.population, City.id) < CITY_CURSOR.decode(query.cursor)
+        )
+    if search := resolve_search(query.query, corrects_typos=False):
+        statement = statement.where(City.search_vector.bool_op("@@")(SEARCH_QUERY))
+    rows = fetch_rows(statement, {"search": search.query} if search else None)
+    items, cursor = CITY_CURSOR.split_page(
+        rows, query.limit, lambda row: (row["population"], row["id"])
+    )
+    return CityPage.model_validate({"items": items, "next_cursor": cursor})
+
+
+def validate_place(country: str, state_id: str | None, city_id: int | None) -> str | None:
+    """Check that the state and city lie in `country`. Return the state, which a city implies."""
+    if city_id is not None:
+        city = db.get(City, city_id)
+        if city is None or city.country != country:
+            raise InvalidFieldError("cityId", f"no such city in {country}")
+        return city.state_id
+    if state_id is not None:
+        state = db.get(State, state_id)
+        if state is None or state.country != country:
+            raise InvalidFieldError("stateId", f"no such state in {country}")
+    return state_id
