@@ -1,0 +1,19 @@
+"""The API as `npm run dev` and the end-to-end tests serve it."""
+
+from flask_cors import CORS
+from flask_openapi import OpenAPI
+
+from rollcall import app as production
+
+PREVIEW_ORIGIN = r"^http://(localhost|127\.0\.0\.1):\d+$"
+
+
+def create_app() -> OpenAPI:
+    app = production.create_app()
+    CORS(
+        app,
+        origins=PREVIEW_ORIGIN,
+        expose_headers=["Retry-After", "Content-Disposition"],
+        max_age=3600,
+    )
+    return app

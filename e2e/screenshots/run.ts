@@ -1,0 +1,50 @@
+/** `npm run screenshots -- [PATTERN...] [--theme dark,light] [--size small,medium,large] [--sheet]` */
+import { spawnSync } from 'node:child_process';
+import { mkdirSync, readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { exitWithMessage } from '../../dev/stack/exitWithMessage';
+import { writeContactSheets } from './contactSheets';
+import { SCREENSHOT_DIRECTORY, THEMES, VIEWPORTS } from './variants';
+
+function parseChoices(option: string, value: string | undefined, choices: readonly string[]) {
+  const selected = value?.split(',') ?? choices;
+  if (!selected.every((choice) => choices.includes(choice))) {
+    exitWithMessage(`--${option} must be a list of ${choices.join(',')}; received "${value}".`);
+  }
+  return selected;
+}
+
+function listScreenshotsSince(startTime: number): string[] {
+  return readdirSync(SCREENSHOT_DIRECTORY, { recursive: true, encoding: 'utf8' })
+    .filter((name) => name.endsWith('.png'))
+    .map((name) => ({ name, time: statSync(path.join(SCREENSHOT_DIRECTORY, name)).mtimeMs }))
+    .filter(({ time }) => time >= startTime)
+    .sort((first, second) => first.time - second.time)
+    .map(({ name }) => path.join(SCREENSHOT_DIRECTORY, name));
+}
+
+async function takeScreenshots(): Promise<void> {
+  const { values, positionals: patterns } = parseArgs({
+    allowPositionals: true,
+    options: { theme: { type: 'string' }, size: { type: 'string' }, sheet: { type: 'boolean' } },
+  });
+  const themes = parseChoices('theme', values.theme, THEMES);
+  const sizes = parseChoices('size', values.size, Object.keys(VIEWPORTS));
+  const variants = sizes.flatMap((size) => themes.map((theme) => ({ theme, size })));
+
+  mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
+  const startTime = Date.now();
+  const { status } = spawnSync(
+    'playwright',
+    ['test', '--config', 'e2e', '--project', 'scenes', '--grep', patterns.join('|') || '.'],
+    { env: { ...process.env, SCREENSHOT_VARIANTS: JSON.stringify(variants) }, stdio: 'inherit' },
+  );
+  process.exitCode = status ?? 1;
+
+  const imagePaths = listScreenshotsSince(startTime);
+  console.log(`Wrote ${imagePaths.length} screenshots to ${SCREENSHOT_DIRECTORY}`);
+  if (values.sheet) console.log((await writeContactSheets(imagePaths)).join('\n'));
+}
+
+takeScreenshots();

@@ -1,0 +1,25 @@
+import { LOOPBACK_ADDRESS } from '../../dev/stack/environment';
+import { PYTHON } from '../../dev/stack/paths';
+import { TEST_PORTS } from '../../dev/stack/ports';
+import { OIDC_ISSUER } from './settings';
+
+/** The servers that hold no test data, and so can stay up between runs. */
+export const SHARED_SERVERS = [
+  {
+    name: 'bundler',
+    // Without development mode a page loads faster, and no overlay covers a screenshot.
+    command: `npx expo start dev/preview --no-dev --host localhost --port ${TEST_PORTS.bundler}`,
+    port: TEST_PORTS.bundler,
+  },
+  {
+    name: 'sign-in',
+    command: 'node --import tsx dev/oidc/start.ts',
+    env: { OIDC_ISSUER },
+    port: TEST_PORTS.oidc,
+  },
+  {
+    name: 'mail',
+    command: `${PYTHON} -m aiosmtpd --nosetuid --listen ${LOOPBACK_ADDRESS}:${TEST_PORTS.smtp}`,
+    port: TEST_PORTS.smtp,
+  },
+];
