@@ -1,7 +1,9 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { ParkDetailScreen } from '@/screens/explore/ParkDetailScreen';
+import { SavedParksScreen } from '@/screens/explore/SavedParksScreen';
 import { Stack } from './Stack';
 
-export const ExploreScreen = () => null;
+export { ExploreScreen } from '@/screens/explore/ExploreScreen';
 
 export type ExploreTabParamList = { Explore: undefined };
 
@@ -15,4 +17,9 @@ export const exploreLinks: PathConfigMap<ExploreParamList> = {
   SavedParks: 'saved-parks',
 };
 
-export const exploreScreens = <Stack.Group>{null}</Stack.Group>;
+export const exploreScreens = (
+  <Stack.Group>
+    <Stack.Screen name="ParkDetail" component={ParkDetailScreen} />
+    <Stack.Screen name="SavedParks" component={SavedParksScreen} />
+  </Stack.Group>
+);

@@ -3,6 +3,7 @@ import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants';
+import { useFormat } from '@/hooks/useFormat';
 import { applyOpacity, createThemedStyles } from '@/lib/theme';
 
 interface ParkPinProps {
@@ -21,13 +22,14 @@ export function ParkPin({ isVisited = false, isSelected = false }: ParkPinProps)
   );
 }
 
-export function ClusterPin({ countText }: { countText: string }) {
+export function ClusterPin({ parkCount }: { parkCount: number }) {
+  const { formatNumber } = useFormat();
   const styles = useStyles();
   return (
     <View style={styles.target}>
       <View style={[styles.disc, styles.cluster]}>
         <Text variant="control" color="onAccent" allowFontScaling={false} numberOfLines={1}>
-          {countText}
+          {formatNumber(parkCount)}
         </Text>
       </View>
     </View>

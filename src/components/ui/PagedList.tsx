@@ -25,7 +25,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   /** Omit it for items that need no loading. */
   query?: ListQuery;
   items: readonly Item[];
-  empty: ReactElement;
+  empty?: ReactElement;
   skeleton?: ReactElement;
   /** Scrolls with the items, above them. */
   header?: ReactNode;

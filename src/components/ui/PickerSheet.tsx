@@ -1,7 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants';
+import { filterByLabel } from '@/lib/format/filterByLabel';
 import { Icon } from './Icon';
 import { Divider, ListRow } from './ListRow';
 import { type ListQuery, PagedList } from './PagedList';
@@ -20,7 +22,7 @@ export interface PickerOption<Value> {
   detail?: string;
 }
 
-interface PickerSheetProps<Value> extends Pick<SheetProps, 'visible' | 'onClose' | 'title'> {
+export interface PickerSheetProps<Value> extends Pick<SheetProps, 'visible' | 'onClose' | 'title'> {
   searchText: string;
   onSearchTextChange: (text: string) => void;
   /** The options that match `searchText`. */
@@ -93,6 +95,27 @@ export function PickerSheet<Value>({
         )}
       />
     </Sheet>
+  );
+}
+
+/** A `PickerSheet` that receives all its `options` and searches them on the device. */
+export function LocalPickerSheet<Value>({
+  options,
+  onClose,
+  ...picker
+}: Omit<PickerSheetProps<Value>, 'searchText' | 'onSearchTextChange'>) {
+  const [searchText, setSearchText] = useState('');
+  return (
+    <PickerSheet
+      {...picker}
+      options={filterByLabel(options, searchText)}
+      searchText={searchText}
+      onSearchTextChange={setSearchText}
+      onClose={() => {
+        setSearchText('');
+        onClose();
+      }}
+    />
   );
 }
 

@@ -20,7 +20,7 @@ export { Icon, type IconComponent } from './Icon';
 export { IconButton } from './IconButton';
 export { DividedList, Divider, ListGroup, ListRow } from './ListRow';
 export { type ListQuery, PagedList } from './PagedList';
-export { type PickerOption, PickerSheet } from './PickerSheet';
+export { LocalPickerSheet, type PickerOption, PickerSheet } from './PickerSheet';
 export { ProBadge } from './ProBadge';
 export { ProgressBar } from './ProgressBar';
 export { FormScreen, Screen } from './Screen';

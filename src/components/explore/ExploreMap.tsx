@@ -1,0 +1,104 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PositionDot } from '@/components/map/MapPin';
+import { MyLocationButton } from '@/components/map/MyLocationButton';
+import { Banner, ErrorState, FillContext, SkeletonCards } from '@/components/ui';
+import { spacing } from '@/constants';
+import { usePark } from '@/hooks/explore/usePark';
+import { useParkPins } from '@/hooks/explore/useParkPins';
+import { useTargetRegion } from '@/hooks/explore/useTargetRegion';
+import { useLocation } from '@/hooks/useLocation';
+import type { ParkPin } from '@/lib/api/parks';
+import { useDependencies } from '@/lib/dependencies';
+import type { MapMarker } from '@/lib/device/mapView';
+import { createRegion, type Region, spans } from '@/lib/geo/region';
+import { type ParkFilters, toFilterQuery } from '@/lib/parks/filters';
+import { createPinMarker } from './createPinMarker';
+import { ParkCard } from './ParkCard';
+
+const CLUSTER_ZOOM_FACTOR = 4;
+
+function SelectedPark({ parkId }: { parkId: string }) {
+  const { data: park, error, refetch } = usePark(parkId);
+  const { position } = useLocation();
+  if (park) {
+    return <ParkCard park={park} origin={position} />;
+  }
+  return error ? (
+    <ErrorState compact error={error} onRetry={refetch} />
+  ) : (
+    <SkeletonCards count={1} />
+  );
+}
+
+interface ExploreMapProps {
+  filters: ParkFilters;
+  query: string;
+}
+
+export const ExploreMap = memo(function ExploreMap({ filters, query }: ExploreMapProps) {
+  const { t } = useTranslation('explore');
+  const { MapView } = useDependencies();
+  const { position } = useLocation();
+  const [targetRegion, moveTo] = useTargetRegion(filters.place);
+  const [visibleRegion, setVisibleRegion] = useState<Region | null>(null);
+  const [selectedParkId, setSelectedParkId] = useState<string | null>(null);
+  const region = visibleRegion ?? targetRegion;
+  const { pins, isEmpty, error, refetch } = useParkPins(region, toFilterQuery(filters, query));
+
+  function pressPin(pin: ParkPin) {
+    setSelectedParkId(pin.parkId);
+    if (pin.parkId === null) {
+      moveTo(createRegion(pin, region.lngSpan / CLUSTER_ZOOM_FACTOR));
+    }
+  }
+
+  const markers: MapMarker[] = pins.map((pin) => ({
+    ...createPinMarker(pin, pin.parkId === selectedParkId, t),
+    onPress: () => pressPin(pin),
+  }));
+  if (position) {
+    const { lat, lng } = position;
+    markers.push({ key: 'position', lat, lng, label: t('map.position'), content: <PositionDot /> });
+  }
+  // A filter change or a pan can remove the selected pin, and its card goes with it.
+  const selectedPinId = pins.find(({ parkId }) => parkId === selectedParkId)?.parkId;
+
+  return (
+    <>
+      <MapView
+        label={t('map.label')}
+        targetRegion={targetRegion}
+        markers={markers}
+        onRegionChange={setVisibleRegion}
+        onPress={() => setSelectedParkId(null)}
+      />
+      <View style={styles.overlay}>
+        <View style={styles.locate}>
+          <MyLocationButton
+            onLocate={(located) => moveTo(createRegion(located, spans.neighbourhood))}
+          />
+        </View>
+        <FillContext value="floating">
+          {error && <ErrorState compact error={error} onRetry={refetch} />}
+          {isEmpty && <Banner message={t('map.empty')} />}
+          {selectedPinId && <SelectedPark parkId={selectedPinId} />}
+        </FillContext>
+      </View>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    // Leaves the map provider's attribution uncovered.
+    bottom: spacing.xxl,
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  locate: { alignSelf: 'flex-end' },
+});

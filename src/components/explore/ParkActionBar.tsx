@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { ActionBar, Button, IconButton, Row, useToast } from '@/components/ui';
+import type { ParkDetail } from '@/lib/api/parks';
+import { getDirectionsUrl } from '@/lib/parks/links';
+
+export function ParkActionBar({ park }: { park: ParkDetail }) {
+  const { t } = useTranslation('explore');
+  const navigation = useNavigation();
+  const showToast = useToast();
+
+  function openDirections() {
+    Linking.openURL(getDirectionsUrl(park)).catch(() =>
+      showToast(t('detail.directionsFailed'), 'error'),
+    );
+  }
+
+  return (
+    <ActionBar>
+      <Row gap="md">
+        <IconButton
+          icon={Navigation}
+          label={t('detail.directions')}
+          shape="square"
+          size={56}
+          onPress={openDirections}
+        />
+        <Button
+          label={t('detail.checkIn')}
+          icon={MapPinCheck}
+          disabled={park.status !== 'approved'}
+          onPress={() => navigation.navigate('CheckIn', { parkId: park.id })}
+          style={{ flex: 1 }}
+        />
+      </Row>
+    </ActionBar>
+  );
+}

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Card, Icon, Row, Stack, Tag, Text } from '@/components/ui';
+import { radius, spacing } from '@/constants';
+import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
+import { useFormat } from '@/hooks/useFormat';
+import type { Park } from '@/lib/api/parks';
+import { type Coordinates, getDistanceMeters } from '@/lib/geo/distance';
+import { createThemedStyles } from '@/lib/theme';
+import { ParkCover } from './ParkCover';
+import { RatingSummary } from './RatingSummary';
+
+const MAX_TAG_COUNT = 3;
+const MAX_THUMBNAIL_SIZE = 88;
+const THUMBNAIL_WIDTH_RATIO = 0.226;
+
+function getTagLabels(park: Park, t: TFunction<'explore'>): string[] {
+  const labels = [
+    ...park.features.map((feature) => t(`features.${feature}`)),
+    park.admission === 'free' && t('admissions.free'),
+    park.kidFriendly && t('filters.chips.kidFriendly'),
+    park.surface && t(`surfaces.${park.surface}`),
+    park.indoor && t('filters.chips.indoor'),
+    park.lit && t('filters.chips.lit'),
+  ];
+  return labels.filter((label) => typeof label === 'string').slice(0, MAX_TAG_COUNT);
+}
+
+function Thumbnail({ park }: { park: Park }) {
+  const { t } = useTranslation('explore');
+  const styles = useStyles();
+  const size = Math.min(useWindowDimensions().width * THUMBNAIL_WIDTH_RATIO, MAX_THUMBNAIL_SIZE);
+  return (
+    <View style={[styles.thumbnail, { width: size, height: size }]}>
+      <ParkCover park={park} style={styles.cover} />
+      {park.visited && (
+        <View role="img" aria-label={t('card.visited')} style={styles.visitedMark}>
+          <Icon icon={Check} size={14} color="onAccent" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface ParkCardProps {
+  park: Park;
+  /** The distance is shown from here. */
+  origin?: Coordinates;
+}
+
+/** A park's summary, which opens Park Detail. */
+export const ParkCard = memo(function ParkCard({ park, origin }: ParkCardProps) {
+  const { t } = useTranslation('explore');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { formatDistance } = useFormat();
+  const formatPlace = useFormatPlace();
+  const tagLabels = getTagLabels(park, t);
+  return (
+    <Card
+      testID="park-card"
+      style={styles.card}
+      onPress={() => navigation.navigate('ParkDetail', { parkId: park.id })}
+    >
+      <Thumbnail park={park} />
+      <Stack flex gap="xxs">
+        <Text variant="subheading" numberOfLines={2} style={styles.name}>
+          {park.name}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {origin && (
+            <>
+              <Text variant="captionStrong">{formatDistance(getDistanceMeters(origin, park))}</Text>
+              {' · '}
+            </>
+          )}
+          {formatPlace(park)}
+        </Text>
+        <Row wrap style={styles.status}>
+          {park.avgRating === null ? (
+            <Text variant="caption" color="textSecondary">
+              {t('card.noReviews')}
+            </Text>
+          ) : (
+            <RatingSummary park={park} />
+          )}
+        </Row>
+        {tagLabels.length > 0 && (
+          <Row wrap gap="xs" style={styles.tags}>
+            {tagLabels.map((label) => (
+              <Tag key={label} label={label} />
+            ))}
+          </Row>
+        )}
+      </Stack>
+    </Card>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: spacing.md },
+  thumbnail: { alignSelf: 'flex-start', overflow: 'hidden', borderRadius: radius.thumbnail },
+  cover: { flex: 1 },
+  visitedMark: {
+    position: 'absolute',
+    top: 6,
+    left: 6,
+    padding: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+  name: { fontSize: 16, lineHeight: 21 },
+  status: { rowGap: 0 },
+  tags: { marginTop: spacing.xxs },
+}));

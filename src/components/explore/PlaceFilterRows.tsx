@@ -1,0 +1,104 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DividedList, Divider, Icon, Text, Touchable } from '@/components/ui';
+import { spacing } from '@/constants';
+import { useCountryFacets, useStateFacets } from '@/hooks/explore/useFacets';
+import { useFormat } from '@/hooks/useFormat';
+import type { Place } from '@/lib/parks/filters';
+import { CityFacetPicker, CountryFacetPicker, StateFacetPicker } from './PlacePickers';
+
+type Level = 'country' | 'state' | 'city';
+
+interface LevelRowProps {
+  level: Level;
+  name?: string;
+  parkCount?: number;
+  disabled?: boolean;
+  onOpen: (level: Level) => void;
+}
+
+function LevelRow({ level, name, parkCount, disabled, onOpen }: LevelRowProps) {
+  const { t } = useTranslation('explore');
+  const { formatNumber } = useFormat();
+  const value = name ?? t('places.any');
+  return (
+    <Touchable
+      aria-label={`${t(`places.${level}`)}, ${value}`}
+      disabled={disabled}
+      onPress={() => onOpen(level)}
+      style={styles.row}
+    >
+      <Text color="textSecondary" style={styles.level}>
+        {t(`places.${level}`)}
+      </Text>
+      <Text variant="bodyStrong" style={styles.value}>
+        {value}
+      </Text>
+      {parkCount !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {formatNumber(parkCount)}
+        </Text>
+      )}
+      <Icon icon={ChevronRight} size={18} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+interface PlaceFilterRowsProps {
+  place: Place | null;
+  onChange: (place: Place | null) => void;
+}
+
+export function PlaceFilterRows({ place, onChange }: PlaceFilterRowsProps) {
+  const { formatCountry } = useFormat();
+  const [openLevel, setOpenLevel] = useState<Level | null>(null);
+  const country = useCountryFacets().data?.items.find((facet) => facet.country === place?.country);
+  const state = useStateFacets(place?.country).data?.items.find(
+    ({ id }) => id === place?.state?.id,
+  );
+  const picker = { onChange, onClose: () => setOpenLevel(null) };
+  return (
+    <View>
+      <Divider />
+      <DividedList>
+        <LevelRow
+          level="country"
+          name={place ? formatCountry(place.country) : undefined}
+          parkCount={country?.parkCount}
+          onOpen={setOpenLevel}
+        />
+        <LevelRow
+          level="state"
+          name={place?.state?.name}
+          parkCount={state?.parkCount}
+          disabled={!place}
+          onOpen={setOpenLevel}
+        />
+        <LevelRow
+          level="city"
+          name={place?.city?.name}
+          parkCount={place?.city?.parkCount}
+          disabled={!place}
+          onOpen={setOpenLevel}
+        />
+      </DividedList>
+      {openLevel === 'country' && <CountryFacetPicker {...picker} place={place} />}
+      {openLevel === 'state' && place && <StateFacetPicker {...picker} place={place} />}
+      {openLevel === 'city' && place && <CityFacetPicker {...picker} place={place} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  level: { minWidth: 64 },
+  value: { flex: 1 },
+});

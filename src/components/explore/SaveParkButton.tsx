@@ -1,0 +1,30 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useTranslation } from 'react-i18next';
+import { IconButton, useToast } from '@/components/ui';
+import { useSetParkSaved } from '@/hooks/explore/useSavedParks';
+import type { ParkDetail } from '@/lib/api/parks';
+import { triggerHaptic } from '@/lib/haptics';
+import { getErrorMessage } from '@/lib/i18n/errorMessage';
+
+export function SaveParkButton({ park }: { park: ParkDetail }) {
+  const { t } = useTranslation('explore');
+  const showToast = useToast();
+  const setSaved = useSetParkSaved(park.id);
+
+  function toggleSaved() {
+    triggerHaptic('selection');
+    setSaved.mutate(!park.saved, {
+      onError: (error) => showToast(getErrorMessage(error), 'error'),
+    });
+  }
+
+  return (
+    <IconButton
+      icon={Bookmark}
+      label={park.saved ? t('detail.unsave') : t('detail.save')}
+      variant="overlay"
+      filled={park.saved}
+      onPress={toggleSaved}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { CityField } from './CityField';
+export { CountryField } from './CountryField';
+export { StateField } from './StateField';

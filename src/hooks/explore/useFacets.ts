@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { QueryOf } from '@/lib/api/types';
+import { parkQueryKeys } from './parkQueryKeys';
+import { useParkDirectory } from './useParkDirectory';
+
+const meta = { persist: false };
+
+/** The countries that have parks, with their counts. */
+export function useCountryFacets() {
+  const directory = useParkDirectory();
+  return useQuery({
+    queryKey: parkQueryKeys.facets('country', {}),
+    queryFn: ({ signal }) => directory.listCountryFacets({}, signal),
+    meta,
+  });
+}
+
+export function useStateFacets(country: string | undefined) {
+  const directory = useParkDirectory();
+  const query = { country: country ?? '' };
+  return useQuery({
+    queryKey: parkQueryKeys.facets('state', query),
+    queryFn: ({ signal }) => directory.listStateFacets(query, signal),
+    enabled: country !== undefined,
+    meta,
+  });
+}
+
+export function useCityFacets(
+  query: QueryOf<'/parks/facets/cities', 'get'>,
+  { enabled = true } = {},
+) {
+  const directory = useParkDirectory();
+  return usePagedQuery({
+    queryKey: parkQueryKeys.facets('city', query),
+    fetchPage: (cursor, signal) => directory.listCityFacets({ ...query, cursor }, signal),
+    enabled,
+    keepPrevious: true,
+    meta,
+  });
+}

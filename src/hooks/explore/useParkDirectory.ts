@@ -1,0 +1,5 @@
+import { parksApi } from '@/lib/api/parks';
+
+export function useParkDirectory() {
+  return parksApi;
+}

@@ -1,0 +1,48 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useLocation } from '@/hooks/useLocation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { ParkFilterQuery } from '@/lib/api/parks';
+import { parkQueryKeys } from './parkQueryKeys';
+import { useParkDirectory } from './useParkDirectory';
+
+/** About 11 m, so that most GPS jitter leaves the query key unchanged. */
+const ORIGIN_DECIMAL_COUNT = 4;
+
+function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(ORIGIN_DECIMAL_COUNT));
+}
+
+/** The parks that match `filterQuery`: nearest first, or by name without a position. */
+export function useParkList(
+  filterQuery: ParkFilterQuery & { unknownOnly?: boolean },
+  { enabled = true, keepPrevious = false } = {},
+) {
+  const directory = useParkDirectory();
+  const { position, isLocating } = useLocation();
+  const origin = position && { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) };
+  const query = { ...filterQuery, ...origin };
+  return usePagedQuery({
+    queryKey: parkQueryKeys.list(query),
+    fetchPage: (cursor, signal) => directory.listParks({ ...query, cursor }, signal),
+    enabled: enabled && !isLocating,
+    keepPrevious,
+    meta: { persist: !query.query },
+  });
+}
+
+/** The nearest parks with no filter applied; empty without a position. */
+export function useNearestParks() {
+  const hasPosition = useLocation().position !== undefined;
+  return useParkList({}, { enabled: hasPosition }).items;
+}
+
+export function useParkCount(filterQuery: ParkFilterQuery, { enabled = true } = {}) {
+  const directory = useParkDirectory();
+  return useQuery({
+    queryKey: parkQueryKeys.count(filterQuery),
+    queryFn: ({ signal }) => directory.countParks(filterQuery, signal),
+    enabled,
+    placeholderData: keepPreviousData,
+    meta: { persist: false },
+  });
+}

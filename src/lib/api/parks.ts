@@ -1,0 +1,30 @@
+import { api } from './client';
+import type { QueryOf, Schemas } from './types';
+
+export type Park = Schemas['ParkSummary'];
+export type ParkDetail = Schemas['ParkDetail'];
+export type ParkPin = Schemas['ParkPin'];
+export type CityFacet = Schemas['CityFacet'];
+export type ParkFilterQuery = QueryOf<'/parks/count', 'get'>;
+
+export const parksApi = {
+  listParks: (query: QueryOf<'/parks', 'get'>, signal?: AbortSignal) =>
+    api.get('/parks', { query, signal }),
+  countParks: (query: ParkFilterQuery, signal?: AbortSignal) =>
+    api.get('/parks/count', { query, signal }),
+  listPins: (query: QueryOf<'/parks/pins', 'get'>, signal?: AbortSignal) =>
+    api.get('/parks/pins', { query, signal }),
+  listCountryFacets: (query: QueryOf<'/parks/facets/countries', 'get'>, signal?: AbortSignal) =>
+    api.get('/parks/facets/countries', { query, signal }),
+  listStateFacets: (query: QueryOf<'/parks/facets/states', 'get'>, signal?: AbortSignal) =>
+    api.get('/parks/facets/states', { query, signal }),
+  listCityFacets: (query: QueryOf<'/parks/facets/cities', 'get'>, signal?: AbortSignal) =>
+    api.get('/parks/facets/cities', { query, signal }),
+  getPark: (parkId: string, signal?: AbortSignal) =>
+    api.get('/parks/{park_id}', { path: { park_id: parkId }, signal }),
+  listSavedParks: (cursor: string | undefined, signal?: AbortSignal) =>
+    api.get('/saved-parks', { query: { cursor }, signal }),
+  savePark: (parkId: string) => api.put('/saved-parks/{park_id}', { path: { park_id: parkId } }),
+  unsavePark: (parkId: string) =>
+    api.delete('/saved-parks/{park_id}', { path: { park_id: parkId } }),
+};

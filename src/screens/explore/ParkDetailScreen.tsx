@@ -1,0 +1,100 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ParkActionBar } from '@/components/explore/ParkActionBar';
+import { ParkCover } from '@/components/explore/ParkCover';
+import { ParkDetailLayout } from '@/components/explore/ParkDetailLayout';
+import { ParkAmenities, ParkFacts } from '@/components/explore/ParkFacts';
+import { ParkHeading } from '@/components/explore/ParkHeading';
+import { ParkLocationSection } from '@/components/explore/ParkLocationSection';
+import { ParkMenu } from '@/components/explore/ParkMenu';
+import { SaveParkButton } from '@/components/explore/SaveParkButton';
+import { EmptyState, ErrorState, Screen, Skeleton, SkeletonGroup } from '@/components/ui';
+import { radius } from '@/constants';
+import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
+import { usePark } from '@/hooks/explore/usePark';
+import { useRecordParkView } from '@/hooks/explore/useRecentParks';
+import { hasErrorCode } from '@/lib/api/ApiError';
+import type { ParkDetail } from '@/lib/api/parks';
+import type { RootScreenProps } from '@/navigation/types';
+
+function LoadedPark({ park }: { park: ParkDetail }) {
+  const queryClient = useQueryClient();
+  useRecordParkView(park);
+  return (
+    <ParkDetailLayout
+      title={park.name}
+      renderHero={(height) => <ParkCover park={park} style={{ height }} />}
+      actions={
+        <>
+          <SaveParkButton park={park} />
+          <ParkMenu park={park} />
+        </>
+      }
+      footer={<ParkActionBar park={park} />}
+      // Each section's query key holds the park's id.
+      onRefresh={() =>
+        queryClient.invalidateQueries({
+          predicate: ({ queryHash }) => queryHash.includes(park.id),
+        })
+      }
+    >
+      <ParkHeading park={park} />
+      <ParkFacts park={park} />
+      <ParkAmenities park={park} />
+      <ParkLocationSection park={park} />
+    </ParkDetailLayout>
+  );
+}
+
+function LoadingPark() {
+  return (
+    <ParkDetailLayout renderHero={(height) => <Skeleton height={height} borderRadius={0} />}>
+      <SkeletonGroup>
+        <Skeleton width="70%" height={30} />
+        <Skeleton width="50%" />
+        <Skeleton height={60} borderRadius={radius.card} />
+        <Skeleton width="60%" height={38} borderRadius={radius.pill} />
+        <Skeleton height={96} borderRadius={radius.card} />
+      </SkeletonGroup>
+    </ParkDetailLayout>
+  );
+}
+
+export function ParkDetailScreen({ route, navigation }: RootScreenProps<'ParkDetail'>) {
+  const { t } = useTranslation('explore');
+  const openExplore = useOpenExplore();
+  const { parkId } = route.params;
+  const { data: park, error, refetch } = usePark(parkId);
+
+  // A merged park's id answers with the surviving park, whose id the sections then share.
+  useEffect(() => {
+    if (park && park.id !== parkId) navigation.setParams({ parkId: park.id });
+  }, [park, parkId, navigation]);
+
+  if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed')) {
+    return (
+      <Screen scroll title={t('detail.title')}>
+        <EmptyState
+          title={t('detail.missingTitle')}
+          message={t('detail.missingMessage')}
+          sky="rose"
+          terrain="bank"
+          actionLabel={t('saved.findPark')}
+          onAction={() => openExplore()}
+        />
+      </Screen>
+    );
+  }
+  if (park) {
+    return <LoadedPark park={park} />;
+  }
+  if (error) {
+    return (
+      <Screen scroll title={t('detail.title')}>
+        <ErrorState error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
+  return <LoadingPark />;
+}
