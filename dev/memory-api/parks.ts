@@ -103,17 +103,17 @@ export function mountParks(api: MemoryApi, parks: ParkDetail[]): void {
   api.on('get', '/parks/facets/cities', ({ query }) => createPage(selectCities(query), query));
   api.on('get', '/geo/states', ({ query }) => ({ items: selectStates(query.country) }));
   api.on('get', '/geo/cities', ({ query }) => createPage(selectCities(query), query));
-  api.on('get', '/parks/{park_id}', ({ path }) => findPark(path.park_id));
+  api.on('get', '/parks/{id}', ({ path }) => findPark(path.id));
   api.on('get', '/saved-parks', ({ query }) =>
     createPage(
       parks.filter(({ saved }) => saved),
       query,
     ),
   );
-  api.on('put', '/saved-parks/{park_id}', ({ path }) => {
-    findPark(path.park_id).saved = true;
+  api.on('put', '/saved-parks/{id}', ({ path }) => {
+    findPark(path.id).saved = true;
   });
-  api.on('delete', '/saved-parks/{park_id}', ({ path }) => {
-    findPark(path.park_id).saved = false;
+  api.on('delete', '/saved-parks/{id}', ({ path }) => {
+    findPark(path.id).saved = false;
   });
 }

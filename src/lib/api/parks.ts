@@ -21,10 +21,9 @@ export const parksApi = {
   listCityFacets: (query: QueryOf<'/parks/facets/cities', 'get'>, signal?: AbortSignal) =>
     api.get('/parks/facets/cities', { query, signal }),
   getPark: (parkId: string, signal?: AbortSignal) =>
-    api.get('/parks/{park_id}', { path: { park_id: parkId }, signal }),
+    api.get('/parks/{id}', { path: { id: parkId }, signal }),
   listSavedParks: (cursor: string | undefined, signal?: AbortSignal) =>
     api.get('/saved-parks', { query: { cursor }, signal }),
-  savePark: (parkId: string) => api.put('/saved-parks/{park_id}', { path: { park_id: parkId } }),
-  unsavePark: (parkId: string) =>
-    api.delete('/saved-parks/{park_id}', { path: { park_id: parkId } }),
+  savePark: (parkId: string) => api.put('/saved-parks/{id}', { path: { id: parkId } }),
+  unsavePark: (parkId: string) => api.delete('/saved-parks/{id}', { path: { id: parkId } }),
 };

@@ -9,7 +9,7 @@ export function createStoredAtom<Value>(storageKey: string, defaultValue: Value)
   const valueAtom = atom<Value | undefined>(undefined);
   valueAtom.onMount = (setValue) => {
     AsyncStorage.getItem(storageKey).then((json) =>
-      setValue((value) => value ?? (json === null ? defaultValue : JSON.parse(json))),
+      setValue((value?: Value) => value ?? (json === null ? defaultValue : JSON.parse(json))),
     );
   };
   return atom(
