@@ -13,12 +13,12 @@ from sqlalchemy import exists, select, update
 from dev.server.databases import DatabaseCluster, get_database_name, require_disposable_database
 from dev.server.records import get_or_create_rider
 from dev.server.seeds import seed_database
+from dev.server.templates import install_schema, restore_empty_database
 from rollcall.accounts.schemas import Handle
 from rollcall.accounts.tokens import create_token
 from rollcall.app import create_app
 from rollcall.core.database import db
 from rollcall.core.settings import get_settings
-from rollcall.migrations.cli import upgrade_database
 from rollcall.models.accounts import User
 
 commands = AppGroup()
@@ -39,10 +39,8 @@ def prepare_services() -> None:
 @commands.command("reset")
 def reset_database() -> None:
     """Replace the database with a freshly seeded one."""
-    database_url = get_settings().database_url
-    require_disposable_database(database_url)
-    DatabaseCluster(database_url).drop_database(get_database_name(database_url))
-    prepare_database()
+    restore_empty_database()
+    seed_database()
 
 
 @commands.command("token")
@@ -79,7 +77,7 @@ def migrate_database() -> None:
     cluster, name = DatabaseCluster(database_url), get_database_name(database_url)
     if not cluster.has_database(name):
         cluster.create_database(name)
-    upgrade_database()
+    install_schema()
 
 
 def prepare_database() -> None:

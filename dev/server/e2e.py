@@ -8,10 +8,9 @@ import time_machine
 from werkzeug.serving import make_server
 
 from dev.server.app import create_app
-from dev.server.e2e_routes import router
+from dev.server.e2e_routes import record_modification, router
 from dev.server.snapshot import Snapshot
 from rollcall.core.routing import register_routers
-from rollcall.core.settings import get_settings
 
 
 @click.command()
@@ -21,13 +20,12 @@ def serve_api(port: int, start_time: str) -> None:
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     app = create_app()
     register_routers(app, [router])
+    app.after_request(record_modification)
     app.extensions["celery"].conf.task_always_eager = True
     start_timestamp = datetime.fromisoformat(start_time).timestamp()
     with time_machine.travel(start_timestamp, tick=False) as clock:
         with app.app_context():
-            snapshot = Snapshot(get_settings())
-            snapshot.build_if_stale(start_time)
-        app.extensions.update(clock=clock, snapshot=snapshot)
+            app.extensions.update(clock=clock, snapshot=Snapshot())
         make_server("127.0.0.1", port, app, threaded=True).serve_forever()
 
 

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from flask import current_app
+from flask import Response, current_app, request
 
 from dev.server import records
 from rollcall.accounts.tokens import create_token
@@ -67,6 +67,14 @@ class TaskPath(RequestModel):
     name: str
 
 
+def record_modification(response: Response) -> Response:
+    """Most scenes only read, and the next test can then skip restoring the snapshot."""
+    is_read = request.method in ("GET", "OPTIONS")
+    if not is_read and request.path not in ("/dev/reset", "/dev/clock", "/dev/riders"):
+        current_app.extensions["snapshot"].is_modified = True
+    return response
+
+
 @router.post("/dev/reset", access=Access.PUBLIC)
 def restore_snapshot() -> None:
     current_app.extensions["snapshot"].restore()
@@ -80,6 +88,8 @@ def set_clock(body: ClockRequest) -> None:
 
 @router.post("/dev/riders", access=Access.PUBLIC)
 def get_or_create_rider(body: RiderRequest) -> Rider:
+    if records.find_rider(body.handle) is None:
+        current_app.extensions["snapshot"].is_modified = True
     user = records.get_or_create_rider(**body.model_dump())
     return Rider(id=user.id, handle=user.handle, token=create_token(user.id))
 

@@ -26,14 +26,17 @@ def get_home_park() -> Park:
     return db.scalars(select(Park).where(Park.name == HOME_PARK_NAME)).one()
 
 
+def find_rider(handle_or_subject: str) -> User | None:
+    login = handle_or_subject.lower()
+    return db.scalar(select(User).where((User.folded_handle == login) | (User.subject == login)))
+
+
 def get_or_create_rider(handle: str, *, is_pro: bool = False, **columns: Any) -> User:
-    """Find a rider by handle or by sign-in subject. The other arguments describe a new one."""
-    login = handle.lower()
-    if user := db.scalar(
-        select(User).where((User.folded_handle == login) | (User.subject == login))
-    ):
+    """The keyword arguments apply only to a new rider."""
+    if user := find_rider(handle):
         return user
 
+    login = handle.lower()
     defaults = {
         "id": uuid5(NAMESPACE_URL, f"rollcall:rider:{login}"),
         "issuer": get_settings().oidc_issuer,

@@ -1,28 +1,17 @@
 """A seeded copy of the database and the file store, which each end-to-end test starts from."""
 
-import hashlib
 import shutil
 from pathlib import Path
 from urllib.parse import urlparse
 from urllib.request import url2pathname
+from uuid import uuid4
 
-from flask import current_app
 from redis import Redis
 
-import rollcall
-from dev.server.databases import DatabaseCluster, get_database_name, require_disposable_database
+from dev.server import templates
 from dev.server.seeds import seed_database
-from rollcall.core.database import db
-from rollcall.core.settings import Settings
-from rollcall.migrations.cli import upgrade_database
-
-
-def hash_sources(*directories: Path) -> str:
-    digest = hashlib.sha256()
-    for directory in directories:
-        for path in sorted(directory.rglob("*.py")):
-            digest.update(path.read_bytes())
-    return digest.hexdigest()
+from rollcall.core.clock import get_now
+from rollcall.core.settings import get_settings
 
 
 def copy_directory(source: Path, destination: Path) -> None:
@@ -30,43 +19,34 @@ def copy_directory(source: Path, destination: Path) -> None:
     shutil.copytree(source, destination)
 
 
-def close_connections() -> None:
-    db.close()
-    for name in ("read_engine", "write_engine"):
-        current_app.extensions[name].dispose()
-
-
 class Snapshot:
-    def __init__(self, settings: Settings) -> None:
-        require_disposable_database(settings.database_url)
-        self.settings = settings
-        self.cluster = DatabaseCluster(settings.database_url)
-        self.database = get_database_name(settings.database_url)
-        self.template = f"{self.database}_template"
+    def __init__(self) -> None:
+        settings = get_settings()
+        self.is_modified = True
         self.storage = Path(url2pathname(urlparse(settings.storage_url).path))
-        self.storage_template = self.storage.with_suffix(".template")
+        self.storage_template = self.storage.with_suffix(".seeded")
+        source_hash = templates.hash_files(templates.PACKAGE_DIRECTORY, Path(__file__).parent)
+        version = f"{source_hash} {get_now()} {settings.oidc_issuer} {self.get_storage_id()}"
+        self.template = templates.get_or_build_template("seeded", version, self.build)
 
-    def build_if_stale(self, start_time: str) -> None:
-        """Seeding takes seconds, so the copy is kept until one of its inputs changes."""
-        source_hash = hash_sources(Path(rollcall.__file__).parent, Path(__file__).parent)
-        version = f"{source_hash} {start_time} {self.settings.oidc_issuer}"
-        if self.cluster.get_comment(self.template) == version and self.storage_template.exists():
-            return
-        self.cluster.drop_database(self.template)
-        self.cluster.drop_database(self.database)
-        self.cluster.create_database(self.database)
+    def get_storage_id(self) -> str:
+        """Changes when the stored files are deleted, which makes the seeded database stale."""
+        id_file = self.storage.with_suffix(".id")
+        if not self.storage_template.exists():
+            id_file.write_text(str(uuid4()))
+        return id_file.read_text()
+
+    def build(self) -> None:
+        templates.restore_empty_database()
         shutil.rmtree(self.storage)
         self.storage.mkdir()
-        upgrade_database()
         seed_database()
-        close_connections()
         copy_directory(self.storage, self.storage_template)
-        self.cluster.create_database(self.template, template=self.database)
-        self.cluster.set_comment(self.template, version)
+        self.is_modified = False
 
     def restore(self) -> None:
-        close_connections()
-        self.cluster.drop_database(self.database)
-        self.cluster.create_database(self.database, template=self.template)
-        copy_directory(self.storage_template, self.storage)
-        Redis.from_url(self.settings.redis_url).flushdb()
+        if self.is_modified:
+            templates.replace_database(self.template)
+            copy_directory(self.storage_template, self.storage)
+            Redis.from_url(get_settings().redis_url).flushdb()
+            self.is_modified = False
