@@ -1,6 +1,6 @@
 """Every badge, in display order. An id is permanent: `user_badges` rows refer to it."""
 
-from collections.abc import Iterable
+from collections.abc import Container, Iterable
 
 from rollcall.badges.schemas import BadgeCategory, BadgeCriteria, BadgeDef
 from rollcall.badges.schemas import BadgeMetric as Metric
@@ -62,3 +62,12 @@ BADGES_BY_ID = {
 def list_badges(badge_ids: Iterable[str]) -> list[BadgeDef]:
     """The definitions of `badge_ids`, in that order, without those that left the catalogue."""
     return [BADGES_BY_ID[badge_id] for badge_id in badge_ids if badge_id in BADGES_BY_ID]
+
+
+def list_rarest_first(badge_ids: Container[str]) -> list[BadgeDef]:
+    return [
+        badge
+        for rarity in reversed(Rarity)
+        for badge in BADGES_BY_ID.values()
+        if badge.rarity is rarity and badge.id in badge_ids
+    ]

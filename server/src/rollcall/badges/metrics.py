@@ -9,6 +9,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
+    Executable,
     Integer,
     Select,
     SQLColumnExpression,
@@ -108,13 +109,13 @@ METRICS = {
 
 
 @lru_cache(maxsize=256)
-def _select_values(metrics: frozenset[BadgeMetric]) -> Select[Any]:
+def _select_values(metrics: frozenset[BadgeMetric]) -> Executable:
     columns: list[ColumnElement[int]] = [METRICS[metric].value.label(metric) for metric in metrics]
     return select(*columns).select_from(User).where(User.id == bindparam("user_id"))
 
 
 @lru_cache(maxsize=256)
-def _select_raised_values(metrics: frozenset[BadgeMetric]) -> Select[Any]:
+def _select_raised_values(metrics: frozenset[BadgeMetric]) -> Executable:
     columns = [
         case((METRICS[metric].is_raised_by_session, METRICS[metric].value), else_=0).label(metric)
         for metric in metrics

@@ -6,9 +6,9 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, insert, select
 
-from rollcall.badges.catalogue import BADGES_BY_ID, list_badges
+from rollcall.badges.catalogue import BADGES_BY_ID, list_badges, list_rarest_first
 from rollcall.badges.metrics import compute_metrics
-from rollcall.badges.schemas import BadgeCollection, BadgeDef, BadgeRarity, BadgeStatus
+from rollcall.badges.schemas import BadgeCollection, BadgeDef, BadgeStatus
 from rollcall.core.clock import get_now
 from rollcall.core.database import db, fetch_rows
 from rollcall.core.errors import ApiError
@@ -66,12 +66,7 @@ def _build_showcase(
     pinned_badges = list_badges(pinned_ids)
     if not is_pro:
         return pinned_badges
-    return pinned_badges + [
-        badge
-        for rarity in reversed(BadgeRarity)
-        for badge in BADGES_BY_ID.values()
-        if badge.rarity is rarity and badge.id in unlocked_ids and badge.id not in pinned_ids
-    ]
+    return pinned_badges + list_rarest_first(set(unlocked_ids) - set(pinned_ids))
 
 
 def get_showcase(user_id: UUID, pinned_badge_ids: Sequence[str], is_pro: bool) -> list[BadgeDef]:
