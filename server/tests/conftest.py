@@ -15,9 +15,10 @@ from rollcall.app import create_app
 from rollcall.core.database import db
 from rollcall.core.rate_limits import limiter
 from rollcall.core.settings import Settings
+from rollcall.geo.loading import load_places
 from rollcall.migrations.cli import upgrade_database
 from rollcall.models.base import load_metadata
-from tests.factories import NOW, UserFactory
+from tests.factories import NOW, ParkFactory, UserFactory
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -123,3 +124,16 @@ def rider():
 @pytest.fixture
 def client(sign_in, rider):
     return sign_in(rider)
+
+
+@pytest.fixture
+def park():
+    return ParkFactory()
+
+
+@pytest.fixture(scope="session")
+def geo_data(app):
+    """The real states and cities of a few countries."""
+    with app.app_context():
+        load_places({"US", "MX", "ES", "GB"})
+        db.commit()

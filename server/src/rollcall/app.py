@@ -9,13 +9,16 @@ from rollcall.accounts.provider import init_provider
 from rollcall.core.database import init_database
 from rollcall.core.errors import build_validation_response, init_error_handlers
 from rollcall.core.jobs import init_celery
+from rollcall.core.mail import init_mail
 from rollcall.core.rate_limits import init_rate_limits
 from rollcall.core.request_log import init_request_log
-from rollcall.core.routing import register_routers
+from rollcall.core.routing import apply_route_body_limit, register_routers
 from rollcall.core.settings import Settings
 from rollcall.core.storage import init_storage
 from rollcall.features import import_feature_modules
 from rollcall.models.base import load_metadata
+from rollcall.realtime.events import init_event_publisher
+from rollcall.sessions.auto_close import close_overdue_session_of_viewer
 
 MAX_BODY_BYTES = 64 * 1024
 
@@ -45,8 +48,12 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
     init_error_handlers(app)
     init_database(app, settings.database_url)
     init_storage(app, settings.storage_url)
+    init_mail(app, settings)
     init_provider(app, settings)
+    init_event_publisher(app, settings.redis_url)
+    app.before_request(apply_route_body_limit)
     app.before_request(authenticate_request)
+    app.before_request(close_overdue_session_of_viewer)
     init_rate_limits(app, settings)
     Compress(app)
 

@@ -8,6 +8,7 @@ from flask_openapi import Info, OpenAPI
 from rollcall.core.errors import ErrorBody
 from rollcall.core.routing import register_routers
 from rollcall.features import import_feature_modules
+from rollcall.realtime.schemas import RealtimeEvents
 
 
 def build_openapi_document() -> dict[str, Any]:
@@ -22,6 +23,11 @@ def build_openapi_document() -> dict[str, Any]:
     app.openapi_version = "3.1.0"
     routers = [module.router for module in import_feature_modules("routes")]
     register_routers(app, routers, describe=True)
+    event_schema = RealtimeEvents.model_json_schema(
+        mode="serialization", ref_template="#/components/schemas/{model}"
+    )
+    schemas = app.api_doc["components"]["schemas"]
+    schemas.update({**event_schema.pop("$defs"), **schemas, "RealtimeEvents": event_schema})
     return app.api_doc
 
 

@@ -17,6 +17,11 @@ def get_history_start(viewer: Viewer) -> date:
     return date.min if viewer.is_pro else viewer.today - timedelta(days=FREE_HISTORY_DAYS - 1)
 
 
+def require_in_history(viewer: Viewer, local_date: date) -> None:
+    if local_date < get_history_start(viewer):
+        viewer.require_pro()
+
+
 def select_friend_ids(user_id: SQLColumnExpression[UUID] | UUID = VIEWER_ID) -> Select[UUID]:
     """A block ends a friendship, so no friend is blocked."""
     return select(Friendship.from_user_id).where(

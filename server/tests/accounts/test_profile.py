@@ -54,7 +54,7 @@ def test_home_city_implies_its_state(client):
 def test_home_city_in_another_country_is_refused(client):
     response = client.post("/profile", json={**PROFILE, "homeCityId": CityFactory(country="FR").id})
 
-    assert response.json["params"] == {"field": "homeCityId"}
+    assert response.json["params"] == {"field": "cityId"}
 
 
 def test_home_state_in_another_country_is_refused(client):
@@ -62,7 +62,7 @@ def test_home_state_in_another_country_is_refused(client):
 
     response = client.post("/profile", json={**PROFILE, "homeStateId": state.id})
 
-    assert response.json["params"] == {"field": "homeStateId"}
+    assert response.json["params"] == {"field": "stateId"}
 
 
 def test_time_zone_is_updated(client):

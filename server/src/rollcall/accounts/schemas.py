@@ -7,6 +7,7 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field
 
 from rollcall.core.schemas import CityId, CountryCode, RequestModel, ResponseModel, StateId
+from rollcall.geo.schemas import CityName, StateName
 from rollcall.models.accounts import Discipline
 
 _list_time_zones = cache(available_timezones)
@@ -52,16 +53,6 @@ class PreferencesRequest(RequestModel):
     is_on_leaderboards: bool | None = None
 
 
-class HomeState(ResponseModel):
-    id: str
-    name: str
-
-
-class HomeCity(ResponseModel):
-    id: int
-    name: str
-
-
 class Me(ResponseModel):
     """The signed-in user. `handle`, `discipline` and `homeCountry` are null until Profile Setup."""
 
@@ -69,8 +60,8 @@ class Me(ResponseModel):
     handle: str | None
     discipline: Discipline | None
     home_country: str | None
-    home_state: HomeState | None
-    home_city: HomeCity | None
+    home_state: StateName | None
+    home_city: CityName | None
     time_zone: str
     is_on_leaderboards: bool
     is_pro: bool

@@ -11,38 +11,31 @@ from rollcall.accounts.tokens import create_token
 from rollcall.core.clock import NOW
 from rollcall.core.database import db, fetch_row
 from rollcall.core.errors import ApiError, NotFoundError
+from rollcall.geo.columns import build_city_column, build_state_column
 from rollcall.models.accounts import AuthSession, User
 from rollcall.models.entitlements import EntitlementPeriod, build_is_pro
-from rollcall.models.geo import City, State
 from rollcall.progress.status import STREAK_STATUS_COLUMNS, get_streak_status
 
-SELECT_ME = (
-    select(
-        User.id,
-        User.handle,
-        User.discipline,
-        User.home_country,
-        User.home_state_id,
-        State.name.label("home_state_name"),
-        User.home_city_id,
-        City.name.label("home_city_name"),
-        User.is_on_leaderboards,
-        build_is_pro(User.id).label("is_pro"),
-        select(func.max(EntitlementPeriod.ends_at))
-        .where(EntitlementPeriod.user_id == User.id, EntitlementPeriod.ends_at > NOW)
-        .label("last_period_end"),
-        User.is_moderator,
-        User.created_at,
-        User.longest_streak,
-        User.total_sessions,
-        User.parks_visited,
-        User.pinned_badge_ids,
-        *STREAK_STATUS_COLUMNS,
-    )
-    .outerjoin(State, State.id == User.home_state_id)
-    .outerjoin(City, City.id == User.home_city_id)
-    .where(User.id == bindparam("user_id"))
-)
+SELECT_ME = select(
+    User.id,
+    User.handle,
+    User.discipline,
+    User.home_country,
+    build_state_column(User.home_state_id).label("home_state"),
+    build_city_column(User.home_city_id).label("home_city"),
+    User.is_on_leaderboards,
+    build_is_pro(User.id).label("is_pro"),
+    select(func.max(EntitlementPeriod.ends_at))
+    .where(EntitlementPeriod.user_id == User.id, EntitlementPeriod.ends_at > NOW)
+    .label("last_period_end"),
+    User.is_moderator,
+    User.created_at,
+    User.longest_streak,
+    User.total_sessions,
+    User.parks_visited,
+    User.pinned_badge_ids,
+    *STREAK_STATUS_COLUMNS,
+).where(User.id == bindparam("user_id"))
 
 
 def get_me(user_id: UUID) -> Me:
@@ -50,11 +43,8 @@ def get_me(user_id: UUID) -> Me:
     if row is None:
         raise NotFoundError("user", user_id)
     streak = get_streak_status(row)
-    state_id, city_id = row["home_state_id"], row["home_city_id"]
     return Me(
         **row,
-        home_state=state_id and {"id": state_id, "name": row["home_state_name"]},
-        home_city=city_id and {"id": city_id, "name": row["home_city_name"]},
         pro_until=row["last_period_end"] if row["is_pro"] else None,
         current_streak=streak.current_streak,
         freezes_available=streak.freezes_available,

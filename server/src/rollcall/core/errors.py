@@ -4,13 +4,13 @@ import logging
 import math
 import time
 
-from flask import Flask, Response
+from flask import Flask, Response, request
 from flask_limiter import RateLimitExceeded
 from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
 from sqlalchemy.exc import DataError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from rollcall.core.rate_limits import limiter
 from rollcall.core.schemas import ResponseModel
@@ -19,7 +19,7 @@ logger = logging.getLogger(__name__)
 
 ErrorParameter = str | int | float | bool
 
-HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "payload_too_large"}
+HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed"}
 
 
 class ErrorBody(ResponseModel):
@@ -74,6 +74,12 @@ def _handle_http_error(error: HTTPException) -> Response:
     return response
 
 
+def _handle_oversized_body(_error: RequestEntityTooLarge) -> Response:
+    max_bytes = request.max_content_length or 0
+    message = f"The request body exceeds {max_bytes} bytes"
+    return ApiError(413, "payload_too_large", message, max_bytes=max_bytes).to_response()
+
+
 def _handle_rate_limit(error: RateLimitExceeded) -> Response:
     reset_at = limiter.current_limit.reset_at if limiter.current_limit else 0
     return ApiError(
@@ -97,6 +103,7 @@ def _handle_unstorable_value(error: DataError) -> Response:
 def init_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, ApiError.to_response)
     app.register_error_handler(RateLimitExceeded, _handle_rate_limit)
+    app.register_error_handler(RequestEntityTooLarge, _handle_oversized_body)
     app.register_error_handler(HTTPException, _handle_http_error)
     app.register_error_handler(OperationalError, _handle_database_outage)
     app.register_error_handler(PoolTimeoutError, _handle_database_outage)

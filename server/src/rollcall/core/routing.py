@@ -34,6 +34,8 @@ class RouteOptions(TypedDict, total=False):
     max_age_seconds: int
     # The content type of a handler that returns a Flask Response.
     media_type: str
+    # Replaces the application's limit on the request body.
+    max_body_bytes: int
 
 
 @dataclass(frozen=True)
@@ -42,6 +44,7 @@ class Route:
     rule: str
     endpoint: str
     access: Access
+    max_body_bytes: int | None
     view: Callable[..., Response]
     responses: dict[str, Any]
 
@@ -93,6 +96,7 @@ class Router:
                     rule=rule,
                     endpoint=f"{self.name}_{handler.__name__}",
                     access=options.get("access", Access.RIDER),
+                    max_body_bytes=options.get("max_body_bytes"),
                     view=limiter.limit(limit)(view) if limit else view,
                     responses=_describe_responses(handler, options),
                 )
@@ -106,7 +110,7 @@ def register_routers(app: OpenAPI, routers: Iterable[Router], *, describe: bool 
     """Add the routes to `app`. `describe` also builds their OpenAPI operations, which is slow."""
     for router in routers:
         for route in router.routes:
-            app.extensions.setdefault("route_access", {})[route.endpoint] = route.access
+            app.extensions.setdefault("routes", {})[route.endpoint] = route
             getattr(app, route.method.lower())(
                 route.rule,
                 endpoint=route.endpoint,
@@ -118,9 +122,20 @@ def register_routers(app: OpenAPI, routers: Iterable[Router], *, describe: bool 
             )(route.view)
 
 
+def _find_route(endpoint: str | None) -> Route | None:
+    route: Route | None = current_app.extensions["routes"].get(endpoint)
+    return route
+
+
 def get_route_access(endpoint: str) -> Access:
-    access: Access = current_app.extensions["route_access"].get(endpoint, Access.RIDER)
-    return access
+    route = _find_route(endpoint)
+    return route.access if route else Access.RIDER
+
+
+def apply_route_body_limit() -> None:
+    route = _find_route(request.endpoint)
+    if route and route.max_body_bytes:
+        request.max_content_length = route.max_body_bytes
 
 
 def _build_response(result: BaseModel | Response | None) -> Response:

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal_column
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, literal_column
 
 
 def build_json_object(**columns: SQLColumnExpression[Any]) -> ColumnElement[Any]:
@@ -13,3 +13,8 @@ def build_json_object(**columns: SQLColumnExpression[Any]) -> ColumnElement[Any]
         for argument in (literal_column(f"'{key}'"), column)
     ]
     return func.json_build_object(*arguments)
+
+
+def build_array(single_column_select: Select[Any]) -> ColumnElement[Any]:
+    """`ARRAY(SELECT ...)`: keeps the subquery's order, and is empty, not null, without rows."""
+    return func.array(single_column_select.scalar_subquery())

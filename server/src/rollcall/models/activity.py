@@ -19,8 +19,7 @@ class ActivityItem(Base):
 
     __tablename__ = "activity_items"
     __table_args__ = (
-        Index(None, "actor_id", "created_at", "id"),
-        Index(None, "created_at", "id", postgresql_include=["actor_id"]),
+        Index(None, "actor_id", "created_at", "id", postgresql_include=["type"]),
         UniqueConstraint("badge_id", "actor_id"),
     )
 

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -35,7 +35,7 @@ class RideSession(Base):
             "user_id",
             "park_id",
             "started_at",
-            postgresql_include=["is_private"],
+            postgresql_include=["id", "is_private"],
             postgresql_where=text("ended_at IS NOT NULL"),
         ),
         Index(None, "user_id", "started_at"),
@@ -51,7 +51,10 @@ class RideSession(Base):
     local_date: Mapped[date]
     # True while `ended_at` is the 6-hour limit and not an end that the rider gave.
     is_auto_closed: Mapped[bool] = mapped_column(server_default="false")
+    # True once the app's end request was applied; a retry of it then changes nothing.
+    is_end_received: Mapped[bool] = mapped_column(server_default="false")
     notes: Mapped[str | None]
+    folded_notes: Mapped[str | None] = mapped_column(Computed("fold_text(notes)", persisted=True))
     trick_tags: Mapped[list[str]] = mapped_column(server_default="{}")
     is_private: Mapped[bool] = mapped_column(server_default="false")
     shares_photos_with_park: Mapped[bool] = mapped_column(server_default="false")

@@ -1,6 +1,7 @@
 """Stores a rider's counts and streaks, recomputed from all their completed sessions."""
 
 from datetime import UTC, date, datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -24,7 +25,11 @@ from rollcall.models.sessions import IS_COMPLETED, RideSession
 from rollcall.progress.streaks import compute_streaks
 
 USER_ID = bindparam("user_id", type_=User.id.type)
-IS_COUNTED = (RideSession.user_id == USER_ID) & IS_COMPLETED
+IS_COUNTED = (
+    (RideSession.user_id == USER_ID)
+    & IS_COMPLETED
+    & RideSession.id.is_distinct_from(bindparam("excluded_session_id"))
+)
 
 
 def _build_timestamp(column: SQLColumnExpression[datetime]) -> ColumnElement[float]:
@@ -101,23 +106,29 @@ def recompute_progress(user_id: UUID) -> User:
 
 
 def store_progress(locked_user: User) -> None:
-    history = db.execute(SELECT_HISTORY, {"user_id": locked_user.id}).one()
+    for column_name, value in compute_progress(locked_user.id).items():
+        setattr(locked_user, column_name, value)
+    db.flush()
+
+
+def compute_progress(user_id: UUID, excluded_session_id: UUID | None = None) -> dict[str, Any]:
+    """Return the values of User's progress columns, by column name."""
+    parameters = {"user_id": user_id, "excluded_session_id": excluded_session_id}
+    history = db.execute(SELECT_HISTORY, parameters).one()
     streaks = compute_streaks(
         zip(history.ordinals or [], history.first_starts or [], strict=True),
         list(zip(history.pro_starts or [], history.pro_ends or [], strict=True)),
     )
     reached_at = streaks.longest_streak_reached_at
-
-    locked_user.total_sessions = history.total_sessions
-    locked_user.total_sessions_reached_at = history.total_sessions_reached_at
-    locked_user.parks_visited = history.parks_visited
-    locked_user.parks_visited_reached_at = history.parks_visited_reached_at
-    locked_user.longest_streak = streaks.longest_streak
-    locked_user.longest_streak_reached_at = (
-        None if reached_at is None else datetime.fromtimestamp(reached_at, UTC)
-    )
-    locked_user.latest_streak = streaks.latest_streak
-    locked_user.last_session_date = streaks.last_session_date
-    locked_user.frozen_dates = streaks.frozen_dates
-    locked_user.freezes_spent_by_month = streaks.freezes_spent_by_month
-    db.flush()
+    return {
+        "total_sessions": history.total_sessions,
+        "total_sessions_reached_at": history.total_sessions_reached_at,
+        "parks_visited": history.parks_visited,
+        "parks_visited_reached_at": history.parks_visited_reached_at,
+        "longest_streak": streaks.longest_streak,
+        "longest_streak_reached_at": reached_at and datetime.fromtimestamp(reached_at, UTC),
+        "latest_streak": streaks.latest_streak,
+        "last_session_date": streaks.last_session_date,
+        "frozen_dates": streaks.frozen_dates,
+        "freezes_spent_by_month": streaks.freezes_spent_by_month,
+    }

@@ -35,3 +35,8 @@ def get_streak_status(row: Mapping[str, Any]) -> StreakStatus:
     missed_day_count = (today - last_session_date).days - 1 if last_session_date else 0
     can_continue = missed_day_count <= freezes_available
     return StreakStatus(row["latest_streak"] if can_continue else 0, freezes_available)
+
+
+def get_user_streak_status(user: User, is_pro: bool) -> StreakStatus:
+    row = {column.key: getattr(user, column.key) for column in STREAK_STATUS_COLUMNS}
+    return get_streak_status({**row, "is_pro": is_pro})

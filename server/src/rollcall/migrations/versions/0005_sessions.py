@@ -18,7 +18,14 @@ def upgrade() -> None:
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("local_date", sa.Date(), nullable=False),
         sa.Column("is_auto_closed", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("is_end_received", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column(
+            "folded_notes",
+            sa.Text(),
+            sa.Computed("fold_text(notes)", persisted=True),
+            nullable=True,
+        ),
         sa.Column("trick_tags", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
         sa.Column("is_private", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("shares_photos_with_park", sa.Boolean(), server_default="false", nullable=False),
@@ -59,7 +66,7 @@ def upgrade() -> None:
         "ride_sessions",
         ["user_id", "park_id", "started_at"],
         unique=False,
-        postgresql_include=["is_private"],
+        postgresql_include=["id", "is_private"],
         postgresql_where=sa.text("ended_at IS NOT NULL"),
     )
     op.create_index(

@@ -88,13 +88,7 @@ def upgrade() -> None:
         "activity_items",
         ["actor_id", "created_at", "id"],
         unique=False,
-    )
-    op.create_index(
-        op.f("ix_activity_items_created_at_id"),
-        "activity_items",
-        ["created_at", "id"],
-        unique=False,
-        postgresql_include=["actor_id"],
+        postgresql_include=["type"],
     )
     op.create_table(
         "cheers",

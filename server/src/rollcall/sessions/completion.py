@@ -1,0 +1,66 @@
+"""What follows when a session completes: progress, badges, feed items and the summary."""
+
+from datetime import datetime
+
+from sqlalchemy import bindparam, select
+
+from rollcall.badges.service import award_badges
+from rollcall.core.database import db
+from rollcall.feed.publishing import publish_badge, publish_session
+from rollcall.models.accounts import User
+from rollcall.models.entitlements import build_is_pro
+from rollcall.models.sessions import RideSession
+from rollcall.photos.service import update_session_photo_publication
+from rollcall.progress.service import store_progress
+from rollcall.progress.status import get_user_streak_status
+from rollcall.sessions.schemas import SessionOutcome
+
+SELECT_IS_PRO = select(build_is_pro(bindparam("user_id")))
+
+
+def complete_session(locked_user: User, session: RideSession, ended_at: datetime) -> None:
+    session.ended_at = ended_at
+    is_pro = bool(db.scalar(SELECT_IS_PRO, {"user_id": locked_user.id}))
+    previous_status = get_user_streak_status(locked_user, is_pro)
+    previous_frozen_dates = set(locked_user.frozen_dates)
+    previous_parks_visited = locked_user.parks_visited
+
+    store_progress(locked_user)
+    badge_ids = award_badges(locked_user, session.id)
+    status = get_user_streak_status(locked_user, is_pro)
+    session.outcome = SessionOutcome(
+        previous_streak=previous_status.current_streak,
+        current_streak=status.current_streak,
+        frozen_dates=sorted(set(locked_user.frozen_dates) - previous_frozen_dates),
+        freezes_available=status.freezes_available,
+        total_sessions=locked_user.total_sessions,
+        parks_visited=locked_user.parks_visited,
+        is_first_visit=locked_user.parks_visited > previous_parks_visited,
+        badge_ids=badge_ids,
+    ).model_dump(mode="json")
+
+    share_session(session)
+    _publish_badges(session, badge_ids, ended_at)
+
+
+def amend_session(locked_user: User, session: RideSession, ended_at: datetime) -> None:
+    """Replace an automatic end. The real end and its tricks may earn further badges."""
+    session.ended_at = ended_at
+    badge_ids = award_badges(locked_user, session.id)
+    if session.outcome is not None:
+        session.outcome = {**session.outcome, "badge_ids": session.outcome["badge_ids"] + badge_ids}
+    share_session(session)
+    _publish_badges(session, badge_ids, ended_at)
+
+
+def _publish_badges(session: RideSession, badge_ids: list[str], unlocked_at: datetime) -> None:
+    # A badge's feed item would reveal when a private session took place.
+    if not session.is_private:
+        for badge_id in badge_ids:
+            publish_badge(session.user_id, badge_id, unlocked_at)
+
+
+def share_session(session: RideSession) -> None:
+    """Bring the feed and the park's page in line with the session's switches."""
+    publish_session(session)
+    update_session_photo_publication(session)

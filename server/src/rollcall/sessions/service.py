@@ -1,0 +1,162 @@
+"""Check-in, end, edit and deletion. Each holds the lock on the rider's row and can be retried."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+
+from rollcall.badges.service import award_badges
+from rollcall.core.clock import get_local_date, get_now
+from rollcall.core.database import db
+from rollcall.core.errors import ApiError, NotFoundError
+from rollcall.core.viewer import Viewer
+from rollcall.models.accounts import User
+from rollcall.models.parks import Park
+from rollcall.models.photos import Photo
+from rollcall.models.sessions import DeletedSession, RideSession
+from rollcall.parks.service import resolve_park
+from rollcall.photos.service import delete_photos
+from rollcall.progress.service import lock_user, store_progress
+from rollcall.sessions import rules
+from rollcall.sessions.auto_close import auto_close_session, close_overdue_session
+from rollcall.sessions.completion import amend_session, complete_session, share_session
+from rollcall.sessions.schemas import (
+    CheckInRequest,
+    EditSessionRequest,
+    EndSessionRequest,
+    SessionDetails,
+)
+from rollcall.visibility import require_in_history
+
+
+def check_in(viewer: Viewer, session_id: UUID, request: CheckInRequest) -> RideSession:
+    user = lock_user(viewer.id)
+    session = _find_session_to_sync(viewer, session_id) or _start_session(
+        viewer, user, session_id, request
+    )
+    if request.ended_at is not None:
+        _apply_end(user, session, request.ended_at, request)
+    elif session.ended_at is None and rules.is_overdue(session.started_at):
+        auto_close_session(user, session)
+    return session
+
+
+def end_session(viewer: Viewer, session_id: UUID, request: EndSessionRequest) -> RideSession:
+    user = lock_user(viewer.id)
+    session = _find_session_to_sync(viewer, session_id)
+    if session is None:
+        raise NotFoundError("session", session_id)
+    _apply_end(user, session, request.ended_at, request)
+    return session
+
+
+def edit_session(viewer: Viewer, session_id: UUID, request: EditSessionRequest) -> RideSession:
+    user = lock_user(viewer.id)
+    session = get_own_session(viewer, session_id)
+    _apply_details(session, request)
+    if request.ended_at is not None:
+        _correct_end(session, request.ended_at)
+    if session.ended_at is not None:
+        award_badges(user, session.id)
+    share_session(session)
+    return session
+
+
+def delete_session(viewer: Viewer, session_id: UUID) -> None:
+    """Also records an id that never arrived, so that its delayed check-in is refused."""
+    user = lock_user(viewer.id)
+    db.execute(
+        insert(DeletedSession).values(user_id=viewer.id, id=session_id).on_conflict_do_nothing()
+    )
+    session = db.get(RideSession, session_id)
+    if session is not None and session.user_id == viewer.id:
+        delete_photos(Photo.session_id == session_id)
+        db.delete(session)
+        store_progress(user)
+
+
+def get_own_session(viewer: Viewer, session_id: UUID) -> RideSession:
+    session = db.get(RideSession, session_id)
+    if session is None or session.user_id != viewer.id:
+        raise NotFoundError("session", session_id)
+    require_in_history(viewer, session.local_date)
+    return session
+
+
+def _find_session_to_sync(viewer: Viewer, session_id: UUID) -> RideSession | None:
+    session = db.get(RideSession, session_id)
+    if session is None:
+        if db.get(DeletedSession, (viewer.id, session_id)):
+            raise ApiError(410, "session_deleted", f"Session {session_id} was deleted")
+        return None
+    if session.user_id != viewer.id:
+        raise NotFoundError("session", session_id)
+    if session.started_at < get_now() - rules.MAX_SYNC_DELAY:
+        require_in_history(viewer, session.local_date)
+    return session
+
+
+def _start_session(
+    viewer: Viewer, locked_user: User, session_id: UUID, request: CheckInRequest
+) -> RideSession:
+    park = resolve_park(request.park_id, viewer)
+    rules.require_recent_start(request.started_at)
+    rules.require_open_park(park, request.started_at)
+    # A queued check-in may name a park that was merged since; the app measured from its pin.
+    rules.require_position_in_range(request.position, [park, db.get_one(Park, request.park_id)])
+    if viewer.active_session_started_at:
+        close_overdue_session(locked_user)
+    will_be_active = request.ended_at is None and not rules.is_overdue(request.started_at)
+    rules.require_no_overlap(viewer.id, request.started_at, will_be_active)
+
+    session = RideSession(
+        id=session_id,
+        user_id=viewer.id,
+        park_id=park.id,
+        started_at=request.started_at,
+        local_date=get_local_date(request.started_at, park.time_zone),
+        is_auto_closed=False,
+        is_end_received=False,
+        is_private=False,
+        shares_photos_with_park=False,
+    )
+    _apply_details(session, request)
+    db.add(session)
+    return session
+
+
+def _apply_end(
+    locked_user: User, session: RideSession, requested_end: datetime, details: SessionDetails
+) -> None:
+    """An end outside the session's limits is clamped, not refused, so its details are kept."""
+    if session.is_end_received:
+        return
+    ended_at = max(session.started_at, min(requested_end, rules.get_latest_end(session.started_at)))
+    session.is_end_received = True
+    session.is_auto_closed = requested_end > session.started_at + rules.MAX_DURATION
+    _apply_details(session, details)
+    if session.ended_at is None:
+        complete_session(locked_user, session, ended_at)
+    else:
+        amend_session(locked_user, session, ended_at)
+
+
+def _correct_end(session: RideSession, ended_at: datetime) -> None:
+    if session.ended_at is None:
+        raise ApiError(409, "session_active", "End the session before editing its end")
+    if not session.started_at <= ended_at <= rules.get_latest_end(session.started_at):
+        message = "endedAt must lie within 6 hours after startedAt, and not in the future"
+        raise ApiError(422, "end_out_of_range", message, field="endedAt")
+    session.ended_at = ended_at
+    session.is_auto_closed = False
+
+
+def _apply_details(session: RideSession, details: SessionDetails) -> None:
+    if details.notes is not None:
+        session.notes = details.notes or None
+    if details.trick_tags is not None:
+        session.trick_tags = details.trick_tags
+    if details.is_private is not None:
+        session.is_private = details.is_private
+    if details.shares_photos_with_park is not None:
+        session.shares_photos_with_park = details.shares_photos_with_park

@@ -1,0 +1,155 @@
+from datetime import timedelta
+
+import pytest
+
+from rollcall.core.database import db
+from rollcall.feed.publishing import publish_session
+from tests.concurrency import run_concurrently
+from tests.factories import NOW, RideSessionFactory, UserFactory, make_friends
+from tests.sessions.requests import get_days_ago, log_session
+
+
+@pytest.fixture
+def friend(rider):
+    friend = UserFactory()
+    make_friends(rider, friend)
+    return friend
+
+
+@pytest.fixture
+def add_item(park):
+    def add(user, **fields):
+        session = RideSessionFactory(user=user, park=park, **fields)
+        publish_session(session)
+        db.commit()
+        return str(session.id)
+
+    return add
+
+
+@pytest.fixture
+def item_url(client, friend, add_item):
+    add_item(friend)
+    return f"/feed/{client.get('/feed').json['items'][0]['id']}"
+
+
+def list_session_ids(client, limit=20):
+    session_ids, query = [], {"limit": limit}
+    while True:
+        page = client.get("/feed", query_string=query).json
+        session_ids += [item["session"]["id"] for item in page["items"]]
+        if page["nextCursor"] is None:
+            return session_ids
+        query["cursor"] = page["nextCursor"]
+
+
+def test_first_session_adds_a_session_and_a_badge_item(client, sign_in, friend, park):
+    log_session(sign_in(friend), park)
+
+    assert {item["type"] for item in client.get("/feed").json["items"]} == {"session", "badge"}
+
+
+def test_private_session_adds_no_badge_item(client, sign_in, friend, park):
+    log_session(sign_in(friend), park, isPrivate=True)
+
+    assert client.get("/feed").json["items"] == []
+
+
+def test_paging_merges_many_friends_newest_first(client, rider, add_item):
+    friends = UserFactory.create_batch(5)
+    for friend in friends:
+        make_friends(rider, friend)
+    actors = [friends[0]] * 4 + [rider, *friends] + [friends[4]] * 3
+    expected_ids = [
+        add_item(actor, started_at=get_days_ago(index)) for index, actor in enumerate(actors)
+    ]
+
+    assert list_session_ids(client, limit=2) == expected_ids
+
+
+def test_page_of_private_items_is_skipped(client, sign_in, friend, add_item):
+    shared_id = add_item(friend, started_at=get_days_ago(5))
+    for day_count in range(3):
+        session_id = add_item(friend, started_at=get_days_ago(day_count))
+        sign_in(friend).patch(f"/sessions/{session_id}", json={"isPrivate": True})
+
+    assert client.get("/feed?limit=1").json["items"][0]["session"]["id"] == shared_id
+
+
+def test_deleted_session_leaves_the_feed(client, sign_in, friend, add_item):
+    sign_in(friend).delete(f"/sessions/{add_item(friend)}")
+
+    assert list_session_ids(client) == []
+
+
+def test_suspended_riders_items_leave_the_feed(client, friend, add_item):
+    add_item(friend)
+    friend.suspended_at = NOW
+    db.commit()
+
+    assert list_session_ids(client) == []
+
+
+def test_free_window_limits_only_the_viewers_own_sessions(client, rider, friend, add_item):
+    add_item(rider, started_at=get_days_ago(30))
+    friends_id = add_item(friend, started_at=get_days_ago(45))
+
+    assert list_session_ids(client) == [friends_id]
+
+
+@pytest.mark.parametrize(("visit_count", "expected"), [(0, True), (1, False)])
+def test_item_marks_a_park_that_is_new_to_the_viewer(
+    client, rider, park, item_url, visit_count, expected
+):
+    RideSessionFactory.create_batch(visit_count, user=rider, park=park)
+
+    assert client.get(item_url).json["park"]["isNewToViewer"] is expected
+
+
+def test_auto_closed_session_shows_no_duration(client, friend, add_item):
+    add_item(friend, started_at=NOW - timedelta(hours=7), is_auto_closed=True)
+
+    assert client.get("/feed").json["items"][0]["session"]["durationSeconds"] is None
+
+
+def test_concurrent_cheers_of_one_rider_count_once(sign_in, rider, item_url):
+    first, second = sign_in(rider), sign_in(rider)
+
+    run_concurrently(
+        lambda: first.put(f"{item_url}/cheer"), lambda: second.put(f"{item_url}/cheer")
+    )
+
+    assert first.get(item_url).json["cheerCount"] == 1
+
+
+def test_cheer_can_be_taken_back(client, item_url):
+    client.put(f"{item_url}/cheer")
+
+    assert client.delete(f"{item_url}/cheer").json == {"cheerCount": 0, "isCheeredByViewer": False}
+
+
+def test_only_the_actor_sees_who_cheered(client, rider, sign_in, friend, item_url):
+    client.put(f"{item_url}/cheer")
+
+    assert sign_in(friend).get(item_url).json["cheererHandles"] == [rider.handle]
+    assert client.get(item_url).json["cheererHandles"] == []
+
+
+def test_only_the_actor_lists_the_cheerers(client, rider, sign_in, friend, item_url):
+    client.put(f"{item_url}/cheer")
+
+    assert sign_in(friend).get(f"{item_url}/cheers").json["items"][0]["handle"] == rider.handle
+    assert client.get(f"{item_url}/cheers").status_code == 404
+
+
+def test_stranger_cannot_cheer(sign_in, item_url):
+    assert sign_in(UserFactory()).put(f"{item_url}/cheer").status_code == 404
+
+
+def test_block_removes_the_blocked_riders_cheers(client, rider, sign_in, friend, item_url):
+    client.put(f"{item_url}/cheer")
+    friend_client = sign_in(friend)
+
+    friend_client.put(f"/blocks/{rider.id}")
+
+    assert friend_client.get(item_url).json["cheerCount"] == 0
