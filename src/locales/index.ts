@@ -7,3 +7,5 @@ export type Language = keyof typeof catalogues;
 
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English' };
+
+export const LANGUAGES = Object.keys(catalogues) as Language[];

@@ -22,7 +22,7 @@ async function exchangeToken(token: string): Promise<void> {
     const response = await sendRequest<ResponseOf<'/auth/refresh', 'post'>>(request, token);
     if (isCurrent()) await startAuthSession(response.token);
   } catch (error) {
-    if (isUnauthorized(error) && isCurrent()) await endAuthSession();
+    if (isUnauthorized(error) && isCurrent()) await endAuthSession('expired');
     throw error;
   }
 }

@@ -9,6 +9,10 @@ export interface AuthSession {
   expiresAtMs: number;
 }
 
+/** Why a sign-in ended, when the rider did not simply sign out. */
+export type EndReason = 'expired' | 'deleted';
+
+const endReasonAtom = atom<EndReason | undefined>();
 const sessionAtom = atom<AuthSession | null>(null);
 const tokenAtom = atom((get) => get(sessionAtom)?.token);
 const userIdAtom = atom((get) => get(sessionAtom)?.userId);
@@ -24,6 +28,7 @@ function decodeToken(token: string): AuthSession {
 export async function restoreAuthSession(store: TokenStore): Promise<void> {
   tokenStore = store;
   const token = await store.getToken();
+  deviceStore.set(endReasonAtom, undefined);
   deviceStore.set(sessionAtom, token ? decodeToken(token) : null);
 }
 
@@ -32,7 +37,8 @@ export async function startAuthSession(token: string): Promise<void> {
   await tokenStore.setToken(token);
 }
 
-export async function endAuthSession(): Promise<void> {
+export async function endAuthSession(reason?: EndReason): Promise<void> {
+  deviceStore.set(endReasonAtom, reason);
   deviceStore.set(sessionAtom, null);
   await tokenStore.deleteToken();
 }
@@ -51,4 +57,8 @@ export function useAuthToken(): string | undefined {
 
 export function useAuthUserId(): string | undefined {
   return useAtomValue(userIdAtom, { store: deviceStore });
+}
+
+export function useAuthEndReason(): EndReason | undefined {
+  return useAtomValue(endReasonAtom, { store: deviceStore });
 }

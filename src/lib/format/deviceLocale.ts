@@ -1,8 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import type { Settings, Units } from '@/lib/stores/settings';
-import { catalogues, type Language } from '@/locales';
-
-const LANGUAGES = Object.keys(catalogues) as Language[];
+import { LANGUAGES, type Language } from '@/locales';
 
 function getLanguageCode(languageTag: string): string {
   return languageTag.replace(/-.*/, '');

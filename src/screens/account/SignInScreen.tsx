@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, Button, CoverArt, Logo, Stack, Text, Touchable } from '@/components/ui';
 import { MIN_TOUCH_TARGET, palettes, spacing } from '@/constants';
+import { useAuthEndReason } from '@/lib/auth/authSession';
 import { signIn } from '@/lib/auth/signIn';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
 import { ThemeProvider } from '@/lib/theme';
@@ -19,6 +20,7 @@ const HEADLINE_SCALE = 0.138;
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation('account');
   const insets = useSafeAreaInsets();
+  const endReason = useAuthEndReason();
   const isFocused = useIsFocused();
   const fontSize = Math.min(useWindowDimensions().width * HEADLINE_SCALE, 60);
   const headline = [styles.headline, { fontSize, lineHeight: fontSize * 1.04 }];
@@ -45,6 +47,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
             </Text>
           </Text>
           <Text color="textSecondary">{t('signIn.pitch')}</Text>
+          {endReason && !error && <Banner message={t(`signIn.${endReason}`)} />}
           {error && <Banner tone="danger" message={getErrorMessage(error)} />}
           <Button
             label={t('signIn.action')}
