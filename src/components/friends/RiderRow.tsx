@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Row, Stack, Text, Touchable } from '@/components/ui';
+import { MIN_TOUCH_TARGET, spacing } from '@/constants';
+import type { RiderSummary } from '@/lib/api/friends';
+import { RiderName } from './RiderName';
+
+interface RiderRowProps {
+  rider: RiderSummary;
+  /** Replaces the handle. */
+  name?: string;
+  /** Replaces the discipline. */
+  subtitle?: string;
+  /** False for a rider whose profile the viewer cannot open. */
+  isLink?: boolean;
+  /** Called before the profile opens, so that a sheet can close. */
+  onOpen?: () => void;
+  /** Controls at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function RiderRow(props: RiderRowProps) {
+  const { rider, name = rider.handle, isLink = true, onOpen, children } = props;
+  const { t } = useTranslation(['friends', 'common']);
+  const navigation = useNavigation();
+  const subtitle = props.subtitle ?? t(`common:disciplines.${rider.discipline}`);
+
+  function openProfile() {
+    onOpen?.();
+    navigation.navigate('PublicProfile', { handle: rider.handle });
+  }
+
+  const identity = (
+    <>
+      <Avatar handle={rider.handle} />
+      <Stack flex>
+        <RiderName name={name} isPro={rider.isPro} />
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      </Stack>
+    </>
+  );
+  return (
+    <Row>
+      {isLink ? (
+        <Touchable
+          aria-label={`${name}, ${subtitle}`}
+          onPress={openProfile}
+          style={styles.identity}
+        >
+          {identity}
+        </Touchable>
+      ) : (
+        <View style={styles.identity}>{identity}</View>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {
+    flex: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+});

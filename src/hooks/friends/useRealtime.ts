@@ -1,0 +1,64 @@
+import { type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useToast } from '@/components/ui';
+import { meQueryKey } from '@/hooks/account/useMe';
+import { useDependencies } from '@/lib/dependencies';
+import { i18n } from '@/lib/i18n';
+import type { RealtimeListeners } from '@/lib/realtime/realtime';
+import { friendQueryKeys } from './friendQueryKeys';
+import { updateFeedItem } from './useFeed';
+
+function createListeners(
+  queryClient: QueryClient,
+  showToast: (message: string) => void,
+): RealtimeListeners {
+  const invalidateQueries = (queryKey: QueryKey) =>
+    void queryClient.invalidateQueries({ queryKey });
+
+  return {
+    onConnect: () => invalidateQueries(friendQueryKeys.all),
+    // The request gets 401, which ends the session.
+    onRevoked: () => invalidateQueries(meQueryKey),
+    events: {
+      'activity:new': () => invalidateQueries(friendQueryKeys.feed),
+      'cheer:new': ({ activityId, cheerCount, handle }) => {
+        updateFeedItem(queryClient, activityId, ({ cheererHandles }) => ({
+          cheerCount,
+          cheererHandles: [...new Set([handle, ...cheererHandles])].slice(0, cheerCount),
+        }));
+        invalidateQueries(friendQueryKeys.cheerers(activityId));
+        showToast(i18n.t('friends:live.cheer', { handle }));
+      },
+      'friend:request': ({ handle, isAccepted }) => {
+        invalidateQueries(friendQueryKeys.all);
+        showToast(
+          i18n.t(isAccepted ? 'friends:live.accepted' : 'friends:live.request', { handle }),
+        );
+      },
+    },
+  };
+}
+
+/** iOS also reports `inactive`, for a system prompt; the app is still on screen then. */
+function useIsInBackground(): boolean {
+  const [appState, setAppState] = useState(AppState.currentState);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', setAppState);
+    return () => subscription.remove();
+  }, []);
+  return appState === 'background';
+}
+
+/** Applies the server's events to the query cache while the app is in the foreground. */
+export function useRealtime(): void {
+  const { api, connectRealtime } = useDependencies();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const isInBackground = useIsInBackground();
+
+  useEffect(() => {
+    if (isInBackground) return;
+    return connectRealtime(api.baseUrl, createListeners(queryClient, showToast));
+  }, [isInBackground, api.baseUrl, connectRealtime, queryClient, showToast]);
+}
