@@ -84,8 +84,9 @@ export function createMemoryApi(): MemoryApi {
       const response = { config, statusText: '', headers: {} };
       try {
         if (!route) throw new MemoryApiError(404, 'not_found');
+        const result = await route.handler(request as never);
         // Serializing keeps the app's cache from sharing objects with the stored records.
-        const data = JSON.stringify(await route.handler(request as never));
+        const data = config.responseType === 'arraybuffer' ? result : JSON.stringify(result);
         return { ...response, status: 200, data };
       } catch (error) {
         if (!(error instanceof MemoryApiError)) throw error;

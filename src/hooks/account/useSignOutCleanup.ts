@@ -2,7 +2,10 @@ import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { getAuthSession } from '@/lib/auth/authSession';
 import { useDependencies } from '@/lib/dependencies';
+import { useDatabases } from '@/lib/offline/databases';
+import { clearParkCache } from '@/lib/offline/parks/cache';
 import { deletePersistedQueries } from '@/lib/query/persistence';
+import { deleteExploreState } from '@/lib/stores/explore';
 
 /**
  * Removes the rider's cached data from the device when their sign-in ends, whether they signed out
@@ -10,15 +13,18 @@ import { deletePersistedQueries } from '@/lib/query/persistence';
  */
 export function useSignOutCleanup(userId: string): void {
   const { fileSharer } = useDependencies();
+  const { parks } = useDatabases();
 
   useEffect(
     () => () => {
       if (getAuthSession()?.userId === userId) return;
       void deletePersistedQueries(userId);
+      void clearParkCache(parks);
+      void deleteExploreState();
       void Image.clearMemoryCache();
       void Image.clearDiskCache();
       fileSharer.deleteSharedFiles();
     },
-    [userId, fileSharer],
+    [userId, fileSharer, parks],
   );
 }

@@ -13,4 +13,7 @@ export const accountApi = {
   getMe: (signal?: AbortSignal) => api.get('/me', { signal }),
   saveProfile: (body: Profile) => api.post('/profile', { body }),
   updatePreferences: (body: Preferences) => api.patch('/me', { body }),
+  exportLog: () => api.get('/me/export/log'),
+  exportAccount: () => api.get('/me/export/account'),
+  deleteAccount: () => api.delete('/me'),
 };

@@ -15,6 +15,8 @@ interface RequestOptions<R extends RouteOf<M>, M extends Method> {
   body?: BodyOf<R, M>;
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** Required for a route that answers with binary data. */
+  responseType?: 'arraybuffer';
   /** Whether a transient failure is retried with backoff. The default is true for writes. */
   retry?: boolean;
 }
@@ -40,6 +42,7 @@ function createMethod<M extends Method>(method: M) {
         data: options.body,
         signal: options.signal,
         timeout: options.timeoutMs,
+        responseType: options.responseType,
       },
       options.retry ?? method !== 'get',
     );

@@ -34,12 +34,16 @@ export async function sendRequest<Data>(
 ): Promise<Data> {
   const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
   const response = await http.any<Data, ErrorBody>({ ...request, headers });
+  if (response.ok && response.headers?.['content-type']?.startsWith('text/html')) {
+    setOffline(true);
+    throw new ApiError(0, { code: 'network_error', message: 'A captive portal answered.' });
+  }
   if (response.ok) {
     setOffline(false);
     return response.data as Data;
   }
   const error = createApiError(response);
-  if (response.problem !== 'CANCEL_ERROR') setOffline(error.isNetworkError);
+  if (!request.signal?.aborted) setOffline(error.isNetworkError);
   throw error;
 }
 
@@ -47,9 +51,9 @@ function createApiError(response: ApiErrorResponse<ErrorBody>): ApiError {
   const status = response.status ?? 0;
   const retryAfterSeconds = Number(response.headers?.['retry-after']);
   const retryParams = retryAfterSeconds > 0 ? { retryAfterSeconds } : {};
-  if (response.data?.code) {
-    const params = { ...retryParams, ...response.data.params };
-    return new ApiError(status, { ...response.data, params });
+  const body = readErrorBody(response);
+  if (body?.code) {
+    return new ApiError(status, { ...body, params: { ...retryParams, ...body.params } });
   }
   return new ApiError(status, {
     code: getTransportErrorCode(response),
@@ -58,9 +62,15 @@ function createApiError(response: ApiErrorResponse<ErrorBody>): ApiError {
   });
 }
 
+/** A binary route's refusal is JSON too, and arrives undecoded. */
+function readErrorBody({ data, headers }: ApiErrorResponse<ErrorBody>): ErrorBody | undefined {
+  const isUndecoded =
+    data instanceof ArrayBuffer && headers?.['content-type'] === 'application/json';
+  return isUndecoded ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
 /** Names a failure whose body is not in the API's error format. */
 function getTransportErrorCode({ problem, status }: ApiErrorResponse<ErrorBody>): string {
-  if (problem === 'CANCEL_ERROR') return 'cancelled';
   if (problem === 'TIMEOUT_ERROR') return 'timeout';
   if (!status) return 'network_error';
   return problem === 'SERVER_ERROR' ? 'service_unavailable' : 'unknown';

@@ -17,8 +17,12 @@ type Parameter<
   ? NonNullable<Value>
   : never;
 
+type TextMediaType = 'application/json' | 'multipart/form-data' | 'text/csv';
+
 type ContentOf<Message> = Message extends { content: infer Content }
-  ? Content[keyof Content]
+  ? keyof Content extends TextMediaType
+    ? Content[keyof Content]
+    : ArrayBuffer
   : undefined;
 
 export type PathOf<R extends keyof paths, M extends Method> = Parameter<R, M, 'path'>;

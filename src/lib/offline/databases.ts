@@ -3,6 +3,7 @@ import type { Database, OpenDatabase } from '@/lib/device/database';
 import { useRequiredContext } from '@/lib/useRequiredContext';
 import { migrateDatabase } from './migrateDatabase';
 import { outboxMigrations } from './outboxMigrations';
+import { parkMigrations } from './parkMigrations';
 
 /** Two files, so that a long or failed pack import can neither delay nor undo a check-in. */
 export interface Databases {
@@ -13,7 +14,10 @@ export interface Databases {
 export async function openDatabases(openDatabase: OpenDatabase): Promise<Databases> {
   const outbox = await openDatabase('outbox.db');
   const parks = await openDatabase('parks.db');
-  await Promise.all([migrateDatabase(outbox, outboxMigrations), migrateDatabase(parks, [])]);
+  await Promise.all([
+    migrateDatabase(outbox, outboxMigrations),
+    migrateDatabase(parks, parkMigrations),
+  ]);
   return { outbox, parks };
 }
 

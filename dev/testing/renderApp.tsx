@@ -1,0 +1,27 @@
+import { render } from '@testing-library/react-native';
+import { App } from '@/App';
+import type { User } from '@/lib/api/account';
+import type { Dependencies } from '@/lib/dependencies';
+import { createUser, mountAccount } from '../memory-api/account';
+import { createMemoryApi, type MemoryApi } from '../memory-api/core';
+import { createSimulatedDevice } from '../simulatedDevice';
+import { createTestDependencies } from './testDependencies';
+import { createToken } from './tokens';
+
+interface RenderAppOptions {
+  api?: MemoryApi;
+  user?: User;
+  /** Null starts signed out. The default is a new token of `user`. */
+  token?: string | null;
+  dependencies?: Partial<Dependencies>;
+}
+
+/** Starts the whole app, with its real navigation and its persisted cache. */
+export function renderApp(options: RenderAppOptions = {}) {
+  const { api = createMemoryApi(), user = createUser(), token = createToken(user.id) } = options;
+  const account = mountAccount(api, user);
+  const device = createSimulatedDevice();
+  const dependencies = { ...createTestDependencies(api, device, token), ...options.dependencies };
+  render(<App dependencies={dependencies} />);
+  return { account, api, dependencies, device };
+}
