@@ -1,0 +1,11 @@
+export const PRO_BENEFITS = [
+  'history',
+  'stats',
+  'freeze',
+  'leaderboards',
+  'offlineMaps',
+  'yearInReview',
+  'badges',
+] as const;
+
+export type ProBenefit = (typeof PRO_BENEFITS)[number];
