@@ -1,3 +1,4 @@
+import { serverBilling } from '@/lib/billing/serverBilling';
 import { buildConfig } from '@/lib/buildConfig';
 import type { Dependencies } from '@/lib/dependencies';
 import { NativeMapView } from '@/lib/device/NativeMapView';
@@ -10,6 +11,8 @@ import { nativePhotoLibrary } from '@/lib/device/nativePhotoLibrary';
 import { nativePhotoStore } from '@/lib/device/nativePhotoStore';
 import { nativeReminders } from '@/lib/device/nativeReminders';
 import { nativeTokenStore } from '@/lib/device/nativeTokenStore';
+import { nativeViewSharer } from '@/lib/device/nativeViewSharer';
+import { connectSocket } from '@/lib/realtime/connectSocket';
 
 export const nativeDependencies: Dependencies = {
   api: { baseUrl: buildConfig.apiUrl },
@@ -20,6 +23,9 @@ export const nativeDependencies: Dependencies = {
   photoLibrary: nativePhotoLibrary,
   photoStore: nativePhotoStore,
   reminders: nativeReminders,
+  connectRealtime: connectSocket,
+  billing: serverBilling,
+  viewSharer: nativeViewSharer,
   network: nativeNetwork,
   openDatabase: openNativeDatabase,
   tokenStore: nativeTokenStore,

@@ -1,4 +1,5 @@
 import { nativeDependencies } from '@/nativeDependencies';
 import { registerApp } from '@/registerApp';
+import { fakeBilling } from '../fakeBilling';
 
-registerApp(nativeDependencies);
+registerApp({ ...nativeDependencies, billing: fakeBilling });

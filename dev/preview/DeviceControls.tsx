@@ -1,6 +1,7 @@
 import { type CSSProperties, type FormEvent, useSyncExternalStore } from 'react';
 import type { LocationPermission } from '@/lib/device/location';
 import { VENICE_BEACH } from '../simulatedDevice';
+import { BillingControls } from './BillingControls';
 import { previewDevice, setDevice } from './previewDevice';
 
 const PERMISSIONS: LocationPermission[] = ['granted', 'undetermined', 'denied'];
@@ -68,6 +69,7 @@ export function DeviceControls() {
             onChange={({ target }) => setDevice({ isOffline: target.checked })}
           />
         </label>
+        <BillingControls rowStyle={styles.row} />
       </form>
     </details>
   );

@@ -4,12 +4,15 @@ import type { Dependencies } from '@/lib/dependencies';
 import { openNativeDatabase } from '@/lib/device/nativeDatabase';
 import { nativePhotoLibrary } from '@/lib/device/nativePhotoLibrary';
 import type { TokenStore } from '@/lib/device/tokenStore';
+import { connectSocket } from '@/lib/realtime/connectSocket';
+import { fakeBilling } from '../fakeBilling';
 import { createMemoryReminders } from '../memoryReminders';
 import { PreviewMapView } from './PreviewMapView';
 import { previewCamera } from './previewCamera';
 import { previewDevice } from './previewDevice';
 import { previewFileSharer } from './previewFileSharer';
 import { previewPhotoStore } from './previewPhotoStore';
+import { previewViewSharer } from './previewViewSharer';
 
 const TOKEN_KEY = 'rollcall.token';
 
@@ -36,6 +39,9 @@ export const previewDependencies: Dependencies = {
   photoLibrary: nativePhotoLibrary,
   photoStore: previewPhotoStore,
   reminders: createMemoryReminders(),
+  connectRealtime: connectSocket,
+  billing: fakeBilling,
+  viewSharer: previewViewSharer,
   network: previewDevice.network,
   openDatabase: openNativeDatabase,
   tokenStore,

@@ -1,3 +1,4 @@
+import { serverBilling } from '@/lib/billing/serverBilling';
 import type { Dependencies } from '@/lib/dependencies';
 import type { MemoryApi } from '../memory-api/core';
 import { createMemoryReminders } from '../memoryReminders';
@@ -6,6 +7,7 @@ import { openTestDatabase } from './database';
 import { createMemoryPhotoStore } from './memoryPhotoStore';
 import { createTestCamera, createTestPhotoLibrary } from './photoDevices';
 import { TestMapView } from './TestMapView';
+import { createTestRealtime } from './testRealtime';
 import { createMemoryTokenStore } from './tokens';
 
 export function createTestDependencies(
@@ -22,6 +24,9 @@ export function createTestDependencies(
     photoLibrary: createTestPhotoLibrary(),
     photoStore: createMemoryPhotoStore(),
     reminders: createMemoryReminders(),
+    connectRealtime: createTestRealtime().connectRealtime,
+    billing: serverBilling,
+    viewSharer: { shareAsImage: jest.fn(async () => {}) },
     network: device.network,
     openDatabase: () => openTestDatabase(),
     tokenStore: createMemoryTokenStore(token),

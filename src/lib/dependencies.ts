@@ -1,5 +1,6 @@
 import { createContext } from 'react';
 import type { ApiConfig } from '@/lib/api/transport';
+import type { Billing } from '@/lib/billing/billing';
 import type { Camera } from '@/lib/device/camera';
 import type { OpenDatabase } from '@/lib/device/database';
 import type { FileSharer } from '@/lib/device/fileSharer';
@@ -10,6 +11,8 @@ import type { PhotoLibrary } from '@/lib/device/photoLibrary';
 import type { PhotoStore } from '@/lib/device/photoStore';
 import type { Reminders } from '@/lib/device/reminders';
 import type { TokenStore } from '@/lib/device/tokenStore';
+import type { ViewSharer } from '@/lib/device/viewSharer';
+import type { ConnectRealtime } from '@/lib/realtime/realtime';
 import { useRequiredContext } from '@/lib/useRequiredContext';
 
 /** Everything outside JavaScript that the app uses. The entry point supplies it. */
@@ -22,6 +25,9 @@ export interface Dependencies {
   photoLibrary: PhotoLibrary;
   photoStore: PhotoStore;
   reminders: Reminders;
+  connectRealtime: ConnectRealtime;
+  billing: Billing;
+  viewSharer: ViewSharer;
   network: NetworkMonitor;
   openDatabase: OpenDatabase;
   tokenStore: TokenStore;

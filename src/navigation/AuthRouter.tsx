@@ -4,23 +4,29 @@ import { useSignOutCleanup } from '@/hooks/account/useSignOutCleanup';
 import { useTimeZoneSync } from '@/hooks/account/useTimeZoneSync';
 import { useConnectionMonitor } from '@/hooks/useConnectionMonitor';
 import { useAuthUserId } from '@/lib/auth/authSession';
+import { BackgroundSync } from '@/providers/BackgroundSync';
 import { RiderScope } from '@/providers/RiderScope';
 import { AccountLoadingScreen } from '@/screens/account/AccountLoadingScreen';
 import { RootNavigator } from './RootNavigator';
+import type { AppLinking } from './useLinking';
 
 /** Chooses between Sign-in, Profile Setup and the app itself. */
-export function AuthRouter() {
+export function AuthRouter({ linking }: { linking: AppLinking }) {
   const userId = useAuthUserId();
   useConnectionMonitor();
 
   return (
     <RiderScope key={userId} userId={userId}>
-      {userId ? <SignedInRouter userId={userId} /> : <RootNavigator stage="signIn" />}
+      {userId ? (
+        <SignedInRouter userId={userId} linking={linking} />
+      ) : (
+        <RootNavigator stage="signIn" />
+      )}
     </RiderScope>
   );
 }
 
-function SignedInRouter({ userId }: { userId: string }) {
+function SignedInRouter({ userId, linking }: { userId: string; linking: AppLinking }) {
   const { data: user, error, refetch } = useMeQuery();
   useEarlyTokenRefresh();
   useTimeZoneSync(user?.timeZone);
@@ -30,7 +36,8 @@ function SignedInRouter({ userId }: { userId: string }) {
   if (!hasProfile(user)) return <RootNavigator stage="profileSetup" />;
   return (
     <MeContext value={user}>
-      <RootNavigator stage="main" />
+      <BackgroundSync />
+      <RootNavigator stage="main" linking={linking} />
     </MeContext>
   );
 }

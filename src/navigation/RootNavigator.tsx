@@ -5,13 +5,13 @@ import { SignInScreen } from '@/screens/account/SignInScreen';
 import { accountScreens } from './accountScreens';
 import { communityScreens, publicCommunityScreens } from './communityScreens';
 import { exploreScreens } from './exploreScreens';
-import { linking } from './linking';
 import { offlineScreens } from './offlineScreens';
 import { proScreens } from './proScreens';
 import { ranksScreens } from './ranksScreens';
 import { Stack } from './Stack';
 import { sessionsScreens } from './sessionsScreens';
 import { TabNavigator } from './TabNavigator';
+import type { AppLinking } from './useLinking';
 
 const SCREENS_BY_STAGE = {
   signIn: <Stack.Screen name="SignIn" component={SignInScreen} />,
@@ -30,14 +30,15 @@ const SCREENS_BY_STAGE = {
   ),
 };
 
-export function RootNavigator({ stage }: { stage: keyof typeof SCREENS_BY_STAGE }) {
+interface RootNavigatorProps {
+  stage: keyof typeof SCREENS_BY_STAGE;
+  linking?: AppLinking;
+}
+
+export function RootNavigator({ stage, linking }: RootNavigatorProps) {
   const { scheme } = useTheme();
   return (
-    // Links are read in the main stage only, so one that arrives earlier opens after sign-in.
-    <NavigationContainer
-      theme={getNavigationTheme(scheme)}
-      linking={stage === 'main' ? linking : undefined}
-    >
+    <NavigationContainer theme={getNavigationTheme(scheme)} linking={linking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {SCREENS_BY_STAGE[stage]}
         {publicCommunityScreens}

@@ -11,8 +11,9 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fonts, spacing } from '@/constants';
+import { useFriendRequestCount } from '@/hooks/friends/useRiders';
 import { createThemedStyles, useTheme } from '@/lib/theme';
-import { ProfileScreen } from './accountScreens';
+import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { ExploreScreen } from './exploreScreens';
 import { FriendsScreen, RanksScreen } from './ranksScreens';
 import { LogScreen } from './sessionsScreens';
@@ -36,6 +37,7 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const requestCount = useFriendRequestCount();
 
   return (
     <Tab.Navigator
@@ -68,7 +70,13 @@ export function TabNavigator() {
       <Tab.Screen
         name="Friends"
         component={FriendsScreen}
-        options={createTabOptions(t('tabs.friends'), Users)}
+        options={{
+          ...createTabOptions(t('tabs.friends'), Users),
+          ...(requestCount > 0 && {
+            tabBarBadge: requestCount,
+            tabBarAccessibilityLabel: t('tabs.friendsWithRequests', { count: requestCount }),
+          }),
+        }}
       />
       <Tab.Screen
         name="Profile"

@@ -1,0 +1,32 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { accountLinks } from './accountScreens';
+import { communityLinks } from './communityScreens';
+import { exploreLinks } from './exploreScreens';
+import { offlineLinks } from './offlineScreens';
+import { proLinks } from './proScreens';
+import { ranksLinks } from './ranksScreens';
+import { sessionsLinks } from './sessionsScreens';
+import type { RootStackParamList } from './types';
+
+export const linkConfig: LinkingOptions<RootStackParamList>['config'] = {
+  // A link opened from a cold start has the tabs beneath it, so Back leads into the app.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        Explore: 'explore',
+        Log: 'log',
+        Ranks: 'ranks',
+        Friends: 'friends',
+        Profile: 'profile',
+      },
+    },
+    ...accountLinks,
+    ...communityLinks,
+    ...exploreLinks,
+    ...offlineLinks,
+    ...proLinks,
+    ...ranksLinks,
+    ...sessionsLinks,
+  },
+};

@@ -1,0 +1,9 @@
+import { useRealtime } from '@/hooks/friends/useRealtime';
+import { useEntitlementSync } from '@/hooks/pro/useEntitlementSync';
+
+/** Runs the work that keeps a signed-in rider's data current, whichever screen is open. */
+export function BackgroundSync() {
+  useRealtime();
+  useEntitlementSync();
+  return null;
+}
