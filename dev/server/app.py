@@ -4,6 +4,7 @@ from flask_cors import CORS
 from flask_openapi import OpenAPI
 
 from rollcall import app as production
+from rollcall.sockets.server import attach_socket_server
 
 PREVIEW_ORIGIN = r"^http://(localhost|127\.0\.0\.1):\d+$"
 
@@ -16,4 +17,6 @@ def create_app() -> OpenAPI:
         expose_headers=["Retry-After", "Content-Disposition"],
         max_age=3600,
     )
+    # In production a proxy sends /socket.io to a process of its own.
+    attach_socket_server(app, "threading")
     return app

@@ -9,6 +9,8 @@ export const SHARED_SERVERS = [
     name: 'bundler',
     // Without development mode a page loads faster, and no overlay covers a screenshot.
     command: `npx expo start dev/preview --no-dev --host localhost --port ${TEST_PORTS.bundler}`,
+    // Keeps Expo from downloading and opening its debugger.
+    env: { EXPO_UNSTABLE_HEADLESS: '1' },
     port: TEST_PORTS.bundler,
   },
   {
