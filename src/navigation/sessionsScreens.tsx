@@ -1,9 +1,19 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import type { LogFilters } from '@/components/sessions/LogFilterBar';
+import { PhotoViewerScreen } from '@/screens/photos/PhotoViewerScreen';
+import { ActiveSessionScreen } from '@/screens/sessions/ActiveSessionScreen';
+import { CheckInScreen } from '@/screens/sessions/CheckInScreen';
+import { EditSessionScreen } from '@/screens/sessions/EditSessionScreen';
+import { EndSessionScreen } from '@/screens/sessions/EndSessionScreen';
+import { SessionDetailScreen } from '@/screens/sessions/SessionDetailScreen';
+import { SessionSummaryScreen } from '@/screens/sessions/SessionSummaryScreen';
 import { Stack } from './Stack';
 
-export const LogScreen = () => null;
+export { LogScreen } from '@/screens/sessions/LogScreen';
 
-export type SessionsTabParamList = { Log: { view?: 'sessions' | 'stats' } | undefined };
+export type SessionsTabParamList = {
+  Log: ({ view?: 'sessions' | 'stats' } & LogFilters) | undefined;
+};
 
 export type SessionsParamList = {
   CheckIn: { parkId: string };
@@ -11,7 +21,9 @@ export type SessionsParamList = {
   EndSession: undefined;
   SessionSummary: { sessionId: string };
   SessionDetail: { sessionId: string };
-  PhotoViewer: { photoIds: string[]; initialIndex?: number };
+  EditSession: { sessionId: string };
+  /** A photo in `ownPhotoIds` can be deleted; any other can be reported. */
+  PhotoViewer: { photoIds: string[]; ownPhotoIds?: string[]; initialIndex?: number };
 };
 
 export const sessionsLinks: PathConfigMap<SessionsParamList> = {
@@ -19,4 +31,17 @@ export const sessionsLinks: PathConfigMap<SessionsParamList> = {
   SessionDetail: 'sessions/:sessionId',
 };
 
-export const sessionsScreens = <Stack.Group>{null}</Stack.Group>;
+const RISE = { animation: 'slide_from_bottom' } as const;
+const FADE = { animation: 'fade' } as const;
+
+export const sessionsScreens = (
+  <Stack.Group>
+    <Stack.Screen name="CheckIn" component={CheckInScreen} options={FADE} />
+    <Stack.Screen name="ActiveSession" component={ActiveSessionScreen} options={RISE} />
+    <Stack.Screen name="EndSession" component={EndSessionScreen} />
+    <Stack.Screen name="SessionSummary" component={SessionSummaryScreen} options={FADE} />
+    <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+    <Stack.Screen name="EditSession" component={EditSessionScreen} options={RISE} />
+    <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={FADE} />
+  </Stack.Group>
+);

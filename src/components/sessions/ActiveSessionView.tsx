@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, IconButton, Row, Stack, Text, useToast } from '@/components/ui';
+import { palettes, radius, spacing, typography } from '@/constants';
+import { useOutbox } from '@/hooks/sessions/useOutbox';
+import { useFormat } from '@/hooks/useFormat';
+import type { OutboxSession } from '@/lib/offline/outboxTypes';
+import { createThemedStyles } from '@/lib/theme';
+import { ActiveSessionActions } from './ActiveSessionActions';
+import { DiscardSessionSheet } from './DiscardSessionSheet';
+import { HeroScreen } from './HeroScreen';
+import { SessionTimer } from './SessionTimer';
+import { TrickPicker } from './TrickPicker';
+
+/** The largest font size, as a share of the window's width, at which "5:59:59" fits. */
+const TIMER_WIDTH_RATIO = 0.28;
+
+export function ActiveSessionView({ session }: { session: OutboxSession }) {
+  const { t } = useTranslation('sessions');
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const outbox = useOutbox();
+  const showToast = useToast();
+  const { formatTime } = useFormat();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const { id, park, startedAt, visitNumber } = session;
+  const fontSize = Math.min(
+    typography.hero.fontSize,
+    useWindowDimensions().width * TIMER_WIDTH_RATIO,
+  );
+  const captions = [
+    t('active.checkedInAt', { time: formatTime(startedAt, park.timeZone) }),
+    visitNumber && t('active.visit', { count: visitNumber, ordinal: true }),
+  ];
+
+  const controls = (
+    <>
+      <IconButton
+        icon={ChevronDown}
+        label={t('active.minimize')}
+        variant="overlay"
+        onPress={() => navigation.goBack()}
+      />
+      <Row style={styles.status}>
+        <View style={styles.statusDot} />
+        <Text variant="control" color="onOverlay" maxFontSizeMultiplier={1.3}>
+          {t('active.ridingNow')}
+        </Text>
+      </Row>
+      <IconButton
+        icon={Trash}
+        label={t('discard.action')}
+        variant="overlay"
+        onPress={() => setIsDiscarding(true)}
+      />
+    </>
+  );
+  return (
+    <HeroScreen
+      park={park}
+      controls={controls}
+      footer={<Button label={t('active.end')} onPress={() => navigation.navigate('EndSession')} />}
+    >
+      <Stack align="center" gap="xxs" style={styles.heading}>
+        <SessionTimer
+          startedAt={startedAt}
+          variant="hero"
+          maxFontSizeMultiplier={1}
+          style={{ fontSize, lineHeight: fontSize }}
+        />
+        <Text role="heading" variant="subheading" align="center">
+          {park.name}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {captions.filter(Boolean).join(' · ')}
+        </Text>
+      </Stack>
+      <TrickPicker
+        label={t('active.tricks')}
+        tricks={session.details.trickTags}
+        onChange={(trickTags) => outbox.saveDraft(id, { trickTags })}
+      />
+      <ActiveSessionActions session={session} />
+      {isDiscarding && (
+        <DiscardSessionSheet
+          sessionId={id}
+          onClose={() => setIsDiscarding(false)}
+          onDiscarded={() => {
+            showToast(t('discard.done'));
+            navigation.goBack();
+          }}
+        />
+      )}
+    </HeroScreen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  status: {
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+    borderRadius: radius.pill,
+    backgroundColor: colors.overlay,
+  },
+  statusDot: { width: 7, height: 7, borderRadius: 4, backgroundColor: palettes.dark.success },
+  heading: { marginBottom: spacing.lg },
+}));

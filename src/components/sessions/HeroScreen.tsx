@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ParkCover } from '@/components/explore/ParkCover';
+import { ActionBar, Row, ScreenBanner } from '@/components/ui';
+import { spacing } from '@/constants';
+import type { SessionPark } from '@/lib/api/sessions';
+import { createThemedStyles, useTheme } from '@/lib/theme';
+
+const COVER_HEIGHT_RATIO = 0.29;
+
+interface HeroScreenProps {
+  park: Pick<SessionPark, 'id' | 'features'>;
+  /** Fixed over the cover, spread across its width. */
+  controls: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A scrolling screen under a park's cover art. */
+export function HeroScreen({ park, controls, footer, children }: HeroScreenProps) {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const insets = useSafeAreaInsets();
+  const height = useWindowDimensions().height * COVER_HEIGHT_RATIO + insets.top;
+  const isFocused = useIsFocused();
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView contentContainerStyle={styles.scroll}>
+        <ParkCover
+          park={park}
+          fadeTo={scheme === 'dark' ? colors.background : undefined}
+          style={{ height }}
+        />
+        <View style={[styles.content, !footer && { marginBottom: insets.bottom }]}>
+          <ScreenBanner />
+          {children}
+        </View>
+      </ScrollView>
+      <Row justify="space-between" style={[styles.controls, { top: insets.top + spacing.sm }]}>
+        {controls}
+      </Row>
+      {footer && <ActionBar>{footer}</ActionBar>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  scroll: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.xl,
+  },
+  controls: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ParkCover } from '@/components/explore/ParkCover';
+import { PhotoImage } from '@/components/photos/PhotoImage';
+import { Card, Icon, Row, Stack, Tag, Text } from '@/components/ui';
+import { radius, spacing } from '@/constants';
+import { useSessionPhotos } from '@/hooks/photos/useSessionPhotos';
+import { useFormat } from '@/hooks/useFormat';
+import { translateErrorCode } from '@/lib/i18n/errorMessage';
+import type { LoggedSession } from '@/lib/sessions/logRows';
+import { addDays, getDurationSeconds, getToday } from '@/lib/sessions/time';
+
+const SHOWN_TRICK_COUNT = 2;
+
+function useDayLabel(localDate: string): string {
+  const { t } = useTranslation('sessions');
+  const { formatLocalDate } = useFormat();
+  const today = getToday();
+  if (localDate === today) return t('log.today');
+  if (localDate === addDays(today, -1)) return t('log.yesterday');
+  return formatLocalDate(localDate, localDate.startsWith(today.slice(0, 4)) ? 'weekday' : 'medium');
+}
+
+function SessionTags({
+  session,
+  hasQueuedPhotos,
+}: {
+  session: LoggedSession;
+  hasQueuedPhotos: boolean;
+}) {
+  const { t } = useTranslation('sessions');
+  const { trickTags, isQueued, isAutoClosed, isPrivate, refusal } = session;
+  const tags = [
+    isQueued &&
+      !refusal && { icon: CloudUpload, label: t('log.waiting'), color: 'warning' as const },
+    !isQueued &&
+      hasQueuedPhotos && {
+        icon: CloudUpload,
+        label: t('log.photosWaiting'),
+        color: 'warning' as const,
+      },
+    isAutoClosed && { icon: TimerOff, label: t('log.autoClosed') },
+    isPrivate && { icon: EyeOff, label: t('log.private') },
+    ...trickTags.slice(0, SHOWN_TRICK_COUNT).map((label) => ({ label })),
+    trickTags.length > SHOWN_TRICK_COUNT && { label: `+${trickTags.length - SHOWN_TRICK_COUNT}` },
+  ].filter((tag) => !!tag);
+  if (tags.length === 0) return null;
+  return (
+    <Row wrap gap="xs" style={styles.tags}>
+      {tags.map((tag) => (
+        <Tag key={tag.label} {...tag} />
+      ))}
+    </Row>
+  );
+}
+
+export const SessionCard = memo(function SessionCard({ session }: { session: LoggedSession }) {
+  const navigation = useNavigation();
+  const { formatDuration, formatTime } = useFormat();
+  const { park, refusal, notes } = session;
+  const dayLabel = useDayLabel(session.localDate);
+  const photos = useSessionPhotos(session.id, session.photoIds);
+
+  return (
+    <Card
+      outline={refusal ? 'danger' : undefined}
+      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+      style={styles.card}
+    >
+      <View style={styles.thumbnail}>
+        <ParkCover park={park} style={StyleSheet.absoluteFill} />
+        {photos[0] && <PhotoImage photo={photos[0]} style={StyleSheet.absoluteFill} />}
+      </View>
+      <Stack flex gap="xxs">
+        <Row align="flex-start">
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>
+            {park.name}
+          </Text>
+          {session.endedAt && !session.isAutoClosed && (
+            <Text variant="numeral">{formatDuration(getDurationSeconds(session))}</Text>
+          )}
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {dayLabel} · {formatTime(session.startedAt, park.timeZone)}
+        </Text>
+        {refusal && (
+          <Row gap="xs" align="flex-start">
+            <Icon icon={CircleAlert} size={16} color="danger" />
+            <Text variant="caption" color="danger" style={styles.fill}>
+              {translateErrorCode(refusal.code, refusal.params)}
+            </Text>
+          </Row>
+        )}
+        {notes ? (
+          <Text variant="caption" numberOfLines={1}>
+            {notes}
+          </Text>
+        ) : null}
+        <SessionTags session={session} hasQueuedPhotos={photos.some(({ uri }) => uri)} />
+      </Stack>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  thumbnail: { width: 56, height: 56, overflow: 'hidden', borderRadius: radius.thumbnail },
+  fill: { flex: 1 },
+  tags: { marginTop: spacing.xxs },
+});

@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Images from 'lucide-react-native/icons/images';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BackButton,
+  Button,
+  Card,
+  ListGroup,
+  ListRow,
+  Row,
+  SectionHeader,
+  Stack,
+  Tag,
+  Text,
+  useToast,
+} from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import type { LoggedSession } from '@/lib/sessions/logRows';
+import { getDurationSeconds } from '@/lib/sessions/time';
+import { DeleteSessionSheet } from './DeleteSessionSheet';
+import { DiscardSessionSheet } from './DiscardSessionSheet';
+import { HeroScreen } from './HeroScreen';
+import { SessionNotice } from './SessionNotice';
+import { SessionPhotosSection } from './SessionPhotosSection';
+import { SessionTricksSection } from './SessionTricksSection';
+
+function SessionHeading({ session }: { session: LoggedSession }) {
+  const { t } = useTranslation('sessions');
+  const { formatDuration, formatLocalDate, formatTime } = useFormat();
+  const { park, endedAt, isPrivate } = session;
+  const start = formatTime(session.startedAt, park.timeZone);
+  const end = endedAt && !session.isAutoClosed ? formatTime(endedAt, park.timeZone) : undefined;
+  return (
+    <>
+      <Stack gap="xxs">
+        <Text role="heading" variant="title">
+          {park.name}
+        </Text>
+        <Text color="textSecondary">{formatLocalDate(session.localDate, 'long')}</Text>
+      </Stack>
+      <Card>
+        <Row wrap justify="space-between" gap="md">
+          <Stack>
+            <Text variant="heading">
+              {end ? formatDuration(getDurationSeconds(session)) : start}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {end ? t('timeRange', { start, end }) : t('detail.checkedIn')}
+            </Text>
+          </Stack>
+          {!session.refusal && (
+            <Stack gap="xs" align="flex-end">
+              <Tag
+                icon={isPrivate ? EyeOff : Users}
+                label={t(isPrivate ? 'log.private' : 'detail.friends')}
+              />
+              {session.sharesPhotosWithPark && !isPrivate && (
+                <Tag icon={Images} label={t('detail.photosShared')} />
+              )}
+            </Stack>
+          )}
+        </Row>
+      </Card>
+    </>
+  );
+}
+
+/** One session in full. A queued one can be discarded; a synced one edited or deleted. */
+export function SessionOverview({ session }: { session: LoggedSession }) {
+  const { t } = useTranslation(['sessions', 'common']);
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const { id: sessionId, isQueued } = session;
+  const sheetProps = { sessionId, onClose: () => setIsRemoving(false) };
+
+  function handleRemoved() {
+    showToast(t(isQueued ? 'discard.done' : 'deletion.done'));
+    navigation.goBack();
+  }
+
+  const controls = (
+    <>
+      <BackButton variant="overlay" />
+      {!isQueued && (
+        <Button
+          size="small"
+          variant="overlay"
+          icon={Pencil}
+          label={t('common:edit')}
+          onPress={() => navigation.navigate('EditSession', { sessionId })}
+        />
+      )}
+    </>
+  );
+  return (
+    <HeroScreen park={session.park} controls={controls}>
+      <SessionHeading session={session} />
+      <SessionNotice session={session} />
+      {session.notes ? (
+        <>
+          <SectionHeader title={t('form.notes')} />
+          <Card>
+            <Text selectable>{session.notes}</Text>
+          </Card>
+        </>
+      ) : null}
+      <SessionTricksSection tricks={session.trickTags} />
+      <SessionPhotosSection session={session} />
+      <ListGroup>
+        <ListRow
+          icon={MapPin}
+          title={t('detail.viewPark')}
+          onPress={() => navigation.navigate('ParkDetail', { parkId: session.park.id })}
+        />
+        <ListRow
+          destructive
+          icon={Trash}
+          title={t(isQueued ? 'discard.action' : 'deletion.action')}
+          trailing={null}
+          onPress={() => setIsRemoving(true)}
+        />
+      </ListGroup>
+      {isRemoving && isQueued && (
+        <DiscardSessionSheet {...sheetProps} onDiscarded={handleRemoved} />
+      )}
+      {isRemoving && !isQueued && <DeleteSessionSheet {...sheetProps} onDeleted={handleRemoved} />}
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { atom } from 'jotai';
+import {
+  selectActiveSession,
+  selectQueuedSessions,
+  selectUnsentSessions,
+  selectUploadablePhotos,
+} from '@/lib/offline/outboxSelectors';
+import type { OutboxState } from '@/lib/offline/outboxTypes';
+
+/** The signed-in rider's rows in SQLite, replaced after each write. Null until they are read. */
+export const storedOutboxAtom = atom<OutboxState | null>(null);
+
+export const isOutboxLoadedAtom = atom((get) => get(storedOutboxAtom) !== null);
+
+export const outboxAtom = atom((get) => get(storedOutboxAtom) ?? { sessions: [], photos: [] });
+
+export const activeSessionAtom = atom((get) => selectActiveSession(get(outboxAtom)));
+
+export const queuedSessionsAtom = atom((get) => selectQueuedSessions(get(outboxAtom)));
+
+/** Names each request that is due. A draft edit leaves it unchanged, and so starts no drain. */
+export const dueRequestKeysAtom = atom((get) => {
+  const state = get(outboxAtom);
+  return [
+    ...selectUnsentSessions(state).map(({ id, status }) => `${id}/${status}`),
+    ...selectUploadablePhotos(state).map(({ id }) => id),
+  ];
+});
+
+export const unsyncedCountAtom = atom((get) => {
+  const state = get(outboxAtom);
+  return selectUnsentSessions(state).length + state.photos.filter(({ refusal }) => !refusal).length;
+});

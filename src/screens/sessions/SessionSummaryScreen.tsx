@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { QueuedSummary } from '@/components/sessions/QueuedSummary';
+import { SessionSkeleton } from '@/components/sessions/SessionLoadingScreen';
+import { SyncedSummary } from '@/components/sessions/SyncedSummary';
+import { ActionBar, Button, ErrorState, Row, ScreenBanner } from '@/components/ui';
+import { spacing } from '@/constants';
+import { useOutboxSession } from '@/hooks/sessions/useOutbox';
+import { useSessionSummary } from '@/hooks/sessions/useSession';
+import { createThemedStyles } from '@/lib/theme';
+import type { RootScreenProps } from '@/navigation/types';
+
+export function SessionSummaryScreen({ navigation, route }: RootScreenProps<'SessionSummary'>) {
+  const { sessionId } = route.params;
+  const { t } = useTranslation(['sessions', 'common']);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const queuedSession = useOutboxSession(sessionId);
+  const {
+    data: summary,
+    error,
+    refetch,
+  } = useSessionSummary(sessionId, { enabled: !queuedSession });
+
+  function renderContent() {
+    if (summary) return <SyncedSummary summary={summary} />;
+    if (queuedSession) return <QueuedSummary session={queuedSession} />;
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <SessionSkeleton />;
+  }
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <ScreenBanner />
+        {renderContent()}
+      </ScrollView>
+      <ActionBar>
+        <Row gap="md" align="stretch">
+          {summary && (
+            <Button
+              variant="secondary"
+              label={t('summary.review')}
+              onPress={() =>
+                navigation.navigate('WriteReview', { parkId: summary.session.park.id })
+              }
+              style={styles.button}
+            />
+          )}
+          <Button
+            label={t('common:done')}
+            onPress={() =>
+              navigation.popTo('Tabs', { screen: 'Log', params: { view: 'sessions' } })
+            }
+            style={styles.button}
+          />
+        </Row>
+      </ActionBar>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.xl,
+  },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
+}));
