@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UpgradeCard } from '@/components/pro/UpgradeCard';
 import { EmptyState, PagedList } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
 import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
@@ -78,6 +79,13 @@ export function SessionLog({ filters, onFiltersChange }: SessionLogProps) {
       {trick && <TrickHistoryCard trick={trick} />}
     </>
   );
+  const upgradeCard = olderSessionCount > 0 && (
+    <UpgradeCard
+      benefit="history"
+      title={t('log.older.title', { count: olderSessionCount })}
+      message={t('log.older.message', { count: olderSessionCount })}
+    />
+  );
 
   return (
     <PagedList
@@ -89,7 +97,7 @@ export function SessionLog({ filters, onFiltersChange }: SessionLogProps) {
       renderItem={({ item }) => <LogRowView row={item} />}
       header={header}
       empty={empty}
-      footer={olderSessionCount > 0 && null}
+      footer={upgradeCard}
     />
   );
 }

@@ -2,6 +2,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnlockedBadgeCard } from '@/components/pro/UnlockedBadgeCard';
 import { Banner, Card, StatRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { SessionSummary } from '@/lib/api/sessions';
@@ -54,6 +55,9 @@ export function SyncedSummary({ summary }: { summary: SessionSummary }) {
           { label: t('summary.parks'), value: formatNumber(summary.parksVisited) },
         ]}
       />
+      {summary.badges.map((badge) => (
+        <UnlockedBadgeCard key={badge.id} badge={badge} />
+      ))}
       {summary.isFirstVisit && (
         <Banner
           icon={MapPinPlus}

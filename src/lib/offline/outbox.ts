@@ -11,9 +11,7 @@ export const EMPTY_DETAILS: SessionDetails = {
   sharesPhotosWithPark: false,
 };
 
-type NewSession = Pick<OutboxSession, 'id' | 'park' | 'startedAt' | 'position'> & {
-  visitNumber?: number | null;
-};
+type NewSession = Pick<OutboxSession, 'id' | 'park' | 'startedAt' | 'position'>;
 
 interface OutboxOptions {
   database: Database;
@@ -41,11 +39,11 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
   }
 
   /** Returns false, and stores nothing, if the id exists or another session is active. */
-  function startSession({ id, park, startedAt, position, visitNumber }: NewSession) {
+  function startSession({ id, park, startedAt, position }: NewSession) {
     return write(
       `INSERT OR IGNORE INTO outbox_sessions
-         (id, user_id, park_json, started_at, position_json, status, details_json, visit_number)
-       VALUES (?, ?, ?, ?, ?, 'active', ?, ?)`,
+         (id, user_id, park_json, started_at, position_json, status, details_json)
+       VALUES (?, ?, ?, ?, ?, 'active', ?)`,
       [
         id,
         userId,
@@ -53,7 +51,6 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
         startedAt,
         position && JSON.stringify(position),
         JSON.stringify(EMPTY_DETAILS),
-        visitNumber ?? null,
       ],
     );
   }
@@ -93,11 +90,12 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
     );
   }
 
-  function acknowledgeCheckIn(id: string, visitNumber: number | null) {
-    return write('UPDATE outbox_sessions SET position_json = NULL, visit_number = ? WHERE id = ?', [
-      visitNumber,
-      id,
-    ]);
+  function acknowledgeCheckIn(id: string) {
+    return write('UPDATE outbox_sessions SET position_json = NULL WHERE id = ?', [id]);
+  }
+
+  function setVisitNumber(id: string, visitNumber: number | null) {
+    return write('UPDATE outbox_sessions SET visit_number = ? WHERE id = ?', [visitNumber, id]);
   }
 
   /** A null `refusal` queues the session again. */
@@ -161,6 +159,7 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
     expireSession,
     discardSession,
     acknowledgeCheckIn,
+    setVisitNumber,
     setSessionRefusal,
     removeSession,
     dismissSession,

@@ -36,9 +36,10 @@ function omitEmptyFields(details: SessionDetails): Partial<SessionDetails> {
   );
 }
 
-export type SessionResult =
-  | { isFinal: false; visitNumber: number | null }
-  | { isFinal: true; summary?: SessionSummary | null };
+interface SessionResult {
+  isFinal: boolean;
+  summary?: SessionSummary | null;
+}
 
 /** Sends the next request of `session`. After a final one the server has all of the session. */
 export async function sendSession(outbox: Outbox, session: OutboxSession): Promise<SessionResult> {
@@ -59,8 +60,8 @@ export async function sendSession(outbox: Outbox, session: OutboxSession): Promi
     return { isFinal: true, summary };
   }
   if (checkIn) {
-    const { visitNumber } = await sessionsApi.checkIn(id, { ...checkIn, ...details });
-    return { isFinal: false, visitNumber };
+    await sessionsApi.checkIn(id, { ...checkIn, ...details });
+    return { isFinal: false };
   }
   // The server closes an expired session itself, and needs only the draft.
   const draft = omitEmptyFields(details);
@@ -85,6 +86,7 @@ export async function reconcileActiveSession(outbox: Outbox): Promise<void> {
     await outbox.expireSession(localSession);
   }
   if (session && Date.now() < getAutoCloseTimeMs(session)) {
-    await outbox.startSession({ ...session, position: null, visitNumber });
+    await outbox.startSession({ ...session, position: null });
+    await outbox.setVisitNumber(session.id, visitNumber);
   }
 }

@@ -93,7 +93,7 @@ export class OutboxSender {
         await this.onDelivered(result.summary);
         await this.outbox.removeSession(session);
       } else {
-        await this.outbox.acknowledgeCheckIn(session.id, result.visitNumber);
+        await this.outbox.acknowledgeCheckIn(session.id);
       }
     } catch (error) {
       const refusal = parseRefusal(error);
