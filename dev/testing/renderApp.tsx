@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { App } from '@/App';
 import type { User } from '@/lib/api/account';
 import type { Dependencies } from '@/lib/dependencies';
@@ -15,6 +16,10 @@ interface RenderAppOptions {
   token?: string | null;
   dependencies?: Partial<Dependencies>;
 }
+
+// Image's static methods call a native module that jest-expo does not provide.
+jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
 
 /** Starts the whole app, with its real navigation and its persisted cache. */
 export function renderApp(options: RenderAppOptions = {}) {

@@ -53,12 +53,6 @@ export async function renderScreen(Component: ComponentType<any>, options: Rende
   await options.prepareDatabases?.(databases);
 
   const queryClient = createQueryClient();
-  const { queries, mutations } = queryClient.getDefaultOptions();
-  // A garbage collection timer would keep Jest from exiting.
-  queryClient.setDefaultOptions({
-    queries: { ...queries, gcTime: Infinity },
-    mutations: { ...mutations, gcTime: Infinity },
-  });
   queryClient.setQueryData(meQueryKey, account.user);
 
   const onNavigate = jest.fn();

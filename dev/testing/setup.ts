@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import '@/lib/i18n';
 
@@ -19,10 +20,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 100 }),
   };
 });
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('expo-crypto'),
-  randomUUID: () => require('node:crypto').randomUUID(),
-}));
+jest.mock('expo-crypto', () => {
+  const crypto = require('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID: crypto.randomUUID,
+    getRandomValues: (array: Uint8Array) => crypto.randomFillSync(array),
+    digestStringAsync: async (algorithm: string, text: string, options: { encoding: string }) =>
+      crypto.createHash(algorithm.replace('-', '')).update(text).digest(options.encoding),
+  };
+});
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [
     { languageTag: 'en-US', languageCode: 'en', regionCode: 'US', measurementSystem: 'us' },
@@ -33,6 +40,13 @@ jest.mock('expo-localization', () => ({
 }));
 
 require('react-native-reanimated').setUpTests();
+// TanStack Query's cache timers run for hours, and must not keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => AsyncStorage.clear());

@@ -4,7 +4,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { usePagedQuery } from './usePagedQuery';
 
 async function renderList(items: number[]) {
-  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const client = new QueryClient();
   const fetchPage = jest.fn(async (cursor?: string) => createPage(items, { cursor, limit: 2 }));
   const { result } = renderHook(() => usePagedQuery({ queryKey: ['list'], fetchPage }), {
     wrapper: ({ children }) => (

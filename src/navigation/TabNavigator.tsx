@@ -1,4 +1,5 @@
 import {
+  BottomTabBar,
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
@@ -10,6 +11,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActiveSessionBar } from '@/components/sessions/ActiveSessionBar';
 import { fonts, spacing } from '@/constants';
 import { useFriendRequestCount } from '@/hooks/friends/useRiders';
 import { createThemedStyles, useTheme } from '@/lib/theme';
@@ -41,6 +43,12 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator
+      tabBar={(props) => (
+        <>
+          <ActiveSessionBar />
+          <BottomTabBar {...props} />
+        </>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accentText,

@@ -1,8 +1,9 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
+import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { Stack } from './Stack';
-
-export const ProfileScreen = () => null;
 
 export type AccountParamList = {
   SignIn: undefined;
@@ -23,5 +24,8 @@ export const accountLinks: PathConfigMap<AccountParamList> = {
 export const accountScreens = (
   <Stack.Group>
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="About" component={AboutScreen} />
   </Stack.Group>
 );

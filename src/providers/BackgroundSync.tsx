@@ -1,3 +1,4 @@
+import { SessionSync } from '@/components/sessions/SessionSync';
 import { useRealtime } from '@/hooks/friends/useRealtime';
 import { useEntitlementSync } from '@/hooks/pro/useEntitlementSync';
 
@@ -5,5 +6,5 @@ import { useEntitlementSync } from '@/hooks/pro/useEntitlementSync';
 export function BackgroundSync() {
   useRealtime();
   useEntitlementSync();
-  return null;
+  return <SessionSync />;
 }

@@ -10,7 +10,7 @@ import { createPersistOptions } from './persistence';
 
 const USER_ID = 'user-1';
 
-const createClient = () => new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+const createClient = () => new QueryClient();
 
 let client: QueryClient;
 

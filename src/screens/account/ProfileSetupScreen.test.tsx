@@ -1,0 +1,69 @@
+import { MemoryApiError } from '@dev/memory-api/core';
+import { renderScreen } from '@dev/testing/renderScreen';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ProfileSetupScreen } from './ProfileSetupScreen';
+
+function submitProfile(handle: string) {
+  fireEvent.changeText(screen.getByLabelText('Handle'), handle);
+  fireEvent.press(screen.getByRole('radio', { name: 'BMX' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Start riding' }));
+}
+
+test('the home country starts as the region of the device', async () => {
+  await renderScreen(ProfileSetupScreen);
+
+  expect(screen.getByRole('button', { name: 'Home country, United States' })).toBeOnTheScreen();
+});
+
+test.each(['Sky_9', ' Sky_9 ', '@Sky_9'])('%p is saved as Sky_9', async (handle) => {
+  const { account } = await renderScreen(ProfileSetupScreen);
+
+  submitProfile(handle);
+
+  await waitFor(() => expect(account.user).toMatchObject({ handle: 'Sky_9', discipline: 'bmx' }));
+});
+
+test.each([
+  ['', /3 to 20 characters/],
+  ['ab', /3 to 20 characters/],
+  ['a'.repeat(21), /3 to 20 characters/],
+  ['rémy', /no spaces or accents/],
+  ['sky brown', /no spaces or accents/],
+])('%p is refused with its cause', async (handle, expectedMessage) => {
+  const { api } = await renderScreen(ProfileSetupScreen);
+
+  submitProfile(handle);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(api.requests).toEqual([]);
+});
+
+test('a discipline is required', async () => {
+  await renderScreen(ProfileSetupScreen);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Start riding' }));
+
+  expect(await screen.findByText('Pick what you ride.')).toBeOnTheScreen();
+});
+
+test('a taken handle is shown on the field, in place of its hint', async () => {
+  const { api } = await renderScreen(ProfileSetupScreen);
+  api.on('post', '/profile', () => {
+    throw new MemoryApiError(409, 'handle_taken');
+  });
+
+  submitProfile('remy');
+
+  expect(await screen.findByText('That handle is taken. Try another.')).toBeOnTheScreen();
+  expect(screen.queryByText(/It’s public/)).toBeNull();
+});
+
+test('a failed save says why and keeps the handle', async () => {
+  const { api } = await renderScreen(ProfileSetupScreen);
+  api.isReachable = false;
+
+  submitProfile('Sky_9');
+
+  expect(await screen.findByText(/Can’t reach Rollcall/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Handle')).toHaveDisplayValue('Sky_9');
+});

@@ -1,0 +1,63 @@
+import { renderScreen } from '@dev/testing/renderScreen';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getAuthToken } from '@/lib/auth/authSession';
+import { getSettings, restoreSettings } from '@/lib/stores/settings';
+import { SettingsScreen } from './SettingsScreen';
+
+const pressRow = (name: RegExp) => fireEvent.press(screen.getByRole('button', { name }));
+
+async function confirmSignOut() {
+  pressRow(/Sign out/);
+  await screen.findByText('Sign out?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+}
+
+test('the chosen theme survives a restart', async () => {
+  await renderScreen(SettingsScreen);
+
+  pressRow(/Theme/);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Light' }));
+  await act(restoreSettings);
+
+  expect(getSettings().theme).toBe('light');
+});
+
+test('the log is shared as a CSV file that Excel reads as UTF-8', async () => {
+  const { api, dependencies } = await renderScreen(SettingsScreen);
+  api.on('get', '/me/export/log', () => '"Date","Park"');
+
+  pressRow(/Export your log/);
+
+  await waitFor(() =>
+    expect(dependencies.fileSharer.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ type: 'csv', content: '\uFEFF"Date","Park"' }),
+    ),
+  );
+});
+
+test('a failed export says why', async () => {
+  const { api } = await renderScreen(SettingsScreen);
+  api.isReachable = false;
+
+  pressRow(/Download all your data/);
+
+  expect(await screen.findByText(/Can’t reach Rollcall/)).toBeOnTheScreen();
+});
+
+test('signing out revokes the token on the server', async () => {
+  const { api } = await renderScreen(SettingsScreen);
+
+  await confirmSignOut();
+
+  await waitFor(() => expect(getAuthToken()).toBeUndefined());
+  expect(api.requests.at(-1)).toMatchObject({ method: 'delete', url: '/auth/session' });
+});
+
+test('signing out works with no connection', async () => {
+  const { api } = await renderScreen(SettingsScreen);
+  api.isReachable = false;
+
+  await confirmSignOut();
+
+  await waitFor(() => expect(getAuthToken()).toBeUndefined());
+});
