@@ -10,7 +10,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from rollcall.geo.distance import compute_distances_km
+from rollcall.geo.distance import KILOMETERS_PER_DEGREE, compute_distances_km
 from rollcall.geo.layers import DATA_DIRECTORY
 
 LOCALITIES_PATH = DATA_DIRECTORY / "localities.tsv.xz"
@@ -37,27 +37,34 @@ class Locality(NamedTuple):
         return self.id == self.city_id
 
 
+class Surroundings(NamedTuple):
+    nearest: Locality
+    # The locality with the smallest distance relative to its reach.
+    enclosing: Locality
+
+
 class LocalityIndex:
     """Proximity queries over the localities of one state."""
 
     def __init__(self, localities: list[Locality]) -> None:
-        self._localities = localities
-        self._lats = np.array([locality.lat for locality in localities])
-        self._lngs = np.array([locality.lng for locality in localities])
-        populations = np.array([locality.population for locality in localities])
+        self._localities = sorted(localities, key=lambda locality: locality.lat)
+        self._lats = np.array([locality.lat for locality in self._localities])
+        self._lngs = np.array([locality.lng for locality in self._localities])
+        populations = np.array([locality.population for locality in self._localities])
         self._reaches = np.maximum(populations, MIN_POPULATION) ** REACH_EXPONENT
 
-    def find_nearest(self, lat: float, lng: float) -> Locality | None:
-        distances = compute_distances_km(lat, lng, self._lats, self._lngs)
-        index = int(distances.argmin())
-        return self._localities[index] if distances[index] <= MAX_LOCALITY_DISTANCE_KM else None
-
-    def find_enclosing(self, lat: float, lng: float) -> Locality | None:
-        """Return the locality with the smallest distance relative to its reach."""
-        distances = compute_distances_km(lat, lng, self._lats, self._lngs)
-        scores = np.where(distances <= MAX_LOCALITY_DISTANCE_KM, distances / self._reaches, np.inf)
-        index = int(scores.argmin())
-        return self._localities[index] if np.isfinite(scores[index]) else None
+    def find_surroundings(self, lat: float, lng: float) -> Surroundings | None:
+        """Return None if no locality is within MAX_LOCALITY_DISTANCE_KM."""
+        margin = MAX_LOCALITY_DISTANCE_KM / KILOMETERS_PER_DEGREE
+        start, stop = self._lats.searchsorted((lat - margin, lat + margin))
+        distances = compute_distances_km(lat, lng, self._lats[start:stop], self._lngs[start:stop])
+        is_in_range = distances <= MAX_LOCALITY_DISTANCE_KM
+        if not is_in_range.any():
+            return None
+        scores = np.where(is_in_range, distances / self._reaches[start:stop], np.inf)
+        return Surroundings(
+            self._localities[start + distances.argmin()], self._localities[start + scores.argmin()]
+        )
 
 
 @dataclass(frozen=True)

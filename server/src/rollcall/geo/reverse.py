@@ -39,10 +39,10 @@ def reverse_geocode(lat: float, lng: float) -> Address | None:
         return None
     gazetteer = get_gazetteer()
     index = gazetteer.indexes_by_state_id.get(state.id)
-    enclosing = index.find_enclosing(lat, lng) if index else None
+    surroundings = index.find_surroundings(lat, lng) if index else None
     return Address(
         state=state,
-        city=gazetteer.cities_by_id[enclosing.city_id] if enclosing else None,
-        locality=index.find_nearest(lat, lng) if index else None,
+        city=gazetteer.cities_by_id[surroundings.enclosing.city_id] if surroundings else None,
+        locality=surroundings.nearest if surroundings else None,
         time_zone=get_tz(lng, lat),
     )

@@ -1,6 +1,5 @@
 """The park list: nearest first, or by name."""
 
-import math
 from functools import lru_cache
 from typing import Any
 from uuid import UUID
@@ -14,6 +13,7 @@ from rollcall.core.pagination import CursorCodec
 from rollcall.models.parks import Park
 from rollcall.parks.filters import FilterShape, build_condition, resolve_criteria
 from rollcall.parks.schemas import ParkPage, ParksQuery
+from rollcall.parks.sphere import compute_unit_vector
 from rollcall.parks.sql import STATEMENT_CACHE_SIZE, build_constant
 from rollcall.parks.summaries import SUMMARY_COLUMNS
 
@@ -37,15 +37,6 @@ def list_parks(query: ParksQuery, viewer_id: UUID) -> ParkPage:
     rows = fetch_rows(statement, parameters)
     items, cursor = codec.split_page(rows, query.limit, lambda row: (row["sort_key"], row["id"]))
     return ParkPage.model_validate({"items": items, "next_cursor": cursor})
-
-
-def compute_unit_vector(lat: float, lng: float) -> list[float]:
-    lat_radians, lng_radians = math.radians(lat), math.radians(lng)
-    return [
-        math.cos(lat_radians) * math.cos(lng_radians),
-        math.cos(lat_radians) * math.sin(lng_radians),
-        math.sin(lat_radians),
-    ]
 
 
 def _is_selective(shape: FilterShape) -> bool:
