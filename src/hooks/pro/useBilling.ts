@@ -23,21 +23,23 @@ export function usePlans() {
   });
 }
 
-export function usePurchase() {
+type BillingCallbacks = {
+  onMutate?: () => void;
+  onSuccess: () => void;
+  onError: (error: Error) => void;
+};
+
+export function usePurchase(callbacks: BillingCallbacks) {
   const { billing } = useDependencies();
+  const storeEntitlement = useStoreEntitlement();
   return useMutation({
-    mutationFn: (planId: string) => billing.purchase(planId),
-    onSuccess: useStoreEntitlement(),
+    mutationFn: async (planId: string) => storeEntitlement(await billing.purchase(planId)),
+    ...callbacks,
   });
 }
 
-interface RestoreCallbacks {
-  onSuccess?: () => void;
-  onError?: (error: Error) => void;
-}
-
 /** Fails with `nothing_to_restore` when the store finds no current subscription. */
-export function useRestore(callbacks: RestoreCallbacks = {}) {
+export function useRestore(callbacks: BillingCallbacks) {
   const { billing } = useDependencies();
   const storeEntitlement = useStoreEntitlement();
   return useMutation({

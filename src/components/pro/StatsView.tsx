@@ -1,0 +1,70 @@
+import { useQueryClient } from '@tanstack/react-query';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { EmptyState, type Stat, StatRow, useRefreshControl } from '@/components/ui';
+import { spacing } from '@/constants';
+import { useMe } from '@/hooks/account/useMe';
+import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
+import { statsQueryKey, useBasicStats } from '@/hooks/pro/useStats';
+import { useFormat } from '@/hooks/useFormat';
+import { QueryContent } from './QueryContent';
+import { LockedStats } from './stats/LockedStats';
+import { ProStats } from './stats/ProStats';
+import { YearInReviewCard } from './stats/YearInReviewCard';
+
+/** The Stats half of the Log tab. It scrolls, inside the screen margins. */
+export function StatsView() {
+  const { t } = useTranslation('pro');
+  const { formatNumber } = useFormat();
+  const { isPro, longestStreak } = useMe();
+  const queryClient = useQueryClient();
+  const openExplore = useOpenExplore();
+  const stats = useBasicStats();
+  const refreshControl = useRefreshControl(() =>
+    queryClient.invalidateQueries({ queryKey: statsQueryKey }),
+  );
+  const proStats: Stat[] = isPro ? [{ label: t('stats.longest'), value: longestStreak }] : [];
+
+  return (
+    <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      <QueryContent query={stats} skeletonHeights={[88, 220, 300]}>
+        {({ currentStreak, totalSessions, parksVisited, reviewYears }) =>
+          totalSessions === 0 ? (
+            <EmptyState
+              sky="ocean"
+              terrain="pumpTrack"
+              icon={ChartColumn}
+              title={t('stats.emptyTitle')}
+              message={t('stats.emptyMessage')}
+              actionLabel={t('findPark')}
+              onAction={() => openExplore()}
+            />
+          ) : (
+            <>
+              <StatRow
+                stats={[
+                  { label: t('stats.streak'), value: currentStreak, color: 'streak' },
+                  ...proStats,
+                  { label: t('stats.sessions'), value: formatNumber(totalSessions) },
+                  { label: t('stats.parks'), value: formatNumber(parksVisited) },
+                ]}
+              />
+              {isPro ? <ProStats /> : <LockedStats />}
+              <YearInReviewCard year={reviewYears[0]} />
+            </>
+          )
+        }
+      </QueryContent>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.xl,
+  },
+});

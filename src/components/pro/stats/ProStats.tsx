@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StatRow } from '@/components/ui';
+import { useAdvancedStats } from '@/hooks/pro/useStats';
+import { useFormat } from '@/hooks/useFormat';
+import { QueryContent } from '../QueryContent';
+import { HeatmapCard } from './HeatmapCard';
+import { StateMapCard } from './StateMapCard';
+import { TopLists } from './TopLists';
+
+export function ProStats() {
+  const { t } = useTranslation('pro');
+  const { formatDuration, formatNumber } = useFormat();
+  const query = useAdvancedStats();
+  return (
+    <QueryContent compact query={query} skeletonHeights={[220, 88, 300]}>
+      {(stats) => (
+        <>
+          <HeatmapCard startDate={stats.startDate} sessionCounts={stats.sessionCounts} />
+          <StatRow
+            stats={[
+              { label: t('stats.perWeek'), value: formatNumber(stats.sessionsPerWeek, 1) },
+              {
+                label: t('stats.averageLength'),
+                value:
+                  stats.averageSessionSeconds === null
+                    ? '–'
+                    : formatDuration(stats.averageSessionSeconds),
+              },
+            ]}
+          />
+          <StateMapCard />
+          <TopLists topParks={stats.topParks} topTricks={stats.topTricks} />
+        </>
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,111 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Lock from 'lucide-react-native/icons/lock';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DarkScheme } from '@/components/pro/DarkScheme';
+import { QueryContent } from '@/components/pro/QueryContent';
+import { Story } from '@/components/pro/review/Story';
+import { ActionSheet, EmptyState, IconButton, Screen, Stack } from '@/components/ui';
+import { spacing } from '@/constants';
+import { useMe } from '@/hooks/account/useMe';
+import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
+import { useBasicStats, useYearInReview } from '@/hooks/pro/useStats';
+import type { RootScreenProps } from '@/navigation/types';
+
+const SKELETON_HEIGHTS = [3, 400, 56];
+
+function NoReview({ title, message }: { title: string; message: string }) {
+  const { t } = useTranslation('pro');
+  const openExplore = useOpenExplore();
+  return (
+    <EmptyState
+      sky="sunset"
+      terrain="miniRamp"
+      icon={Sparkles}
+      title={title}
+      message={message}
+      actionLabel={t('findPark')}
+      onAction={() => openExplore()}
+    />
+  );
+}
+
+function Review({ year }: { year: number }) {
+  const { t } = useTranslation('pro');
+  return (
+    <QueryContent query={useYearInReview(year)} skeletonHeights={SKELETON_HEIGHTS}>
+      {(review) =>
+        review.sessionCount > 0 ? (
+          <Story key={year} review={review} />
+        ) : (
+          <NoReview title={t('review.emptyTitle', { year })} message={t('review.emptyMessage')} />
+        )
+      }
+    </QueryContent>
+  );
+}
+
+export function YearInReviewScreen({ navigation, route }: RootScreenProps<'YearInReview'>) {
+  const { t } = useTranslation('pro');
+  const { isPro } = useMe();
+  const stats = useBasicStats();
+  const [isPickingYear, setIsPickingYear] = useState(false);
+  const years = stats.data?.reviewYears ?? [];
+  const year = route.params?.year || years[0];
+
+  function renderContent() {
+    if (!isPro) {
+      return (
+        <EmptyState
+          sky="sunset"
+          terrain="miniRamp"
+          icon={Lock}
+          title={year ? t('review.yearTitle', { year }) : t('review.title')}
+          message={t('review.lockedMessage')}
+          actionLabel={t('goPro')}
+          onAction={() => navigation.navigate('Paywall', { benefit: 'yearInReview' })}
+        />
+      );
+    }
+    if (year) return <Review year={year} />;
+    return (
+      <QueryContent query={stats} skeletonHeights={SKELETON_HEIGHTS}>
+        {() => <NoReview title={t('review.notReadyTitle')} message={t('review.notReadyMessage')} />}
+      </QueryContent>
+    );
+  }
+
+  return (
+    <DarkScheme>
+      <Screen
+        header="close"
+        title={t('review.title')}
+        action={
+          isPro &&
+          years.length > 1 && (
+            <IconButton
+              icon={CalendarDays}
+              label={t('review.chooseYear')}
+              onPress={() => setIsPickingYear(true)}
+            />
+          )
+        }
+      >
+        <Stack flex style={{ paddingHorizontal: spacing.md }}>
+          {renderContent()}
+        </Stack>
+      </Screen>
+      <ActionSheet
+        visible={isPickingYear}
+        title={t('review.chooseYear')}
+        onClose={() => setIsPickingYear(false)}
+        actions={years.map((option) => ({
+          label: String(option),
+          icon: Sparkles,
+          onPress: () => navigation.setParams({ year: option }),
+        }))}
+      />
+    </DarkScheme>
+  );
+}
