@@ -41,6 +41,7 @@ export const DEFAULT_OUTCOME: SessionRecords['outcome'] = {
   totalSessions: 1,
   parksVisited: 1,
   isFirstVisit: false,
+  badgeIds: [],
   badges: [],
 };
 
