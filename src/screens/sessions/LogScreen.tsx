@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StatsView } from '@/components/pro/StatsView';
 import { SessionLog } from '@/components/sessions/SessionLog';
 import { Screen, SegmentedControl } from '@/components/ui';
 import type { TabScreenProps } from '@/navigation/types';
@@ -21,7 +22,9 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
     <Screen header="large" title={t('common:tabs.log')} controls={controls}>
       {view === 'sessions' ? (
         <SessionLog filters={filters} onFiltersChange={navigation.setParams} />
-      ) : null}
+      ) : (
+        <StatsView />
+      )}
     </Screen>
   );
 }
