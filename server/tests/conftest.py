@@ -20,6 +20,8 @@ from rollcall.migrations.cli import upgrade_database
 from rollcall.models.base import load_metadata
 from tests.factories import NOW, ParkFactory, UserFactory
 
+pytest_plugins = ["tests.mailbox"]
+
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 
@@ -124,6 +126,11 @@ def rider():
 @pytest.fixture
 def client(sign_in, rider):
     return sign_in(rider)
+
+
+@pytest.fixture
+def moderator_client(sign_in):
+    return sign_in(UserFactory(is_moderator=True))
 
 
 @pytest.fixture

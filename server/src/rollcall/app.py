@@ -9,6 +9,7 @@ from rollcall.accounts.provider import init_provider
 from rollcall.core.database import init_database
 from rollcall.core.errors import build_validation_response, init_error_handlers
 from rollcall.core.jobs import init_celery
+from rollcall.core.json_provider import DepthLimitedJsonProvider
 from rollcall.core.mail import init_mail
 from rollcall.core.rate_limits import init_rate_limits
 from rollcall.core.request_log import init_request_log
@@ -31,6 +32,7 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
         doc_ui=False,
         validation_error_callback=build_validation_response,
     )
+    app.json = DepthLimitedJsonProvider(app)
     app.config.update(
         SETTINGS=settings,
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,

@@ -22,7 +22,7 @@ def require_in_history(viewer: Viewer, local_date: date) -> None:
         viewer.require_pro()
 
 
-def select_friend_ids(user_id: SQLColumnExpression[UUID] | UUID = VIEWER_ID) -> Select[UUID]:
+def select_friend_ids(user_id: SQLColumnExpression[UUID] = VIEWER_ID) -> Select[UUID]:
     """A block ends a friendship, so no friend is blocked."""
     return select(Friendship.from_user_id).where(
         Friendship.to_user_id == user_id,

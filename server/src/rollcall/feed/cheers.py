@@ -13,7 +13,7 @@ from rollcall.feed.queries import get_feed_item
 from rollcall.feed.schemas import CheererPage, CheerState
 from rollcall.models.accounts import User
 from rollcall.models.activity import Cheer
-from rollcall.realtime.events import emit_after_commit
+from rollcall.realtime.events import emit_to_user
 from rollcall.realtime.schemas import CheerEvent
 
 CURSOR_CODEC = CursorCodec(tuple[datetime, UUID])
@@ -32,7 +32,7 @@ def add_cheer(viewer: Viewer, activity_id: UUID) -> CheerState:
     cheer_count = _count_cheers(activity_id)
     if is_new:
         event = CheerEvent(activity_id=activity_id, cheer_count=cheer_count, handle=viewer.handle)
-        emit_after_commit(event, [actor_id])
+        emit_to_user(actor_id, event)
     return CheerState(cheer_count=cheer_count, is_cheered_by_viewer=True)
 
 

@@ -1,6 +1,8 @@
 """Adds items to the feed and announces them to the actor's friends."""
 
+from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
@@ -9,36 +11,37 @@ from rollcall.core.database import db
 from rollcall.models.activity import ActivityItem, ActivityType
 from rollcall.models.reviews import Review
 from rollcall.models.sessions import RideSession
-from rollcall.realtime.events import emit_after_commit
+from rollcall.realtime.events import emit_to_friends
 from rollcall.realtime.schemas import ActivityEvent
-from rollcall.visibility import select_friend_ids
 
-INSERT_ITEM = insert(ActivityItem).on_conflict_do_nothing().returning(ActivityItem.id)
-
-
-def publish_session(session: RideSession) -> None:
-    """Does nothing for an active, a private or an already published session."""
-    if session.ended_at is not None and not session.is_private:
-        _publish_item(
-            session.user_id, ActivityType.SESSION, session.ended_at, session_id=session.id
-        )
+INSERT_ITEMS = insert(ActivityItem).on_conflict_do_nothing().returning(ActivityItem.id)
 
 
-def publish_badge(user_id: UUID, badge_id: str, unlocked_at: datetime) -> None:
-    _publish_item(user_id, ActivityType.BADGE, unlocked_at, badge_id=badge_id)
+def publish_session(session: RideSession, badge_ids: Sequence[str] = ()) -> None:
+    """Publish the session, unless it already is, and the badges that it unlocked.
+
+    An active or private session publishes nothing: a badge's item would reveal when it took place.
+    """
+    if session.ended_at is None or session.is_private:
+        return
+    items: list[dict[str, Any]] = [
+        {"type": ActivityType.SESSION, "session_id": session.id, "badge_id": None},
+        *({"type": ActivityType.BADGE, "session_id": None, "badge_id": id} for id in badge_ids),
+    ]
+    _publish_items(session.user_id, session.ended_at, items)
 
 
 def publish_review(review: Review) -> None:
     if not review.hidden:
-        _publish_item(review.user_id, ActivityType.REVIEW, review.created_at, review_id=review.id)
+        db.flush()
+        item = {"type": ActivityType.REVIEW, "review_id": review.id}
+        _publish_items(review.user_id, review.created_at, [item])
 
 
-def _publish_item(
-    actor_id: UUID, item_type: ActivityType, created_at: datetime, **reference: UUID | str
-) -> None:
+def _publish_items(actor_id: UUID, created_at: datetime, items: list[dict[str, Any]]) -> None:
     db.flush()
-    values = {"actor_id": actor_id, "type": item_type, "created_at": created_at, **reference}
-    activity_id = db.connection().scalar(INSERT_ITEM, values)
-    if activity_id is not None:
-        event = ActivityEvent(activity_id=activity_id, actor_id=actor_id)
-        emit_after_commit(event, select_friend_ids(actor_id))
+    rows = [{"actor_id": actor_id, "created_at": created_at, **item} for item in items]
+    activity_ids = db.connection().scalars(INSERT_ITEMS, rows).all()
+    if activity_ids:
+        events = [ActivityEvent(activity_id=id, actor_id=actor_id) for id in activity_ids]
+        emit_to_friends(actor_id, events)

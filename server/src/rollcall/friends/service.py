@@ -13,7 +13,7 @@ from rollcall.friends.schemas import Relationship
 from rollcall.models.accounts import User
 from rollcall.models.activity import ActivityItem, Cheer
 from rollcall.models.friends import Block, Friendship, FriendshipStatus
-from rollcall.realtime.events import emit_after_commit
+from rollcall.realtime.events import emit_to_user
 from rollcall.realtime.schemas import FriendRequestEvent
 
 
@@ -26,7 +26,7 @@ def send_request(viewer: Viewer, rider_id: UUID) -> Relationship:
     if _find_request(rider_id, viewer.id):
         return _start_friendship(viewer, rider_id)
     db.add(Friendship(from_user_id=viewer.id, to_user_id=rider_id, status=FriendshipStatus.PENDING))
-    emit_after_commit(FriendRequestEvent(handle=viewer.handle, is_accepted=False), [rider_id])
+    emit_to_user(rider_id, FriendRequestEvent(handle=viewer.handle, is_accepted=False))
     return Relationship.REQUEST_SENT
 
 
@@ -135,5 +135,5 @@ def _start_friendship(viewer: Viewer, rider_id: UUID) -> Relationship:
         Friendship(from_user_id=from_id, to_user_id=to_id, status=FriendshipStatus.ACCEPTED)
         for from_id, to_id in ((viewer.id, rider_id), (rider_id, viewer.id))
     )
-    emit_after_commit(FriendRequestEvent(handle=viewer.handle, is_accepted=True), [rider_id])
+    emit_to_user(rider_id, FriendRequestEvent(handle=viewer.handle, is_accepted=True))
     return Relationship.FRIEND

@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Literal
 
 from redis import Redis, RedisError
@@ -32,10 +33,14 @@ def get_health() -> Health:
     return Health(database="up", redis=redis)
 
 
+@cache
+def _get_redis_client(redis_url: str) -> Redis:
+    return Redis.from_url(redis_url, socket_timeout=1, socket_connect_timeout=1)
+
+
 def _get_redis_status() -> ServiceStatus:
     try:
-        with Redis.from_url(get_settings().redis_url, socket_timeout=1) as client:
-            client.ping()
+        _get_redis_client(get_settings().redis_url).ping()
     except RedisError:
         return "down"
     return "up"

@@ -1,19 +1,28 @@
 """Publishes Socket.IO events to the Redis queue, from the API and from Celery."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from flask import Flask, current_app
 from redis.connection import parse_url
 from socketio import RedisManager
-from sqlalchemy import Select, select
+from sqlalchemy import Select, Text, bindparam, cast, select
 
 from rollcall.core.database import db, run_after_commit
 from rollcall.core.schemas import ResponseModel
 from rollcall.models.accounts import AuthSession
 from rollcall.realtime.schemas import RealtimeEvents
+from rollcall.visibility import select_friend_ids
 
 REDIS_TIMEOUT_SECONDS = 0.5
 EVENT_NAMES = {field.annotation: field.alias for field in RealtimeEvents.model_fields.values()}
+
+# A socket's room is its AuthSession id, so a revoked sign-in receives nothing more.
+_SELECT_ROOMS = select(cast(AuthSession.id, Text))
+SELECT_USER_ROOMS = _SELECT_ROOMS.where(AuthSession.user_id == bindparam("user_id"))
+SELECT_FRIEND_ROOMS = _SELECT_ROOMS.where(
+    AuthSession.user_id.in_(select_friend_ids(bindparam("user_id")))
+)
 
 
 def get_channel(redis_url: str) -> str:
@@ -33,15 +42,25 @@ def init_event_publisher(app: Flask, redis_url: str) -> None:
     )
 
 
-def emit_after_commit(payload: ResponseModel, user_ids: Select[UUID] | list[UUID]) -> None:
-    """Send `payload` to the users' devices.
+def emit_to_user(user_id: UUID, event: ResponseModel) -> None:
+    _emit_after_commit(SELECT_USER_ROOMS, user_id, [event])
 
-    A socket's room is its AuthSession id, so a revoked sign-in receives nothing more.
-    """
-    auth_session_ids = db.scalars(select(AuthSession.id).where(AuthSession.user_id.in_(user_ids)))
-    rooms = [str(auth_session_id) for auth_session_id in auth_session_ids]
-    if not rooms:
-        return
+
+def emit_to_friends(user_id: UUID, events: Sequence[ResponseModel]) -> None:
+    _emit_after_commit(SELECT_FRIEND_ROOMS, user_id, events)
+
+
+def _emit_after_commit(
+    select_rooms: Select[str], user_id: UUID, events: Sequence[ResponseModel]
+) -> None:
+    rooms = list(db.connection().scalars(select_rooms, {"user_id": user_id}))
     publisher = current_app.extensions["event_publisher"]
-    data = payload.model_dump(mode="json", by_alias=True)
-    run_after_commit(lambda: publisher.emit(EVENT_NAMES[type(payload)], data, to=rooms))
+
+    def emit_events() -> None:
+        for event in events:
+            data = event.model_dump(mode="json", by_alias=True)
+            publisher.emit(EVENT_NAMES[type(event)], data, to=rooms)
+
+    # An empty list of rooms would address every socket.
+    if rooms:
+        run_after_commit(emit_events)

@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, select
 
 from rollcall.badges.service import award_badges
 from rollcall.core.database import db
-from rollcall.feed.publishing import publish_badge, publish_session
+from rollcall.feed.publishing import publish_session
 from rollcall.models.accounts import User
 from rollcall.models.entitlements import build_is_pro
 from rollcall.models.sessions import RideSession
@@ -19,12 +19,12 @@ SELECT_IS_PRO = select(build_is_pro(bindparam("user_id")))
 
 
 def complete_session(locked_user: User, session: RideSession, ended_at: datetime) -> None:
-    session.ended_at = ended_at
-    is_pro = bool(db.scalar(SELECT_IS_PRO, {"user_id": locked_user.id}))
+    is_pro = bool(db.connection().scalar(SELECT_IS_PRO, {"user_id": locked_user.id}))
     previous_status = get_user_streak_status(locked_user, is_pro)
     previous_frozen_dates = set(locked_user.frozen_dates)
     previous_parks_visited = locked_user.parks_visited
 
+    session.ended_at = ended_at
     store_progress(locked_user)
     badge_ids = award_badges(locked_user, session.id)
     status = get_user_streak_status(locked_user, is_pro)
@@ -39,28 +39,15 @@ def complete_session(locked_user: User, session: RideSession, ended_at: datetime
         badge_ids=badge_ids,
     ).model_dump(mode="json")
 
-    share_session(session)
-    _publish_badges(session, badge_ids, ended_at)
+    publish_session(session, badge_ids)
+    if session.shares_photos_with_park:
+        update_session_photo_publication(session)
 
 
-def amend_session(locked_user: User, session: RideSession, ended_at: datetime) -> None:
-    """Replace an automatic end. The real end and its tricks may earn further badges."""
-    session.ended_at = ended_at
+def amend_session(locked_user: User, session: RideSession) -> None:
+    """Follow a change to a completed session's end, tricks or switches."""
     badge_ids = award_badges(locked_user, session.id)
-    if session.outcome is not None:
+    if badge_ids and session.outcome is not None:
         session.outcome = {**session.outcome, "badge_ids": session.outcome["badge_ids"] + badge_ids}
-    share_session(session)
-    _publish_badges(session, badge_ids, ended_at)
-
-
-def _publish_badges(session: RideSession, badge_ids: list[str], unlocked_at: datetime) -> None:
-    # A badge's feed item would reveal when a private session took place.
-    if not session.is_private:
-        for badge_id in badge_ids:
-            publish_badge(session.user_id, badge_id, unlocked_at)
-
-
-def share_session(session: RideSession) -> None:
-    """Bring the feed and the park's page in line with the session's switches."""
-    publish_session(session)
+    publish_session(session, badge_ids)
     update_session_photo_publication(session)

@@ -4,10 +4,10 @@ import math
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select, union_all
 
 from rollcall.core.clock import get_now
-from rollcall.core.database import db
+from rollcall.core.database import fetch_rows
 from rollcall.core.distance import compute_distance_meters
 from rollcall.core.errors import ApiError
 from rollcall.core.schemas import Position
@@ -19,6 +19,19 @@ MAX_ACCURACY_METERS = 300
 MAX_DURATION = timedelta(hours=6)
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 MAX_SYNC_DELAY = timedelta(days=30)
+
+_select_own_sessions = select(RideSession.id, RideSession.started_at, RideSession.ended_at).where(
+    RideSession.user_id == bindparam("user_id")
+)
+SELECT_ACTIVE_OR_ENCLOSING_SESSIONS = union_all(
+    _select_own_sessions.where(RideSession.ended_at.is_(None)),
+    _select_own_sessions.where(
+        RideSession.started_at.between(bindparam("earliest_start"), bindparam("started_at")),
+        RideSession.ended_at > bindparam("started_at"),
+        # An auto-closed session has no real span, so it refuses nothing.
+        ~RideSession.is_auto_closed,
+    ),
+)
 
 
 def is_overdue(started_at: datetime) -> bool:
@@ -58,21 +71,16 @@ def require_position_in_range(position: Position, parks: list[Park]) -> None:
 
 
 def require_no_overlap(user_id: UUID, started_at: datetime, will_be_active: bool) -> None:
-    """An auto-closed session has no real span, so it refuses nothing."""
-    is_own = RideSession.user_id == user_id
-    active_session = db.scalar(select(RideSession).where(is_own, RideSession.ended_at.is_(None)))
-    if active_session and (will_be_active or started_at >= active_session.started_at):
-        message = f"Session {active_session.id} is still active"
-        raise ApiError(409, "session_active", message, session_id=str(active_session.id))
-
-    enclosing_session_id = db.scalar(
-        select(RideSession.id).where(
-            is_own,
-            RideSession.started_at.between(started_at - MAX_DURATION, started_at),
-            RideSession.ended_at > started_at,
-            ~RideSession.is_auto_closed,
-        )
-    )
-    if enclosing_session_id:
-        message = f"startedAt lies inside session {enclosing_session_id}"
-        raise ApiError(409, "session_overlap", message, session_id=str(enclosing_session_id))
+    parameters = {
+        "user_id": user_id,
+        "started_at": started_at,
+        "earliest_start": started_at - MAX_DURATION,
+    }
+    for other in fetch_rows(SELECT_ACTIVE_OR_ENCLOSING_SESSIONS, parameters):
+        other_id = str(other["id"])
+        if other["ended_at"] is not None:
+            message = f"startedAt lies inside session {other_id}"
+            raise ApiError(409, "session_overlap", message, session_id=other_id)
+        if will_be_active or started_at >= other["started_at"]:
+            message = f"Session {other_id} is still active"
+            raise ApiError(409, "session_active", message, session_id=other_id)

@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 
-from rollcall.badges.service import award_badges
 from rollcall.core.clock import get_local_date, get_now
 from rollcall.core.database import db
 from rollcall.core.errors import ApiError, NotFoundError
@@ -19,7 +18,7 @@ from rollcall.photos.service import delete_photos
 from rollcall.progress.service import lock_user, store_progress
 from rollcall.sessions import rules
 from rollcall.sessions.auto_close import auto_close_session, close_overdue_session
-from rollcall.sessions.completion import amend_session, complete_session, share_session
+from rollcall.sessions.completion import amend_session, complete_session
 from rollcall.sessions.schemas import (
     CheckInRequest,
     EditSessionRequest,
@@ -57,8 +56,7 @@ def edit_session(viewer: Viewer, session_id: UUID, request: EditSessionRequest) 
     if request.ended_at is not None:
         _correct_end(session, request.ended_at)
     if session.ended_at is not None:
-        award_badges(user, session.id)
-    share_session(session)
+        amend_session(user, session)
     return session
 
 
@@ -138,7 +136,8 @@ def _apply_end(
     if session.ended_at is None:
         complete_session(locked_user, session, ended_at)
     else:
-        amend_session(locked_user, session, ended_at)
+        session.ended_at = ended_at
+        amend_session(locked_user, session)
 
 
 def _correct_end(session: RideSession, ended_at: datetime) -> None:
