@@ -6,12 +6,12 @@ that fails or is killed rolls back, which leaves the live table unchanged and re
 
 import logging
 import zlib
-from typing import cast
+from typing import Any, cast
 
 from psycopg.errors import LockNotAvailable
-from sqlalchemy import Insert, MetaData, Table, case, delete, exists, func, literal, select, text
+from sqlalchemy import Integer, MetaData, Select, Table, case, delete, exists, func, literal, select, text, union_all
 from sqlalchemy.exc import OperationalError
-from sqlalchemy.schema import AddConstraint, CreateIndex
+from sqlalchemy.schema import AddConstraint, CreateIndex, CreateTableAs
 
 from rollcall.core.clock import get_now
 from rollcall.core.database import db
@@ -28,6 +28,9 @@ MAX_SWAP_ATTEMPTS = 5
 TRANSACTION_SETTINGS = {
     "work_mem": "128MB",
     "maintenance_work_mem": "256MB",
+    # The planner otherwise overestimates the cost of passing every row to the leader process.
+    "parallel_tuple_cost": "0",
+    "max_parallel_workers_per_gather": "2",
     # Readers queue behind a waiting swap for at most this long. It exceeds the default
     # deadlock_timeout, after which PostgreSQL cancels an autovacuum that holds the table.
     "lock_timeout": "1500ms",
@@ -61,32 +64,35 @@ def recompute_leaderboards() -> bool:
 
 def build_staging_table() -> None:
     db.execute(text(f"CREATE SCHEMA {STAGING_SCHEMA}"))
-    db.execute(text(f"CREATE TABLE {STAGING_TABLE.fullname} (LIKE {LIVE_TABLE.name})"))
-    for category in LeaderboardCategory:
-        db.execute(_build_insert(category))
-    # Building an index once is several times faster than maintaining it during the inserts.
+    # Unlike INSERT, CREATE TABLE AS may run in parallel: each category gets its own process.
+    entries = union_all(*(_select_entries(category) for category in LeaderboardCategory))
+    db.execute(CreateTableAs(entries, STAGING_TABLE.name, schema=STAGING_SCHEMA))
+
+    required_names = [column.name for column in STAGING_TABLE.columns if not column.nullable]
+    alterations = ", ".join(f"ALTER {name} SET NOT NULL" for name in required_names)
+    db.execute(text(f"ALTER TABLE {STAGING_TABLE.fullname} {alterations}"))
     db.execute(AddConstraint(STAGING_TABLE.primary_key))
     for index in STAGING_TABLE.indexes:
         db.execute(CreateIndex(index))
     db.execute(text(f"ANALYZE {STAGING_TABLE.fullname}"))
 
 
-def _build_insert(category: LeaderboardCategory) -> Insert:
+def _select_entries(category: LeaderboardCategory) -> Select[*tuple[Any, ...]]:
     """National and local ranks follow the global rank, which is cheaper to sort by."""
     ranked = select_ranked_users(category, IS_PUBLICLY_RANKED).subquery()
     national_rank = func.row_number().over(partition_by=ranked.c.country, order_by=ranked.c.rank)
-    local_rank = func.row_number().over(partition_by=ranked.c.city_id, order_by=ranked.c.rank)
-    entries = select(
+    city_rank = func.row_number().over(partition_by=ranked.c.city_id, order_by=ranked.c.rank)
+    local_rank = case((ranked.c.city_id.is_not(None), city_rank))
+    return select(
         ranked.c.user_id,
         ranked.c.value,
-        ranked.c.rank.label("global_rank"),
-        national_rank.label("national_rank"),
-        case((ranked.c.city_id.is_not(None), local_rank)).label("local_rank"),
+        ranked.c.rank.cast(Integer).label("global_rank"),
+        national_rank.cast(Integer).label("national_rank"),
+        local_rank.cast(Integer).label("local_rank"),
         ranked.c.city_id,
         ranked.c.country,
-        literal(category.value).label("category"),
+        literal(category.value).collate("C").label("category"),
     )
-    return STAGING_TABLE.insert().from_select(entries.selected_columns.keys(), entries)
 
 
 def swap_tables_with_retry() -> None:

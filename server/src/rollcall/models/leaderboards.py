@@ -30,10 +30,11 @@ class LeaderboardEntry(Base):
 
     __tablename__ = "leaderboard_entries"
     __table_args__ = (
-        Index(None, "category", "global_rank"),
-        Index(None, "country", "category", "national_rank"),
+        # `category` comes last, because sorting is slow on a leading column with few values.
+        Index(None, "global_rank", "category"),
+        Index(None, "country", "national_rank", "category"),
         Index(
-            None, "city_id", "category", "local_rank", postgresql_where=text("city_id IS NOT NULL")
+            None, "city_id", "local_rank", "category", postgresql_where=text("city_id IS NOT NULL")
         ),
     )
 

@@ -21,22 +21,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_leaderboard_entries")),
     )
     op.create_index(
-        op.f("ix_leaderboard_entries_category_global_rank"),
+        op.f("ix_leaderboard_entries_city_id_local_rank_category"),
         "leaderboard_entries",
-        ["category", "global_rank"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_leaderboard_entries_city_id_category_local_rank"),
-        "leaderboard_entries",
-        ["city_id", "category", "local_rank"],
+        ["city_id", "local_rank", "category"],
         unique=False,
         postgresql_where=sa.text("city_id IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_leaderboard_entries_country_category_national_rank"),
+        op.f("ix_leaderboard_entries_country_national_rank_category"),
         "leaderboard_entries",
-        ["country", "category", "national_rank"],
+        ["country", "national_rank", "category"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leaderboard_entries_global_rank_category"),
+        "leaderboard_entries",
+        ["global_rank", "category"],
         unique=False,
     )
     op.create_table(
