@@ -1,8 +1,11 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { BlockedRidersScreen } from '@/screens/friends/BlockedRidersScreen';
+import { FindFriendsScreen } from '@/screens/friends/FindFriendsScreen';
+import { PublicProfileScreen } from '@/screens/friends/PublicProfileScreen';
 import { Stack } from './Stack';
 
-export const RanksScreen = () => null;
-export const FriendsScreen = () => null;
+export { FriendsScreen } from '@/screens/friends/FriendsScreen';
+export { RanksScreen } from '@/screens/ranks/RanksScreen';
 
 export type RanksTabParamList = { Ranks: undefined; Friends: undefined };
 
@@ -18,4 +21,10 @@ export const ranksLinks: PathConfigMap<RanksParamList> = {
   BlockedRiders: 'blocked-riders',
 };
 
-export const ranksScreens = <Stack.Group>{null}</Stack.Group>;
+export const ranksScreens = (
+  <Stack.Group>
+    <Stack.Screen name="PublicProfile" component={PublicProfileScreen} />
+    <Stack.Screen name="FindFriends" component={FindFriendsScreen} />
+    <Stack.Screen name="BlockedRiders" component={BlockedRidersScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,44 @@
+import HandMetal from 'lucide-react-native/icons/hand-metal';
+import { useTranslation } from 'react-i18next';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { Chip } from '@/components/ui';
+import { durations } from '@/constants';
+import { useCheer } from '@/hooks/friends/useCheer';
+import { useFormat } from '@/hooks/useFormat';
+import type { FeedItem } from '@/lib/api/feed';
+
+const PULSE_SCALE = 1.15;
+const PULSE_TIMING = { duration: durations.medium / 2 };
+
+export function CheerButton({ item }: { item: FeedItem }) {
+  const { t } = useTranslation('friends');
+  const { formatNumber } = useFormat();
+  const { isCheered, cheerCount, toggleCheer } = useCheer(item);
+  const scale = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  function handlePress() {
+    if (!isCheered) {
+      scale.set(withSequence(withTiming(PULSE_SCALE, PULSE_TIMING), withTiming(1, PULSE_TIMING)));
+    }
+    toggleCheer();
+  }
+
+  return (
+    <Animated.View style={pulseStyle}>
+      <Chip
+        role="checkbox"
+        aria-label={t('cheer.label', { handle: item.actor.handle, count: cheerCount })}
+        icon={HandMetal}
+        label={cheerCount > 0 ? formatNumber(cheerCount) : t('cheer.action')}
+        selected={isCheered}
+        onPress={handlePress}
+      />
+    </Animated.View>
+  );
+}

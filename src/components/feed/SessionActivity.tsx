@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ParkCover } from '@/components/explore/ParkCover';
+import { RemotePhoto } from '@/components/photos/RemotePhoto';
+import { Row, Tag, Text, Touchable } from '@/components/ui';
+import { radius, spacing } from '@/constants';
+import type { FeedPark } from '@/lib/api/feed';
+import type { Schemas } from '@/lib/api/types';
+import { createThemedStyles } from '@/lib/theme';
+import { NewParkTag } from './NewParkTag';
+
+interface SessionActivityProps {
+  session: Schemas['FeedSession'];
+  park: FeedPark;
+  handle: string;
+}
+
+export function SessionActivity({ session, park, handle }: SessionActivityProps) {
+  const { t } = useTranslation('friends');
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { photoIds, trickTags } = session;
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('feed.openPark', { name: park.name })}
+        onPress={() => navigation.navigate('ParkDetail', { parkId: park.id })}
+        style={[styles.cover, photoIds.length > 0 && styles.shortCover]}
+      >
+        <ParkCover park={park} style={StyleSheet.absoluteFill} />
+        {park.coverPhotoId && (
+          <RemotePhoto photoId={park.coverPhotoId} style={StyleSheet.absoluteFill} />
+        )}
+        <View style={styles.parkName}>
+          <Text variant="control" color="onOverlay" numberOfLines={2}>
+            {park.name}
+          </Text>
+        </View>
+      </Touchable>
+      {photoIds.length > 0 && (
+        <Row gap="xs">
+          {photoIds.map((photoId, index) => (
+            <Touchable
+              key={photoId}
+              aria-label={t('feed.photo', { index: index + 1, total: photoIds.length, handle })}
+              onPress={() => navigation.navigate('PhotoViewer', { photoIds, initialIndex: index })}
+              style={[styles.photo, { aspectRatio: photoIds.length === 1 ? 3 / 2 : 1 }]}
+            >
+              <RemotePhoto photoId={photoId} style={StyleSheet.absoluteFill} />
+            </Touchable>
+          ))}
+        </Row>
+      )}
+      {(trickTags.length > 0 || park.isNewToViewer) && (
+        <Row wrap gap="xs">
+          {trickTags.map((trick) => (
+            <Tag key={trick} label={trick} />
+          ))}
+          {park.isNewToViewer && <NewParkTag park={park} />}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cover: {
+    minHeight: 150,
+    alignItems: 'flex-start',
+    padding: spacing.sm,
+    overflow: 'hidden',
+    borderRadius: radius.thumbnail,
+  },
+  shortCover: { minHeight: 84 },
+  parkName: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: spacing.sm,
+    backgroundColor: colors.overlay,
+  },
+  photo: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.thumbnail,
+    backgroundColor: colors.elevated,
+  },
+}));

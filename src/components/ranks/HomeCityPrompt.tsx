@@ -1,0 +1,42 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { CityField } from '@/components/places';
+import { EmptyState, Stack } from '@/components/ui';
+import { spacing } from '@/constants';
+import { useMe } from '@/hooks/account/useMe';
+import { useSetHomeCity } from '@/hooks/ranks/useSetHomeCity';
+import { getErrorMessage } from '@/lib/i18n/errorMessage';
+
+/** Stands in for the local leaderboard until the rider has a home city. */
+export function HomeCityPrompt() {
+  const { t } = useTranslation('ranks');
+  const { homeCountry } = useMe();
+  const { mutate: setHomeCity, error } = useSetHomeCity();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <EmptyState
+        title={t('homeCity.title')}
+        message={t('homeCity.message')}
+        sky="ocean"
+        terrain="stairs"
+        icon={MapPin}
+      >
+        <Stack style={styles.field}>
+          <CityField
+            label={t('homeCity.label')}
+            country={homeCountry}
+            value={null}
+            error={error ? getErrorMessage(error) : undefined}
+            onChange={(city) => city && setHomeCity(city.id)}
+          />
+        </Stack>
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen },
+  field: { alignSelf: 'stretch', marginTop: spacing.md },
+});

@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RiderName } from '@/components/friends/RiderName';
+import { Stack, Text } from '@/components/ui';
+import { radius, spacing } from '@/constants';
+import { useFormat } from '@/hooks/useFormat';
+import type { LeaderboardCategory, LeaderboardItem } from '@/lib/api/leaderboards';
+import { createThemedStyles } from '@/lib/theme';
+import { RankedAvatar } from './RankedAvatar';
+import { RankedItemLink } from './RankedItemLink';
+
+interface LeaderboardRowProps {
+  item: LeaderboardItem;
+  category: LeaderboardCategory;
+  isOwn: boolean;
+}
+
+export const LeaderboardRow = memo(({ item, category, isOwn }: LeaderboardRowProps) => {
+  const { t } = useTranslation(['ranks', 'common']);
+  const { formatCountry, formatNumber } = useFormat();
+  const styles = useStyles();
+  const { rider } = item;
+  return (
+    <RankedItemLink item={item} category={category} style={[styles.row, isOwn && styles.ownRow]}>
+      <Text variant="numeral" color={isOwn ? 'accentText' : 'textSecondary'} style={styles.rank}>
+        {formatNumber(item.rank)}
+      </Text>
+      <RankedAvatar handle={rider?.handle} size={36} />
+      <Stack flex>
+        <RiderName name={rider?.handle ?? t('anonymous')} isPro={rider?.isPro} />
+        {rider && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {t(`common:disciplines.${rider.discipline}`)} · {formatCountry(rider.country)}
+          </Text>
+        )}
+      </Stack>
+      <Text variant="numeral">{formatNumber(item.value)}</Text>
+    </RankedItemLink>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.button,
+  },
+  ownRow: { backgroundColor: colors.surface },
+  rank: { minWidth: 28 },
+}));

@@ -1,0 +1,86 @@
+import Search from 'lucide-react-native/icons/search';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequestControls } from '@/components/friends/RequestControls';
+import { RiderRow } from '@/components/friends/RiderRow';
+import { EmptyState, PagedList, Screen, SearchField, SkeletonRows } from '@/components/ui';
+import { useMe } from '@/hooks/account/useMe';
+import { useRiderSearch } from '@/hooks/friends/useRiders';
+import { useShareProfile } from '@/hooks/friends/useShareProfile';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+
+const MAX_HANDLE_LENGTH = 20;
+
+/** Accepts a handle with or without "@", or a pasted profile link. */
+function extractHandle(text: string): string {
+  const linkedHandle = /riders\/(\w+)/.exec(text)?.[1];
+  return (linkedHandle ?? text).trim().replace(/^@/, '').slice(0, MAX_HANDLE_LENGTH);
+}
+
+function SearchResults({ handle, onShare }: { handle: string; onShare: () => void }) {
+  const { t } = useTranslation('friends');
+  const search = useRiderSearch(handle);
+  return (
+    <PagedList
+      query={search}
+      items={search.items}
+      keyExtractor={(rider) => rider.id}
+      renderItem={({ item }) => (
+        <RiderRow rider={item}>
+          <RequestControls rider={item} />
+        </RiderRow>
+      )}
+      automaticallyAdjustKeyboardInsets
+      skeleton={<SkeletonRows />}
+      empty={
+        <EmptyState
+          title={t('find.noMatchTitle')}
+          message={t('find.noMatchMessage', { query: handle })}
+          actionLabel={t('share.own')}
+          onAction={onShare}
+          sky="night"
+          terrain="stairs"
+          icon={Search}
+        />
+      }
+    />
+  );
+}
+
+export function FindFriendsScreen() {
+  const { t } = useTranslation('friends');
+  const me = useMe();
+  const shareProfile = useShareProfile(me.handle);
+  const [searchText, setSearchText] = useState('');
+  const handle = useDebouncedValue(extractHandle(searchText));
+
+  return (
+    <Screen
+      title={t('findFriends')}
+      scroll={!handle}
+      controls={
+        <SearchField
+          placeholder={t('find.placeholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+          autoCapitalize="none"
+        />
+      }
+    >
+      {handle ? (
+        <SearchResults handle={handle} onShare={shareProfile} />
+      ) : (
+        <EmptyState
+          title={t('find.introTitle')}
+          message={t('find.introMessage', { handle: me.handle })}
+          actionLabel={t('share.own')}
+          onAction={shareProfile}
+          sky="sunset"
+          terrain="miniRamp"
+          icon={UserPlus}
+        />
+      )}
+    </Screen>
+  );
+}
