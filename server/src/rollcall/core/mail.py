@@ -56,8 +56,8 @@ def queue_mail(
 # SMTPException is an OSError. The retries span up to about three hours.
 @shared_task(
     autoretry_for=(OSError, SoftTimeLimitExceeded),
-    max_retries=8,
-    retry_backoff=60,
+    max_retries=12,
+    retry_backoff=5,
     retry_backoff_max=3600,
     soft_time_limit=TASK_TIME_LIMIT_SECONDS,
     time_limit=TASK_TIME_LIMIT_SECONDS + SMTP_TIMEOUT_SECONDS,
