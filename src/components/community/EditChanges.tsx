@@ -1,0 +1,89 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { type Choice, Icon, Row, Stack, Text } from '@/components/ui';
+import { spacing } from '@/constants';
+import { useFormat } from '@/hooks/useFormat';
+import type { ParkEdit } from '@/lib/api/contributions';
+import { getDistanceMeters } from '@/lib/geo/distance';
+import { useFactChoices } from './useFactChoices';
+
+type FactName = Exclude<ParkEdit['changedFields'][number], 'lat' | 'lng'>;
+
+function useFormatFact(): (values: ParkEdit['current'], name: FactName) => string {
+  const { t } = useTranslation('community');
+  const choices: Partial<Record<FactName, readonly Choice<unknown>[]>> = useFactChoices();
+  return (values, name) => {
+    const labels = [values[name] ?? []]
+      .flat()
+      .map((value) => choices[name]?.find((choice) => choice.value === value)?.label ?? value);
+    return labels.join(', ') || t('facts.unknown');
+  };
+}
+
+interface ChangeProps {
+  label: string;
+  before?: string;
+  after: string;
+}
+
+function Change({ label, before, after }: ChangeProps) {
+  const { t } = useTranslation('community');
+  const description = before && t('edit.change', { label, before, after });
+  return (
+    <Stack accessible role="group" aria-label={description} gap="xxs">
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+      <Row wrap style={styles.values}>
+        {before && (
+          <>
+            <Text color="textSecondary" style={[styles.value, styles.before]}>
+              {before}
+            </Text>
+            <Icon icon={ArrowRight} size={14} color="textSecondary" />
+          </>
+        )}
+        <Text variant="bodyStrong" style={styles.value}>
+          {after}
+        </Text>
+      </Row>
+    </Stack>
+  );
+}
+
+/** Each field of `edit`. The park's current value is shown only while the edit is pending. */
+export function EditChanges({ edit }: { edit: ParkEdit }) {
+  const { t } = useTranslation('community');
+  const { formatDistance } = useFormat();
+  const formatFact = useFormatFact();
+  const { changedFields, current, proposed } = edit;
+  const isPending = edit.status === 'pending';
+  const distance = formatDistance(getDistanceMeters(current, proposed));
+  return (
+    <>
+      {changedFields
+        .filter((name) => name !== 'lat' && name !== 'lng')
+        .map((name) => (
+          <Change
+            key={name}
+            label={t(`facts.${name}`)}
+            before={isPending ? formatFact(current, name) : undefined}
+            after={formatFact(proposed, name)}
+          />
+        ))}
+      {changedFields.includes('lat') && (
+        <Change
+          label={t('facts.pin')}
+          after={isPending ? t('edit.pinMovedBy', { distance }) : t('edit.pinMoved')}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  values: { rowGap: spacing.xxs },
+  value: { flexShrink: 1 },
+  before: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Divider, Row, Stack, Tag, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import type { FlaggedTarget } from '@/lib/api/moderation';
+import { DecisionButton } from './DecisionButton';
+import { TargetPreview } from './TargetPreview';
+import type { Decisions } from './useDecisions';
+
+interface FlagCardProps {
+  target: FlaggedTarget;
+  decisions: Decisions;
+}
+
+function FlagActions({ target: { id, type, content, flags }, decisions }: FlagCardProps) {
+  const { t } = useTranslation('community');
+  const navigation = useNavigation();
+  const flagId = flags[0]?.id;
+  const target = { targetType: type, targetId: id, flagId };
+  const { author } = content;
+  return (
+    <Row wrap>
+      <DecisionButton decisions={decisions} request={{ type: 'dismiss', ...target }} />
+      {author && (
+        <DecisionButton
+          decisions={decisions}
+          request={
+            type === 'user'
+              ? { type: 'suspend', ...target }
+              : { type: 'suspend', targetType: 'user', targetId: author.id }
+          }
+          confirmation={{ kind: 'suspend', name: author.handle }}
+          variant={type === 'user' ? 'danger' : 'secondary'}
+        />
+      )}
+      {author && type !== 'user' && (
+        <DecisionButton
+          decisions={decisions}
+          request={{ type: 'hide', ...target }}
+          confirmation={{ kind: 'hide', name: author.handle }}
+          variant="danger"
+        />
+      )}
+      {type === 'park' && (
+        <Button
+          size="small"
+          label={t('moderation.inspectPark')}
+          onPress={() => navigation.navigate('ModeratePark', { parkId: id, flagId })}
+          style={styles.button}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** One reported target, with its reports and the actions that answer them. */
+export function FlagCard({ target, decisions }: FlagCardProps) {
+  const { t } = useTranslation('community');
+  const { formatRelativeTime } = useFormat();
+  const { flagCount, flags } = target;
+  return (
+    <Card testID="flag-card">
+      <Stack gap="md">
+        <Row wrap justify="space-between">
+          <Text variant="label" color="textSecondary">
+            {t(`moderation.targets.${target.type}`)} · {formatRelativeTime(target.createdAt)}
+          </Text>
+          <Tag icon={Flag} color="streak" label={t('moderation.flagCount', { count: flagCount })} />
+        </Row>
+        <TargetPreview {...target} />
+        <Divider />
+        {flags.map(({ id, reason, note, reporterHandle }) => (
+          <Stack key={id}>
+            <Text variant="caption" color="textSecondary">
+              <Text variant="captionStrong">{t(`report.reasons.${reason}`)}</Text>
+              {` · ${reporterHandle}`}
+            </Text>
+            {note && (
+              <Text variant="caption" color="textSecondary">
+                {t('quote', { text: note })}
+              </Text>
+            )}
+          </Stack>
+        ))}
+        {flagCount > flags.length && (
+          <Text variant="caption" color="textSecondary">
+            {t('moderation.moreFlags', { count: flagCount - flags.length })}
+          </Text>
+        )}
+        <FlagActions target={target} decisions={decisions} />
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ParkCover } from '@/components/explore/ParkCover';
+import { RemotePhoto } from '@/components/photos/RemotePhoto';
+import { Row, Stack, Text, Touchable } from '@/components/ui';
+import { radius } from '@/constants';
+import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
+import type { ParkReference } from '@/lib/api/contributions';
+import type { Park } from '@/lib/api/parks';
+
+interface ParkLineProps {
+  park: Park | ParkReference;
+  /** Replaces the park's place. */
+  caption?: string;
+  /** Shown under the caption. */
+  children?: ReactNode;
+}
+
+/** A park's thumbnail beside its name and place. */
+export function ParkLine({ park, caption, children }: ParkLineProps) {
+  const formatPlace = useFormatPlace();
+  return (
+    <Row gap="md">
+      <View style={styles.thumbnail}>
+        <ParkCover park={park} style={StyleSheet.absoluteFill} />
+        {park.coverPhotoId && (
+          <RemotePhoto photoId={park.coverPhotoId} style={StyleSheet.absoluteFill} />
+        )}
+      </View>
+      <Stack flex gap="xxs">
+        <Text variant="subheading" numberOfLines={2}>
+          {park.name}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {caption ?? formatPlace(park)}
+        </Text>
+        {children}
+      </Stack>
+    </Row>
+  );
+}
+
+/** A `ParkLine` that opens Park Detail. */
+export function ParkLink(props: ParkLineProps) {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      role="link"
+      onPress={() => navigation.navigate('ParkDetail', { parkId: props.park.id })}
+    >
+      <ParkLine {...props} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 56, height: 56, overflow: 'hidden', borderRadius: radius.thumbnail },
+});

@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  ErrorState,
+  SectionHeader,
+  Skeleton,
+  SkeletonGroup,
+  Stack,
+  StarRatingInput,
+  Text,
+} from '@/components/ui';
+import { radius } from '@/constants';
+import { useMe } from '@/hooks/account/useMe';
+import { useParkRating, useParkReviews } from '@/hooks/community/useReviews';
+import type { ParkDetail } from '@/lib/api/parks';
+import type { OwnReview } from '@/lib/api/reviews';
+import { RatingCard } from './RatingCard';
+import { ReviewCard } from './ReviewCard';
+
+const PREVIEW_REVIEW_COUNT = 3;
+const PREVIEW_LINE_COUNT = 5;
+
+function OwnReviewCard({ review }: { review: OwnReview }) {
+  const { id, handle, discipline, isPro } = useMe();
+  if (!handle || !discipline) return null;
+  const author = { id, handle, discipline, isPro };
+  return <ReviewCard review={{ ...review, author }} maxLineCount={PREVIEW_LINE_COUNT} />;
+}
+
+function RatingPrompt({ parkId, isFirst }: { parkId: string; isFirst: boolean }) {
+  const { t } = useTranslation('community');
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <Stack align="center" gap="xs">
+        <Text variant="bodyStrong" align="center">
+          {t(isFirst ? 'reviews.promptFirst' : 'reviews.prompt')}
+        </Text>
+        <StarRatingInput
+          label={t('reviews.rating')}
+          stars={0}
+          onChange={(stars) => navigation.navigate('WriteReview', { parkId, stars })}
+        />
+      </Stack>
+    </Card>
+  );
+}
+
+function ReviewPreview({ parkId }: { parkId: string }) {
+  const { t } = useTranslation('community');
+  const navigation = useNavigation();
+  const { data: rating, error, refetch } = useParkRating(parkId);
+  const reviews = useParkReviews(parkId, { limit: PREVIEW_REVIEW_COUNT });
+
+  if (!rating) {
+    return error ? (
+      <ErrorState compact error={error} onRetry={refetch} />
+    ) : (
+      <SkeletonGroup>
+        <Skeleton height={132} borderRadius={radius.card} />
+        <Skeleton height={96} borderRadius={radius.card} />
+      </SkeletonGroup>
+    );
+  }
+  const { ownReview, reviewCount } = rating;
+  return (
+    <>
+      <RatingCard rating={rating} />
+      {ownReview && <OwnReviewCard review={ownReview} />}
+      {reviews.items
+        .filter(({ id }) => id !== ownReview?.id)
+        .map((review) => (
+          <ReviewCard key={review.id} review={review} maxLineCount={PREVIEW_LINE_COUNT} />
+        ))}
+      {reviews.error && !reviews.firstPage && (
+        <ErrorState compact error={reviews.error} onRetry={reviews.refresh} />
+      )}
+      {reviewCount > 0 && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('reviews.seeAll')}
+          onPress={() => navigation.navigate('ParkReviews', { parkId })}
+        />
+      )}
+      {!ownReview && <RatingPrompt parkId={parkId} isFirst={reviewCount === 0} />}
+    </>
+  );
+}
+
+function ReviewsHeader({ parkId }: { parkId: string }) {
+  const { t } = useTranslation('community');
+  const navigation = useNavigation();
+  const hasOwnReview = Boolean(useParkRating(parkId).data?.ownReview);
+  return (
+    <SectionHeader
+      title={t('reviews.title')}
+      actionLabel={t(hasOwnReview ? 'reviews.edit' : 'reviews.write')}
+      onAction={() => navigation.navigate('WriteReview', { parkId })}
+    />
+  );
+}
+
+export function ParkReviewsSection({ park }: { park: ParkDetail }) {
+  if (park.status !== 'approved' && park.status !== 'closed') return null;
+  return (
+    <>
+      <ReviewsHeader parkId={park.id} />
+      <ReviewPreview parkId={park.id} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner, Card, Row, StarRating, Text } from '@/components/ui';
+import { spacing } from '@/constants';
+import { useMe } from '@/hooks/account/useMe';
+import { useFormat } from '@/hooks/useFormat';
+import type { ParkReview } from '@/lib/api/reviews';
+import { ReportButton } from './ReportButton';
+import { RiderLine } from './RiderLine';
+
+interface ReviewCardProps {
+  review: ParkReview & { hidden?: boolean };
+  maxLineCount?: number;
+}
+
+export function ReviewCard({ review, maxLineCount }: ReviewCardProps) {
+  const { t } = useTranslation(['community', 'common']);
+  const { formatRelativeTime } = useFormat();
+  const isOwn = review.author.id === useMe().id;
+  const isEdited = Date.parse(review.updatedAt) > Date.parse(review.createdAt);
+  const caption = [
+    isOwn ? t('reviews.own') : t(`common:disciplines.${review.author.discipline}`),
+    formatRelativeTime(review.createdAt),
+    isEdited && t('reviews.edited'),
+  ];
+  return (
+    <Card testID="review-card" style={styles.card}>
+      <Row>
+        <RiderLine rider={review.author} caption={caption.filter(Boolean).join(' · ')} />
+        <StarRating stars={review.stars} />
+      </Row>
+      <Row align="flex-end">
+        <Text numberOfLines={maxLineCount} style={styles.text}>
+          {review.text}
+        </Text>
+        {!isOwn && (
+          <ReportButton
+            label={t('reviews.report', { handle: review.author.handle })}
+            targetType="review"
+            targetId={review.id}
+          />
+        )}
+      </Row>
+      {review.hidden && <Banner tone="warning" icon={EyeOff} message={t('reviews.hidden')} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.md },
+  text: { flex: 1 },
+});

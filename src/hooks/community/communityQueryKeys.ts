@@ -1,0 +1,11 @@
+export const communityQueryKeys = {
+  rating: (parkId: string) => ['community', 'rating', parkId],
+  reviews: (parkId: string, query: object) => ['community', 'reviews', parkId, query],
+  conditions: (parkId: string) => ['community', 'conditions', parkId],
+  photos: (parkId: string) => ['community', 'photos', parkId],
+  submissions: ['community', 'submissions'],
+  ownEdits: ['community', 'ownEdits'],
+  address: (pin: object | undefined) => ['community', 'address', pin],
+  nearbyParks: (pin: object | undefined) => ['community', 'nearbyParks', pin],
+  moderation: (list: 'counts' | 'parks' | 'edits' | 'flags' | 'actions') => ['moderation', list],
+} as const;
