@@ -1,4 +1,5 @@
 import type { QueryOf, Schemas } from '@/lib/api/types';
+import { foldText } from '@/lib/format/foldText';
 import {
   buildCondition,
   buildIsConfirmed,
@@ -9,7 +10,6 @@ import {
 } from './filters';
 import { readPage } from './paging';
 import type { ParkFacts } from './rows';
-import { foldText } from './searchWords';
 
 type Bounds = Schemas['Bounds'];
 

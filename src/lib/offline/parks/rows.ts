@@ -1,7 +1,8 @@
 import type { Schemas } from '@/lib/api/types';
 import type { Database } from '@/lib/device/database';
+import { foldText } from '@/lib/format/foldText';
 import { type Coordinates, toRadians } from '@/lib/geo/distance';
-import { foldText, listIndexedWords } from './searchWords';
+import { listIndexedWords } from './searchWords';
 
 type ParkDetail = Schemas['ParkDetail'];
 

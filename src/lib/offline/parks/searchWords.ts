@@ -1,35 +1,14 @@
-/** Mirrors the server's SQL functions `fold_text`, `list_search_words` and `build_search_vector`. */
+/** Mirrors the server's SQL functions `list_search_words` and `build_search_vector`. */
+
+import { foldText } from '@/lib/format/foldText';
 
 export const GENERIC_WORDS = ['skatepark', 'skate', 'park'];
 
-/** Letters that Unicode decomposition leaves whole. */
-const LETTER_FOLDS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  ð: 'd',
-  ø: 'o',
-  þ: 'th',
-  đ: 'd',
-  ħ: 'h',
-  ı: 'i',
-  ł: 'l',
-  œ: 'oe',
-};
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['`´ʼ‘’]/g;
 const SEPARATORS =
   /[\s!-$&-/:-@[\]^{-\u00bf\u2000-\u206f\u3000-\u3004\u3008-\u301f\u30fb\uff01-\uff0f]+/g;
 /** Three symbols, and the scripts that are written without spaces. */
 const SINGLE_CHARACTER_WORDS = /[%_\\\u0e01-\u0e7f\u3040-\u9fff\uac00-\ud7a3]/g;
-
-export function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
-    .normalize('NFC')
-    .replace(/[ß-œ]/g, (letter) => LETTER_FOLDS[letter] ?? letter);
-}
 
 export function listSearchWords(text: string): string[] {
   return foldText(text)
