@@ -27,7 +27,7 @@ test('sorts the home country by name without location permission', async ({ app,
 
   await app.signIn('rider', '/', { homeCountry: 'GB' });
 
-  await expect(page.getByText(/Allow it in Settings/)).toBeVisible();
+  await expect(page.getByText(/Allow location in Settings/)).toBeVisible();
   await expect(getParkCards(page).first()).toContainText('BaySixty6');
 });
 

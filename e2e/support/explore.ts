@@ -14,7 +14,7 @@ export function searchParks(page: Page, text: string): Promise<void> {
 
 /** Opens the picker of the row or field `label`, and chooses `name` through its search box. */
 export async function chooseOption(page: Page, label: string, name: string): Promise<void> {
-  await page.getByRole('button', { name: `${label}, ` }).click();
+  await page.getByRole('button', { name: new RegExp(`^${label}, `) }).click();
   await page.getByRole('searchbox', { name: 'Search', exact: true }).fill(name);
   await page.getByRole('radio', { name }).first().click();
 }

@@ -16,6 +16,7 @@ import { createRegion, type Region, spans } from '@/lib/geo/region';
 import { type ParkFilters, toFilterQuery } from '@/lib/parks/filters';
 import { createPinMarker } from './createPinMarker';
 import { ParkCard } from './ParkCard';
+import { StoredDataNotice } from './StoredDataNotice';
 
 const CLUSTER_ZOOM_FACTOR = 4;
 
@@ -45,7 +46,10 @@ export const ExploreMap = memo(function ExploreMap({ filters, query }: ExploreMa
   const [visibleRegion, setVisibleRegion] = useState<Region | null>(null);
   const [selectedParkId, setSelectedParkId] = useState<string | null>(null);
   const region = visibleRegion ?? targetRegion;
-  const { pins, isEmpty, error, refetch } = useParkPins(region, toFilterQuery(filters, query));
+  const { pins, isEmpty, isStored, error, refetch } = useParkPins(
+    region,
+    toFilterQuery(filters, query),
+  );
 
   function pressPin(pin: ParkPin) {
     setSelectedParkId(pin.parkId);
@@ -82,7 +86,8 @@ export const ExploreMap = memo(function ExploreMap({ filters, query }: ExploreMa
         </View>
         <FillContext value="floating">
           {error && <ErrorState compact error={error} onRetry={refetch} />}
-          {isEmpty && <Banner message={t('map.empty')} />}
+          {isStored && !selectedPinId && <StoredDataNotice />}
+          {isEmpty && !isStored && <Banner message={t('map.empty')} />}
           {selectedPinId && <SelectedPark parkId={selectedPinId} />}
         </FillContext>
       </View>

@@ -3,7 +3,9 @@ import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ConditionSummary } from '@/components/community/ConditionSummary';
+import { RemotePhoto } from '@/components/photos/RemotePhoto';
 import { Card, Icon, Row, Stack, Tag, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
@@ -37,9 +39,12 @@ function Thumbnail({ park }: { park: Park }) {
   return (
     <View style={[styles.thumbnail, { width: size, height: size }]}>
       <ParkCover park={park} style={styles.cover} />
+      {park.coverPhotoId && (
+        <RemotePhoto photoId={park.coverPhotoId} size="thumbnail" style={StyleSheet.absoluteFill} />
+      )}
       {park.visited && (
         <View role="img" aria-label={t('card.visited')} style={styles.visitedMark}>
-          <Icon icon={Check} size={14} color="onAccent" />
+          <Icon icon={Check} size={14} color="accent" />
         </View>
       )}
     </View>
@@ -68,7 +73,7 @@ export const ParkCard = memo(function ParkCard({ park, origin }: ParkCardProps) 
     >
       <Thumbnail park={park} />
       <Stack flex gap="xxs">
-        <Text variant="subheading" numberOfLines={2} style={styles.name}>
+        <Text variant="subheading" align="left" numberOfLines={2} style={styles.name}>
           {park.name}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
@@ -88,6 +93,7 @@ export const ParkCard = memo(function ParkCard({ park, origin }: ParkCardProps) 
           ) : (
             <RatingSummary park={park} />
           )}
+          {park.latestCondition && <ConditionSummary condition={park.latestCondition} />}
         </Row>
         {tagLabels.length > 0 && (
           <Row wrap gap="xs" style={styles.tags}>
@@ -111,7 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
     left: 6,
     padding: spacing.xs,
     borderRadius: radius.pill,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.overlay,
   },
   name: { fontSize: 16, lineHeight: 21 },
   status: { rowGap: 0 },

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { LinearGradient } from 'react-native-svg';
+import { pickBySeed } from '@/components/ui';
 import { ParkCover, selectTerrain } from './ParkCover';
 
 test.each([
@@ -14,6 +15,17 @@ test('parks with unknown features get only neutral terrains', () => {
   const terrains = Array.from({ length: 50 }, (_, index) => selectTerrain({ id: `park-${index}` }));
 
   expect(new Set(terrains)).toEqual(new Set(['bank', 'pyramid', 'doubleBank']));
+});
+
+test('park ids spread evenly over the skies', () => {
+  const counts = [0, 0, 0, 0, 0];
+
+  for (let index = 0; index < 5000; index++) {
+    const skyIndex = pickBySeed([0, 1, 2, 3, 4], `sky:park-${index}`);
+    counts[skyIndex] = (counts[skyIndex] ?? 0) + 1;
+  }
+
+  expect(Math.min(...counts)).toBeGreaterThan(900);
 });
 
 test('two covers of one park share no gradient id', () => {

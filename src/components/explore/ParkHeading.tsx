@@ -24,7 +24,7 @@ export function ParkHeading({ park }: { park: ParkDetail }) {
     <>
       <Stack>
         <Row align="flex-start" gap="md">
-          <Text role="heading" variant="title" style={styles.name}>
+          <Text role="heading" variant="title" align="left" style={styles.name}>
             {park.name}
           </Text>
           <View style={styles.rating}>

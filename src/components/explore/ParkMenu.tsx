@@ -53,17 +53,21 @@ export function ParkMenu({ park }: { park: ParkDetail }) {
       onPress: () => navigation.navigate('SuggestEdit', params),
     },
   ];
+  const problemReport: SheetAction = {
+    label: t('detail.reportProblem'),
+    icon: Flag,
+    onPress: () => navigation.navigate('ReportProblem', { targetType: 'park', targetId: park.id }),
+  };
   const actions: SheetAction[] = [
     { label: t('detail.share'), icon: ShareIcon, onPress: sharePark },
     ...(park.status === 'approved' ? contributions : []),
-    {
-      label: t('detail.reportProblem'),
-      icon: Flag,
-      onPress: () =>
-        navigation.navigate('ReportProblem', { targetType: 'park', targetId: park.id }),
-    },
+    problemReport,
   ];
 
+  // Only its submitter and the moderators can open an unapproved park.
+  if (park.status === 'pending' || park.status === 'rejected') {
+    return null;
+  }
   return (
     <>
       <IconButton

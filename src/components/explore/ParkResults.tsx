@@ -3,6 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NearbyCheckInCard } from '@/components/sessions/NearbyCheckInCard';
 import { Banner, PagedList, SectionHeader, SkeletonCards } from '@/components/ui';
 import { useParkCount, useParkList } from '@/hooks/explore/useParkList';
 import { useLocation } from '@/hooks/useLocation';
@@ -17,6 +18,7 @@ import {
 import { CityMatches } from './CityMatches';
 import { LocationBanner } from './LocationBanner';
 import { NoParksFound } from './NoParksFound';
+import { StoredDataNotice } from './StoredDataNotice';
 import { type ParkRow, useParkRows } from './useParkRows';
 
 interface ParkResultsProps {
@@ -75,6 +77,7 @@ export const ParkResults = memo(function ParkResults({
     count !== undefined && t('parkCount', { count }),
     position ? t('list.nearestFirst') : t('list.byName'),
   ];
+  const isStored = matches.firstPage?.isStored ?? false;
   const hasMatches = matches.items.length > 0;
 
   return (
@@ -88,6 +91,8 @@ export const ParkResults = memo(function ParkResults({
       }}
       header={
         <>
+          {isStored && hasMatches && <StoredDataNotice />}
+          {!query && <NearbyCheckInCard />}
           {query ? <CityMatches query={query} onSelect={onSelectCity} /> : <LocationBanner />}
           {hasMatches ? (
             <SectionHeader
@@ -108,7 +113,7 @@ export const ParkResults = memo(function ParkResults({
           <NoParksFound
             query={query}
             hasFilters={countActiveFilters(filters) > 0}
-            isStored={false}
+            isStored={isStored}
             onClearFilters={onClearFilters}
           />
         )

@@ -8,6 +8,8 @@ import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
+/** A list gives its empty state no height to fill, so this keeps it near the screen's centre. */
+const MIN_HEIGHT_RATIO = 0.55;
 const MAX_ILLUSTRATION_SIZE = 168;
 
 interface EmptyStateProps {
@@ -34,9 +36,10 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const styles = useStyles();
-  const size = Math.min(useWindowDimensions().height / 5, MAX_ILLUSTRATION_SIZE);
+  const { height } = useWindowDimensions();
+  const size = Math.min(height / 5, MAX_ILLUSTRATION_SIZE);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { minHeight: height * MIN_HEIGHT_RATIO }]}>
       <View style={styles.illustration}>
         <CoverArt
           seed={sky}

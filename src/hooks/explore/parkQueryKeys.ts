@@ -1,12 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+type ReadKind = 'list' | 'count' | 'pins' | 'countries' | 'states' | 'cities';
+
 export const parkQueryKeys = {
   all: ['parks'],
-  list: (query: object) => ['parks', 'list', query],
-  count: (query: object) => ['parks', 'count', query],
-  pins: (query: object) => ['parks', 'pins', query],
-  facets: (level: 'country' | 'state' | 'city', query: object) => ['parks', level, query],
+  read: (kind: ReadKind, query: object, { canOpenPacks }: { canOpenPacks: boolean }) => [
+    'parks',
+    kind,
+    query,
+    canOpenPacks,
+  ],
   detail: (parkId: string) => ['parks', 'detail', parkId],
   saved: ['parks', 'saved'],
 } as const;

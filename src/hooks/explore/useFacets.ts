@@ -10,7 +10,7 @@ const meta = { persist: false };
 export function useCountryFacets() {
   const directory = useParkDirectory();
   return useQuery({
-    queryKey: parkQueryKeys.facets('country', {}),
+    queryKey: parkQueryKeys.read('countries', {}, directory),
     queryFn: ({ signal }) => directory.listCountryFacets({}, signal),
     meta,
   });
@@ -20,7 +20,7 @@ export function useStateFacets(country: string | undefined) {
   const directory = useParkDirectory();
   const query = { country: country ?? '' };
   return useQuery({
-    queryKey: parkQueryKeys.facets('state', query),
+    queryKey: parkQueryKeys.read('states', query, directory),
     queryFn: ({ signal }) => directory.listStateFacets(query, signal),
     enabled: country !== undefined,
     meta,
@@ -33,7 +33,7 @@ export function useCityFacets(
 ) {
   const directory = useParkDirectory();
   return usePagedQuery({
-    queryKey: parkQueryKeys.facets('city', query),
+    queryKey: parkQueryKeys.read('cities', query, directory),
     fetchPage: (cursor, signal) => directory.listCityFacets({ ...query, cursor }, signal),
     enabled,
     keepPrevious: true,

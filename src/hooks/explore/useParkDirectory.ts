@@ -1,5 +1,8 @@
-import { parksApi } from '@/lib/api/parks';
+import { useMemo } from 'react';
+import { useParkStore } from '@/hooks/offline/useParkStore';
+import { createParkDirectory } from '@/lib/parks/directory';
 
 export function useParkDirectory() {
-  return parksApi;
+  const store = useParkStore();
+  return useMemo(() => createParkDirectory(store), [store]);
 }

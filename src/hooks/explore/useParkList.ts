@@ -22,7 +22,7 @@ export function useParkList(
   const origin = position && { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) };
   const query = { ...filterQuery, ...origin };
   return usePagedQuery({
-    queryKey: parkQueryKeys.list(query),
+    queryKey: parkQueryKeys.read('list', query, directory),
     fetchPage: (cursor, signal) => directory.listParks({ ...query, cursor }, signal),
     enabled: enabled && !isLocating,
     keepPrevious,
@@ -39,7 +39,7 @@ export function useNearestParks() {
 export function useParkCount(filterQuery: ParkFilterQuery, { enabled = true } = {}) {
   const directory = useParkDirectory();
   return useQuery({
-    queryKey: parkQueryKeys.count(filterQuery),
+    queryKey: parkQueryKeys.read('count', filterQuery, directory),
     queryFn: ({ signal }) => directory.countParks(filterQuery, signal),
     enabled,
     placeholderData: keepPreviousData,

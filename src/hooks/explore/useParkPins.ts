@@ -14,7 +14,7 @@ export function useParkPins(region: Region, filterQuery: ParkFilterQuery) {
   const directory = useParkDirectory();
   const query = { ...filterQuery, ...getPaddedBounds(region) };
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: parkQueryKeys.pins(query),
+    queryKey: parkQueryKeys.read('pins', query, directory),
     queryFn: ({ signal }) => directory.listPins(query, signal),
     placeholderData: keepPreviousData,
     gcTime: PIN_CACHE_TIME_MS,
@@ -22,5 +22,6 @@ export function useParkPins(region: Region, filterQuery: ParkFilterQuery) {
   });
   const zoom = Math.floor(getZoom(region, useWindowDimensions().width));
   const pins = useMemo(() => clusterPins(data?.items ?? [], zoom), [data, zoom]);
-  return { pins, isEmpty: data?.items.length === 0 && !isFetching, error, refetch };
+  const isEmpty = data?.items.length === 0 && !isFetching;
+  return { pins, isEmpty, isStored: data?.isStored ?? false, error, refetch };
 }

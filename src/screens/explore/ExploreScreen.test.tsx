@@ -248,7 +248,14 @@ describe('map', () => {
   });
 
   test('zooms in on a pressed cluster', async () => {
-    const cluster = { lat: 34, lng: -118.4, parkCount: 12, parkId: null, name: null };
+    const cluster = {
+      lat: 34,
+      lng: -118.4,
+      parkCount: 12,
+      parkId: null,
+      name: null,
+      visited: false,
+    };
     api.on('get', '/parks/pins', () => ({ items: [cluster] }));
     await renderMap();
     const initialSpan = getMap().props.targetRegion.lngSpan;

@@ -1,14 +1,20 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ParkConditionsSection } from '@/components/community/ParkConditionsSection';
+import { ParkHero } from '@/components/community/ParkHero';
+import { ParkReviewsSection } from '@/components/community/ParkReviewsSection';
+import { SuggestEditPrompt } from '@/components/community/SuggestEditPrompt';
 import { ParkActionBar } from '@/components/explore/ParkActionBar';
-import { ParkCover } from '@/components/explore/ParkCover';
 import { ParkDetailLayout } from '@/components/explore/ParkDetailLayout';
 import { ParkAmenities, ParkFacts } from '@/components/explore/ParkFacts';
 import { ParkHeading } from '@/components/explore/ParkHeading';
 import { ParkLocationSection } from '@/components/explore/ParkLocationSection';
 import { ParkMenu } from '@/components/explore/ParkMenu';
 import { SaveParkButton } from '@/components/explore/SaveParkButton';
+import { StoredDataNotice } from '@/components/explore/StoredDataNotice';
+import { ParkFriendsSection } from '@/components/friends/ParkFriendsSection';
+import { ParkVisitsSection } from '@/components/sessions/ParkVisitsSection';
 import { EmptyState, ErrorState, Screen, Skeleton, SkeletonGroup } from '@/components/ui';
 import { radius } from '@/constants';
 import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
@@ -18,13 +24,13 @@ import { hasErrorCode } from '@/lib/api/ApiError';
 import type { ParkDetail } from '@/lib/api/parks';
 import type { RootScreenProps } from '@/navigation/types';
 
-function LoadedPark({ park }: { park: ParkDetail }) {
+function LoadedPark({ park, isStored }: { park: ParkDetail; isStored?: boolean }) {
   const queryClient = useQueryClient();
   useRecordParkView(park);
   return (
     <ParkDetailLayout
       title={park.name}
-      renderHero={(height) => <ParkCover park={park} style={{ height }} />}
+      renderHero={(height) => <ParkHero park={park} height={height} />}
       actions={
         <>
           <SaveParkButton park={park} />
@@ -39,9 +45,15 @@ function LoadedPark({ park }: { park: ParkDetail }) {
         })
       }
     >
+      {isStored && <StoredDataNotice />}
       <ParkHeading park={park} />
       <ParkFacts park={park} />
+      <ParkConditionsSection park={park} />
+      <ParkFriendsSection parkId={park.id} />
+      <ParkVisitsSection park={park} />
+      <ParkReviewsSection park={park} />
       <ParkAmenities park={park} />
+      <SuggestEditPrompt park={park} />
       <ParkLocationSection park={park} />
     </ParkDetailLayout>
   );
@@ -87,7 +99,7 @@ export function ParkDetailScreen({ route, navigation }: RootScreenProps<'ParkDet
     );
   }
   if (park) {
-    return <LoadedPark park={park} />;
+    return <LoadedPark park={park} isStored={park.isStored} />;
   }
   if (error) {
     return (
