@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask import Response, current_app, request
+from pydantic import JsonValue
 
 from dev.server import records
 from rollcall.accounts.tokens import create_token
@@ -63,8 +64,9 @@ class FriendshipRequest(RequestModel):
     status: FriendshipStatus
 
 
-class TaskPath(RequestModel):
+class TaskRequest(RequestModel):
     name: str
+    arguments: list[JsonValue]
 
 
 def record_modification(response: Response) -> Response:
@@ -118,11 +120,11 @@ def create_friendship(body: FriendshipRequest) -> None:
     records.add_friendship(from_user, to_user, body.status)
 
 
-@router.post("/dev/tasks/<name>", access=Access.PUBLIC)
-def run_task(path: TaskPath) -> None:
+@router.post("/dev/tasks", access=Access.PUBLIC)
+def run_task(body: TaskRequest) -> None:
     """Run the Celery task whose function is called `name`, in this process."""
     for task_name, task in current_app.extensions["celery"].tasks.items():
-        if task_name.endswith(f".{path.name}"):
-            task()
+        if task_name.endswith(f".{body.name}"):
+            task(*body.arguments)
             return
-    raise NotFoundError("task", path.name)
+    raise NotFoundError("task", body.name)

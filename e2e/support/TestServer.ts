@@ -73,8 +73,8 @@ export class TestServer {
   }
 
   /** Runs the Celery task whose function is called `name`, and waits for it. */
-  async runTask(name: string): Promise<void> {
-    await this.send('POST', `/dev/tasks/${name}`);
+  async runTask(name: string, ...taskArguments: unknown[]): Promise<void> {
+    await this.send('POST', '/dev/tasks', { name, arguments: taskArguments });
   }
 
   /** Returns the first result of a park search. */
