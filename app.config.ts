@@ -10,11 +10,23 @@ const NOTIFEE_MAVEN_REPOSITORY = path.join(
   'android/libs',
 );
 
+const TRANSLATED_LANGUAGES = ['es', 'fr', 'de', 'pt-BR'];
+
+/** Expo's template and Notifee declare these, and the app uses none of them. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'FOREGROUND_SERVICE_DATA_SYNC',
+  'SCHEDULE_EXACT_ALARM',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_FULL_SCREEN_INTENT',
+];
+
+const apiUrl = process.env.API_URL ?? 'http://127.0.0.1:8000';
 const applicationId = process.env.APPLICATION_ID ?? 'app.rollcall';
 
 const cameraPermission = 'Rollcall uses the camera to take photos of your sessions and of parks.';
 
-/** `assetDirectory` is relative to the Expo project, which a dev entry has its own of. */
+/** `assetDirectory` is relative to the Expo project: the root, or a dev entry's directory. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
   return {
     name: 'Rollcall',
@@ -26,12 +38,23 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     userInterfaceStyle: 'automatic',
     backgroundColor: BACKGROUND_COLOR,
     icon: `${assetDirectory}/icon.png`,
+    locales: Object.fromEntries(
+      TRANSLATED_LANGUAGES.map((language) => [
+        language,
+        `${assetDirectory}/permissionTexts/${language}.json`,
+      ]),
+    ),
     ios: {
       bundleIdentifier: applicationId,
+      infoPlist: {
+        // Only a build that talks to a local server may use cleartext.
+        NSAppTransportSecurity: { NSAllowsLocalNetworking: apiUrl.startsWith('http:') },
+      },
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: applicationId,
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetDirectory}/adaptive-icon.png`,
@@ -71,10 +94,11 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         // Notifee ships its core library in a Maven repository inside its npm package.
         { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } },
       ],
+      ['expo-localization', { supportedLocales: ['en', ...TRANSLATED_LANGUAGES] }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
     ],
-    extra: { apiUrl: process.env.API_URL ?? 'http://127.0.0.1:8000' },
+    extra: { apiUrl },
   };
 }
 

@@ -10,6 +10,7 @@ import { nativeNetwork } from '@/lib/device/nativeNetwork';
 import { nativePhotoLibrary } from '@/lib/device/nativePhotoLibrary';
 import { nativePhotoStore } from '@/lib/device/nativePhotoStore';
 import { nativeReminders } from '@/lib/device/nativeReminders';
+import { nativeTileStore } from '@/lib/device/nativeTileStore';
 import { nativeTokenStore } from '@/lib/device/nativeTokenStore';
 import { nativeViewSharer } from '@/lib/device/nativeViewSharer';
 import { connectSocket } from '@/lib/realtime/connectSocket';
@@ -26,6 +27,7 @@ export const nativeDependencies: Dependencies = {
   connectRealtime: connectSocket,
   billing: serverBilling,
   viewSharer: nativeViewSharer,
+  tileStore: nativeTileStore,
   network: nativeNetwork,
   openDatabase: openNativeDatabase,
   tokenStore: nativeTokenStore,

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import '@/lib/i18n';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -22,12 +22,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');
+  const createHash = (algorithm: string) => crypto.createHash(algorithm.replace('-', ''));
   return {
     ...jest.requireActual('expo-crypto'),
     randomUUID: crypto.randomUUID,
     getRandomValues: (array: Uint8Array) => crypto.randomFillSync(array),
+    digest: async (algorithm: string, data: Uint8Array) =>
+      Uint8Array.from(createHash(algorithm).update(data).digest()).buffer,
     digestStringAsync: async (algorithm: string, text: string, options: { encoding: string }) =>
-      crypto.createHash(algorithm.replace('-', '')).update(text).digest(options.encoding),
+      createHash(algorithm).update(text).digest(options.encoding),
   };
 });
 jest.mock('expo-localization', () => ({
@@ -47,6 +50,8 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: (timer) => clearInterval(timer),
 });
+// Cache updates arrive from a timer, outside any act() of a test.
+notifyManager.setNotifyFunction((notify) => act(() => void notify()));
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => AsyncStorage.clear());

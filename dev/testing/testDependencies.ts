@@ -5,6 +5,7 @@ import { createMemoryReminders } from '../memoryReminders';
 import type { SimulatedDevice } from '../simulatedDevice';
 import { openTestDatabase } from './database';
 import { createMemoryPhotoStore } from './memoryPhotoStore';
+import { createMemoryTileStore } from './memoryTileStore';
 import { createTestCamera, createTestPhotoLibrary } from './photoDevices';
 import { TestMapView } from './TestMapView';
 import { createTestRealtime } from './testRealtime';
@@ -27,6 +28,7 @@ export function createTestDependencies(
     connectRealtime: createTestRealtime().connectRealtime,
     billing: serverBilling,
     viewSharer: { shareAsImage: jest.fn(async () => {}) },
+    tileStore: createMemoryTileStore(),
     network: device.network,
     openDatabase: () => openTestDatabase(),
     tokenStore: createMemoryTokenStore(token),

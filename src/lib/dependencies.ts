@@ -10,6 +10,7 @@ import type { NetworkMonitor } from '@/lib/device/network';
 import type { PhotoLibrary } from '@/lib/device/photoLibrary';
 import type { PhotoStore } from '@/lib/device/photoStore';
 import type { Reminders } from '@/lib/device/reminders';
+import type { TileStore } from '@/lib/device/tileStore';
 import type { TokenStore } from '@/lib/device/tokenStore';
 import type { ViewSharer } from '@/lib/device/viewSharer';
 import type { ConnectRealtime } from '@/lib/realtime/realtime';
@@ -28,6 +29,7 @@ export interface Dependencies {
   connectRealtime: ConnectRealtime;
   billing: Billing;
   viewSharer: ViewSharer;
+  tileStore: TileStore;
   network: NetworkMonitor;
   openDatabase: OpenDatabase;
   tokenStore: TokenStore;

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { Provider as JotaiProvider } from 'jotai';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { RetryBanner } from '@/components/shell/RetryBanner';
 import { ScreenBannerContext, ToastHost } from '@/components/ui';
 import { createPersistOptions } from '@/lib/query/persistence';
@@ -13,8 +13,6 @@ const retryBanner = <RetryBanner />;
 export function RiderScope({ userId, children }: { userId?: string; children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => (userId ? createPersistOptions(userId) : undefined));
-
-  useEffect(() => () => queryClient.clear(), [queryClient]);
 
   const content = (
     <JotaiProvider>

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { getAuthSession } from '@/lib/auth/authSession';
@@ -13,11 +14,13 @@ import { deleteExploreState } from '@/lib/stores/explore';
  */
 export function useSignOutCleanup(userId: string): void {
   const { fileSharer } = useDependencies();
+  const queryClient = useQueryClient();
   const { parks } = useDatabases();
 
   useEffect(
     () => () => {
       if (getAuthSession()?.userId === userId) return;
+      queryClient.clear();
       void deletePersistedQueries(userId);
       void clearParkCache(parks);
       void deleteExploreState();
@@ -25,6 +28,6 @@ export function useSignOutCleanup(userId: string): void {
       void Image.clearDiskCache();
       fileSharer.deleteSharedFiles();
     },
-    [userId, fileSharer, parks],
+    [userId, fileSharer, parks, queryClient],
   );
 }

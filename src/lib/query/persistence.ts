@@ -8,8 +8,8 @@ import type {
 import { getAuthSession } from '@/lib/auth/authSession';
 import { appVersion } from '@/lib/buildConfig';
 
-// Android cannot read an AsyncStorage value over 2 MB, so the stored cache is bounded.
-const MAX_QUERY_COUNT = 60;
+// Android cannot read an AsyncStorage value over 2 MB, and a UTF-16 unit takes up to 3 bytes.
+const MAX_CACHE_LENGTH = 600_000;
 const MAX_PAGE_COUNT = 2;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
@@ -43,16 +43,23 @@ function compactQuery(query: StoredQuery): StoredQuery {
   };
 }
 
-function getLastUseTime({ state }: StoredQuery): number {
+/** The profile comes first, because it gates every screen; then the most recently fetched. */
+function getPriority({ queryKey, state }: StoredQuery): number {
+  if (queryKey[0] === 'me') return Number.MAX_SAFE_INTEGER;
   return Math.max(state.dataUpdatedAt, state.errorUpdatedAt);
 }
 
-export function serializeCache(client: PersistedClient): string {
-  const queries = [...client.clientState.queries]
-    .sort((first, second) => getLastUseTime(second) - getLastUseTime(first))
-    // The profile gates every screen, so it is always kept.
-    .filter((query, index) => index < MAX_QUERY_COUNT || query.queryKey[0] === 'me')
-    .map(compactQuery);
+function serializeCache(client: PersistedClient): string {
+  const candidates = client.clientState.queries.map(compactQuery);
+  candidates.sort((first, second) => getPriority(second) - getPriority(first));
+  const queries: StoredQuery[] = [];
+  let remainingLength = MAX_CACHE_LENGTH;
+  for (const query of candidates) {
+    const { length } = JSON.stringify(query);
+    if (length > remainingLength) continue;
+    queries.push(query);
+    remainingLength -= length;
+  }
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 

@@ -73,8 +73,8 @@ export function DeleteAccountScreen() {
       <ConfirmSheet
         destructive
         visible={isConfirming}
-        title={t('deletion.confirmTitle', { handle })}
-        message={t('deletion.confirmMessage')}
+        title={t('deletion.confirmTitle')}
+        message={t('deletion.confirmMessage', { handle })}
         confirmLabel={t('deletion.confirm')}
         loading={deletion.isPending}
         error={deletion.error ? getErrorMessage(deletion.error) : undefined}

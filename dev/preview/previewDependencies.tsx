@@ -8,10 +8,12 @@ import { connectSocket } from '@/lib/realtime/connectSocket';
 import { fakeBilling } from '../fakeBilling';
 import { createMemoryReminders } from '../memoryReminders';
 import { PreviewMapView } from './PreviewMapView';
+import { PreviewTileLayer } from './PreviewTileLayer';
 import { previewCamera } from './previewCamera';
 import { previewDevice } from './previewDevice';
 import { previewFileSharer } from './previewFileSharer';
 import { previewPhotoStore } from './previewPhotoStore';
+import { previewTileStore } from './previewTileStore';
 import { previewViewSharer } from './previewViewSharer';
 
 const TOKEN_KEY = 'rollcall.token';
@@ -33,7 +35,7 @@ export const previewDependencies: Dependencies = {
     adapter: sendUnlessOffline,
   },
   location: previewDevice.location,
-  MapView: PreviewMapView,
+  MapView: (props) => <PreviewMapView {...props} TileLayer={PreviewTileLayer} />,
   fileSharer: previewFileSharer,
   camera: previewCamera,
   photoLibrary: nativePhotoLibrary,
@@ -42,6 +44,7 @@ export const previewDependencies: Dependencies = {
   connectRealtime: connectSocket,
   billing: fakeBilling,
   viewSharer: previewViewSharer,
+  tileStore: previewTileStore,
   network: previewDevice.network,
   openDatabase: openNativeDatabase,
   tokenStore,

@@ -1,0 +1,195 @@
+import { createUser } from '@dev/memory-api/account';
+import { createMemoryApi, MemoryApiError } from '@dev/memory-api/core';
+import { renderApp } from '@dev/testing/renderApp';
+import { createToken } from '@dev/testing/tokens';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { getCalendars } from 'expo-localization';
+import { AppState, Linking } from 'react-native';
+import { endAuthSession, getAuthToken, startAuthSession } from '@/lib/auth/authSession';
+
+const user = createUser();
+const CACHE_KEY = `rollcall.queries.${user.id}`;
+
+const findTabs = () => screen.findByText('Ranks');
+const findSignIn = () => screen.findByRole('button', { name: 'Sign in to Rollcall' });
+
+function setLaunchUrl(url: string | null) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+}
+
+function emitEvent(addEventListener: unknown, eventName: string, payload: unknown) {
+  const { calls } = (addEventListener as jest.Mock).mock;
+  return act(async () => {
+    for (const [name, listener] of calls) if (name === eventName) listener(payload);
+  });
+}
+
+async function waitForPersistedProfile() {
+  await waitFor(async () => expect(await AsyncStorage.getItem(CACHE_KEY)).toContain(user.handle));
+}
+
+beforeEach(() => setLaunchUrl(null));
+
+describe('start', () => {
+  test('without a token, Sign-in opens', async () => {
+    renderApp({ token: null });
+
+    expect(await findSignIn()).toBeOnTheScreen();
+  });
+
+  test('without a profile, Profile Setup opens', async () => {
+    renderApp({ user: { ...user, handle: null, discipline: null, homeCountry: null } });
+
+    expect(await screen.findByRole('button', { name: 'Start riding' })).toBeOnTheScreen();
+  });
+
+  test('a warm start shows the cached profile with no request answered', async () => {
+    renderApp();
+    await waitForPersistedProfile();
+    screen.unmount();
+    const api = { ...createMemoryApi(), adapter: () => new Promise<never>(() => {}) };
+    setLaunchUrl('rollcall://profile');
+
+    renderApp({ api });
+
+    expect(await screen.findByText('Skateboard · Los Angeles')).toBeOnTheScreen();
+  });
+
+  test('with no cache and no connection, Retry loads the account', async () => {
+    const api = createMemoryApi();
+    api.isReachable = false;
+    renderApp({ api });
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+
+    api.isReachable = true;
+    fireEvent.press(retryButton);
+
+    expect(await findTabs()).toBeOnTheScreen();
+  });
+
+  test('a database that fails to open shows the error screen', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+
+    renderApp({ dependencies: { openDatabase: () => Promise.reject(new Error('disk full')) } });
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    logError.mockRestore();
+  });
+});
+
+describe('the token', () => {
+  test('is refreshed once it is a day old', async () => {
+    const api = createMemoryApi();
+    const token = createToken(user.id);
+    api.on('post', '/auth/refresh', () => ({ token, user }));
+
+    renderApp({ api, token: createToken(user.id, { ageDays: 1.1 }) });
+
+    await waitFor(() => expect(getAuthToken()).toBe(token));
+  });
+
+  test('is not refreshed on its first day', async () => {
+    const { api } = renderApp({ token: createToken(user.id, { ageDays: 0.9 }) });
+
+    await findTabs();
+
+    expect(api.requests.map(({ url }) => url)).not.toContain('/auth/refresh');
+  });
+
+  test('leads to Sign-in, with the reason, when it has been revoked', async () => {
+    const api = createMemoryApi();
+    api.on('post', '/auth/refresh', () => {
+      throw new MemoryApiError(401, 'unauthorized');
+    });
+
+    renderApp({ api, token: createToken(user.id, { ageDays: 2 }) });
+
+    expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
+  });
+});
+
+test('a sign-out clears the query cache and the image cache', async () => {
+  renderApp();
+  await waitForPersistedProfile();
+
+  await act(() => endAuthSession());
+
+  expect(await AsyncStorage.getItem(CACHE_KEY)).toBeNull();
+  expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+describe('the time zone', () => {
+  test('is sent at start when the server has another', async () => {
+    const { account } = renderApp({ user: { ...user, timeZone: 'UTC' } });
+
+    await waitFor(() => expect(account.user.timeZone).toBe('America/Los_Angeles'));
+  });
+
+  test('is sent on return from the background after a flight', async () => {
+    const { account } = renderApp();
+    await findTabs();
+    const [calendar] = getCalendars();
+    jest.mocked(getCalendars).mockReturnValue([{ ...calendar, timeZone: 'Europe/Paris' }]);
+
+    await emitEvent(AppState.addEventListener, 'change', 'active');
+
+    await waitFor(() => expect(account.user.timeZone).toBe('Europe/Paris'));
+    jest.mocked(getCalendars).mockReturnValue([calendar]);
+  });
+});
+
+describe('a link', () => {
+  const findAbout = () => screen.findByRole('heading', { name: 'About and credits' });
+
+  test('opens from a cold start, with the tabs beneath it', async () => {
+    setLaunchUrl('rollcall://about');
+    renderApp();
+    await findAbout();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(await findTabs()).toBeOnTheScreen();
+  });
+
+  test('opens while the app is running', async () => {
+    renderApp();
+    await findTabs();
+
+    await emitEvent(Linking.addEventListener, 'url', { url: 'rollcall://about' });
+
+    expect(await findAbout()).toBeOnTheScreen();
+  });
+
+  test('that arrives on Sign-in opens afterwards', async () => {
+    renderApp({ token: null });
+    await findSignIn();
+    await emitEvent(Linking.addEventListener, 'url', { url: 'rollcall://about' });
+    await emitEvent(Linking.addEventListener, 'url', { url: 'rollcall://auth?code=1' });
+
+    await act(() => startAuthSession(createToken(user.id)));
+
+    expect(await findAbout()).toBeOnTheScreen();
+  });
+
+  test('does not open again at the next sign-in', async () => {
+    setLaunchUrl('rollcall://about');
+    renderApp();
+    await findAbout();
+
+    await act(() => endAuthSession());
+    await act(() => startAuthSession(createToken(user.id)));
+
+    await findTabs();
+    expect(screen.queryByText('About and credits')).toBeNull();
+  });
+
+  test('to no screen opens the tabs', async () => {
+    setLaunchUrl('rollcall://nowhere/1');
+
+    renderApp();
+
+    expect(await findTabs()).toBeOnTheScreen();
+  });
+});
