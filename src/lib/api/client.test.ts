@@ -102,6 +102,18 @@ describe('requests', () => {
     await expect(api.get('/me')).rejects.toMatchObject({ code: 'service_unavailable' });
   });
 
+  test('accept an empty response, whatever its content type', async () => {
+    const response = {
+      status: 204,
+      statusText: '',
+      headers: { 'content-type': 'text/html' },
+      data: '',
+    };
+    configureTransport({ baseUrl, adapter: async (config) => ({ ...response, config }) });
+
+    await expect(api.delete('/auth/session')).resolves.toBeFalsy();
+  });
+
   test('treat the login page of a Wi-Fi network as no connection', async () => {
     const headers = { 'content-type': 'text/html; charset=utf-8' };
     const page = { status: 200, statusText: 'OK', headers, data: '<h1>Hotel Wi-Fi</h1>' };

@@ -34,7 +34,7 @@ export async function sendRequest<Data>(
 ): Promise<Data> {
   const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
   const response = await http.any<Data, ErrorBody>({ ...request, headers });
-  if (response.ok && response.headers?.['content-type']?.startsWith('text/html')) {
+  if (response.status === 200 && response.headers?.['content-type']?.startsWith('text/html')) {
     setOffline(true);
     throw new ApiError(0, { code: 'network_error', message: 'A captive portal answered.' });
   }
