@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
@@ -57,6 +58,11 @@ interface ParkCardProps {
   origin?: Coordinates;
 }
 
+/** Each search returns new objects, so a park that stays in the results is compared by value. */
+function arePropsEqual(previous: ParkCardProps, next: ParkCardProps): boolean {
+  return replaceEqualDeep(previous, next) === previous;
+}
+
 /** A park's summary, which opens Park Detail. */
 export const ParkCard = memo(function ParkCard({ park, origin }: ParkCardProps) {
   const { t } = useTranslation('explore');
@@ -105,7 +111,7 @@ export const ParkCard = memo(function ParkCard({ park, origin }: ParkCardProps) 
       </Stack>
     </Card>
   );
-});
+}, arePropsEqual);
 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: spacing.md },

@@ -10,7 +10,13 @@ import { ExploreScreen } from './ExploreScreen';
 // Every render of a card renders its cover, so this spy counts the renders of rows.
 jest.mock('@/components/explore/ParkCover', () => ({ ParkCover: jest.fn(() => null) }));
 
-const venice = createPark({ id: 'venice', avgRating: 4.8, reviewCount: 212, visited: true });
+const venice = createPark({
+  id: 'venice',
+  lat: 34,
+  avgRating: 4.8,
+  reviewCount: 212,
+  visited: true,
+});
 const macba = createPark({
   id: 'macba',
   name: 'MACBA',
@@ -61,7 +67,7 @@ describe('list', () => {
   test('a card shows distance, place, rating and the visited mark', async () => {
     await renderExplore();
 
-    expect(screen.getByText(/ft · Los Angeles, California/)).toBeOnTheScreen();
+    expect(screen.getByText(/0.9 mi · Los Angeles, California/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Rated 4.8 out of 5 from 212 reviews')).toBeOnTheScreen();
     expect(screen.getAllByLabelText('Visited')).toHaveLength(1);
   });
@@ -125,11 +131,12 @@ describe('without a position', () => {
 describe('search', () => {
   test('typing renders no row again', async () => {
     mountParks(api, [venice]);
-    await renderExplore();
+    const { queryClient } = await renderExplore();
     jest.mocked(ParkCover).mockClear();
 
     for (const text of ['v', 've', 'ven']) search(text);
     await expectLastQuery('/parks', { query: 'ven' });
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
     expect(ParkCover).not.toHaveBeenCalled();
   });

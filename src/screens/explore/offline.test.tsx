@@ -8,7 +8,7 @@ import { ExploreScreen } from './ExploreScreen';
 import { ParkDetailScreen } from './ParkDetailScreen';
 
 const NOTICE = 'Showing data downloaded to this phone.';
-const park = createPark({ name: 'Burnside' });
+const park = createPark({ name: 'Burnside', lat: 45.5231, lng: -122.6637 });
 const params = { parkId: park.id };
 
 const openStore = ({ parks }: Databases) =>
