@@ -91,7 +91,7 @@ export function PreviewMapView({
           flex: 1,
           touchAction: 'none',
           pointerEvents: interactive ? 'auto' : 'none',
-          background: `linear-gradient(${gridLine}), linear-gradient(90deg, ${gridLine})`,
+          backgroundImage: `linear-gradient(${gridLine}), linear-gradient(90deg, ${gridLine})`,
           backgroundSize: '48px 48px',
           backgroundPosition: 'center',
         }}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton, Row, ScreenBanner, Text, useRefreshControl } from '@/components/ui';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants';
@@ -9,11 +9,13 @@ import { createThemedStyles } from '@/lib/theme';
 
 const HERO_HEIGHT_RATIO = 0.33;
 
+export type BarButtonVariant = 'default' | 'overlay';
+
 interface ParkDetailLayoutProps {
   /** Appears in the top bar once the hero has scrolled away. */
   title?: string;
   renderHero: (height: number) => ReactNode;
-  actions?: ReactNode;
+  renderActions?: (variant: BarButtonVariant) => ReactNode;
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
@@ -23,7 +25,7 @@ interface ParkDetailLayoutProps {
 export function ParkDetailLayout({
   title,
   renderHero,
-  actions,
+  renderActions,
   footer,
   onRefresh,
   children,
@@ -34,6 +36,7 @@ export function ParkDetailLayout({
   const heroHeight = Math.round(useWindowDimensions().height * HERO_HEIGHT_RATIO);
   const barHeight = insets.top + MIN_TOUCH_TARGET + 2 * spacing.sm;
   const [isHeroHidden, setIsHeroHidden] = useState(false);
+  const buttonVariant = isHeroHidden ? 'default' : 'overlay';
   return (
     <View style={styles.screen}>
       {isFocused && !isHeroHidden && <StatusBar style="light" />}
@@ -44,11 +47,11 @@ export function ParkDetailLayout({
           isHeroHidden && styles.solidBar,
         ]}
       >
-        <BackButton variant="overlay" />
+        <BackButton variant={buttonVariant} />
         <Text variant="subheading" numberOfLines={1} style={styles.title}>
           {isHeroHidden && title}
         </Text>
-        {actions}
+        {renderActions?.(buttonVariant)}
       </Row>
       <ScrollView
         refreshControl={useRefreshControl(onRefresh)}
@@ -80,7 +83,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  solidBar: { backgroundColor: colors.background, pointerEvents: 'auto' },
+  solidBar: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
+    pointerEvents: 'auto',
+  },
   title: { flex: 1, marginLeft: spacing.xs },
   content: {
     gap: spacing.md,

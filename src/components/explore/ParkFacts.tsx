@@ -34,7 +34,7 @@ function Fact({ icon, label, value }: FactProps) {
   const text = value ?? t('detail.unknown');
   return (
     <Row accessible role="group" aria-label={`${label}: ${text}`} style={styles.fact}>
-      <Icon icon={icon} color={value ? 'accentText' : 'textSecondary'} />
+      <Icon icon={icon} size={18} color={value ? 'accentText' : 'textSecondary'} />
       <Stack style={styles.factText}>
         <Text variant="control" color={value ? 'text' : 'textSecondary'}>
           {text}
@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     paddingVertical: spacing.md,
   },
-  fact: { flexGrow: 1, maxWidth: '100%' },
+  fact: { flexGrow: 1, gap: 6, maxWidth: '100%' },
   factText: { flexShrink: 1 },
   factLabel: { fontSize: 12, lineHeight: 16 },
 });

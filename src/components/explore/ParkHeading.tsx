@@ -10,6 +10,8 @@ import type { ParkDetail } from '@/lib/api/parks';
 import { getDistanceMeters } from '@/lib/geo/distance';
 import { RatingSummary } from './RatingSummary';
 
+const LONG_NAME_LENGTH = 32;
+
 export function ParkHeading({ park }: { park: ParkDetail }) {
   const { t } = useTranslation('explore');
   const { formatDistance } = useFormat();
@@ -24,7 +26,12 @@ export function ParkHeading({ park }: { park: ParkDetail }) {
     <>
       <Stack>
         <Row align="flex-start" gap="md">
-          <Text role="heading" variant="title" align="left" style={styles.name}>
+          <Text
+            role="heading"
+            variant="title"
+            align="left"
+            style={[styles.name, park.name.length > LONG_NAME_LENGTH && styles.longName]}
+          >
             {park.name}
           </Text>
           <View style={styles.rating}>
@@ -42,5 +49,6 @@ export function ParkHeading({ park }: { park: ParkDetail }) {
 
 const styles = StyleSheet.create({
   name: { flex: 1, fontSize: 32, lineHeight: 37 },
+  longName: { fontSize: 26, lineHeight: 31 },
   rating: { paddingTop: spacing.md },
 });

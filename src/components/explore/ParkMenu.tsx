@@ -13,8 +13,9 @@ import { ActionSheet, IconButton, type SheetAction, useToast } from '@/component
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
 import type { ParkDetail } from '@/lib/api/parks';
 import { getParkUrl } from '@/lib/parks/links';
+import type { BarButtonVariant } from './ParkDetailLayout';
 
-export function ParkMenu({ park }: { park: ParkDetail }) {
+export function ParkMenu({ park, variant }: { park: ParkDetail; variant: BarButtonVariant }) {
   const { t } = useTranslation('explore');
   const navigation = useNavigation();
   const formatPlace = useFormatPlace();
@@ -73,7 +74,7 @@ export function ParkMenu({ park }: { park: ParkDetail }) {
       <IconButton
         icon={Ellipsis}
         label={t('detail.more')}
-        variant="overlay"
+        variant={variant}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet

@@ -5,8 +5,9 @@ import { useSetParkSaved } from '@/hooks/explore/useSavedParks';
 import type { ParkDetail } from '@/lib/api/parks';
 import { triggerHaptic } from '@/lib/haptics';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
+import type { BarButtonVariant } from './ParkDetailLayout';
 
-export function SaveParkButton({ park }: { park: ParkDetail }) {
+export function SaveParkButton({ park, variant }: { park: ParkDetail; variant: BarButtonVariant }) {
   const { t } = useTranslation('explore');
   const showToast = useToast();
   const setSaved = useSetParkSaved(park.id);
@@ -22,7 +23,7 @@ export function SaveParkButton({ park }: { park: ParkDetail }) {
     <IconButton
       icon={Bookmark}
       label={park.saved ? t('detail.unsave') : t('detail.save')}
-      variant="overlay"
+      variant={variant}
       filled={park.saved}
       onPress={toggleSaved}
     />

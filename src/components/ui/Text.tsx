@@ -18,7 +18,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       maxFontSizeMultiplier={isCondensed ? MAX_CONDENSED_SCALE : MAX_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[typography[variant], { color: colors[color], textAlign: align, minWidth: 0 }, style]}
       {...props}
     />
   );

@@ -1,8 +1,8 @@
 import Supercluster from 'supercluster';
 import type { ParkPin } from '@/lib/api/parks';
 
-/** In points, on tiles of `TILE_EXTENT`: a little more than one marker's width. */
-const CLUSTER_RADIUS = 52;
+/** In points, on tiles of `TILE_EXTENT`: one marker's width. */
+const CLUSTER_RADIUS = 44;
 const TILE_EXTENT = 256;
 const MAX_CLUSTER_ZOOM = 18;
 

@@ -31,12 +31,12 @@ function LoadedPark({ park, isStored }: { park: ParkDetail; isStored?: boolean }
     <ParkDetailLayout
       title={park.name}
       renderHero={(height) => <ParkHero park={park} height={height} />}
-      actions={
+      renderActions={(variant) => (
         <>
-          <SaveParkButton park={park} />
-          <ParkMenu park={park} />
+          <SaveParkButton park={park} variant={variant} />
+          <ParkMenu park={park} variant={variant} />
         </>
-      }
+      )}
       footer={<ParkActionBar park={park} />}
       // Each section's query key holds the park's id.
       onRefresh={() =>
