@@ -140,7 +140,9 @@ def apply_route_body_limit() -> None:
 
 def _build_response(result: BaseModel | Response | None) -> Response:
     if result is None:
-        return Response(status=204)
+        response = Response(status=204)
+        del response.headers["Content-Type"]
+        return response
     if isinstance(result, BaseModel):
         return Response(result.model_dump_json(by_alias=True), mimetype="application/json")
     return result
