@@ -1,4 +1,5 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { OfflineMapsScreen } from '@/screens/offline/OfflineMapsScreen';
 import { Stack } from './Stack';
 
 export type OfflineParamList = {
@@ -9,4 +10,8 @@ export const offlineLinks: PathConfigMap<OfflineParamList> = {
   OfflineMaps: 'offline-maps',
 };
 
-export const offlineScreens = <Stack.Group>{null}</Stack.Group>;
+export const offlineScreens = (
+  <Stack.Group>
+    <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
+  </Stack.Group>
+);

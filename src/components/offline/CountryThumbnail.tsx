@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { CoverArt, Text } from '@/components/ui';
+import { radius } from '@/constants';
+
+const SIZE = 52;
+
+export function CountryThumbnail({ country }: { country: string }) {
+  return (
+    <View aria-hidden style={styles.thumbnail}>
+      <CoverArt seed={country} terrain="pumpTrack" style={StyleSheet.absoluteFill} />
+      <Text variant="numeral" color="onOverlay" allowFontScaling={false} style={styles.code}>
+        {country}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: radius.input,
+    overflow: 'hidden',
+  },
+  code: { fontSize: 15, lineHeight: 18, letterSpacing: 1 },
+});

@@ -1,0 +1,72 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { atom, useStore } from 'jotai';
+import { useMemo } from 'react';
+import { useInvalidateParks } from '@/hooks/explore/parkQueryKeys';
+import { triggerHaptic } from '@/lib/haptics';
+import { deletePack, discardDownload, downloadPack } from '@/lib/offline/packs/downloads';
+import type { DownloadState } from '@/lib/offline/packs/packRows';
+import { packQueryKeys, usePackStorage } from './usePacks';
+
+/** By country. It outlives the Offline Maps screen, so a download continues behind other screens. */
+export const packDownloadsAtom = atom<Record<string, DownloadState | undefined>>({});
+
+export function usePackDownloads() {
+  const atoms = useStore();
+  const storage = usePackStorage();
+  const queryClient = useQueryClient();
+  const invalidateParks = useInvalidateParks();
+
+  return useMemo(() => {
+    const getState = (country: string) => atoms.get(packDownloadsAtom)[country];
+    const setState = (country: string, state?: DownloadState) =>
+      atoms.set(packDownloadsAtom, (states) => ({ ...states, [country]: state }));
+
+    /** Publishes `state` once the stored packs are read again, so that no stale row shows. */
+    async function settle(country: string, state?: DownloadState): Promise<void> {
+      await queryClient.invalidateQueries({ queryKey: packQueryKeys.stored });
+      setState(country, state);
+    }
+
+    function reloadDependentQueries(): void {
+      void queryClient.invalidateQueries({ queryKey: packQueryKeys.all });
+      void invalidateParks();
+    }
+
+    async function start(country: string): Promise<void> {
+      if (getState(country)?.status === 'running') return;
+      const controller = new AbortController();
+      const onProgress = (progress: number) =>
+        setState(country, { status: 'running', progress, abort: () => controller.abort() });
+
+      onProgress(0);
+      try {
+        await downloadPack(storage, country, { signal: controller.signal, onProgress });
+        await settle(country);
+        triggerHaptic('success');
+        reloadDependentQueries();
+      } catch (error) {
+        if (controller.signal.aborted) await discard(country);
+        else await settle(country, { status: 'failed', error });
+      }
+    }
+
+    async function discard(country: string): Promise<void> {
+      await discardDownload(storage, country);
+      await settle(country);
+    }
+
+    async function cancel(country: string): Promise<void> {
+      const state = getState(country);
+      if (state?.status === 'running') state.abort();
+      else await discard(country);
+    }
+
+    async function remove(country: string): Promise<void> {
+      await deletePack(storage, country);
+      await settle(country);
+      reloadDependentQueries();
+    }
+
+    return { start, cancel, remove, getState };
+  }, [atoms, storage, queryClient, invalidateParks]);
+}

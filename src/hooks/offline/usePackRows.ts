@@ -1,0 +1,36 @@
+import { useAtomValue } from 'jotai';
+import { useMe } from '@/hooks/account/useMe';
+import { useFormat } from '@/hooks/useFormat';
+import { filterByLabel } from '@/lib/format/filterByLabel';
+import { buildPackRows, type PackRow } from '@/lib/offline/packs/packRows';
+import { useCanOpenPacks } from './useCanOpenPacks';
+import { packDownloadsAtom } from './usePackDownloads';
+import { useOfferedPacks, useStoredPacks } from './usePacks';
+
+export type LabelledPackRow = PackRow & { label: string };
+
+/** The countries that match `searchText`, by name, with the rider's home country first. */
+export function usePackRows(searchText: string) {
+  const { homeCountry } = useMe();
+  const { formatCountry } = useFormat();
+  const canOpenPacks = useCanOpenPacks();
+  const query = useOfferedPacks();
+  const stored = useStoredPacks();
+  const downloads = useAtomValue(packDownloadsAtom);
+
+  const offered = canOpenPacks ? (query.data ?? []) : [];
+  const labelledRows = buildPackRows({ ...stored, offered, downloads, canOpenPacks }).map(
+    (row) => ({ ...row, label: formatCountry(row.country) }),
+  );
+  const rows = filterByLabel(labelledRows, searchText).sort(
+    (first, second) =>
+      Number(second.country === homeCountry) - Number(first.country === homeCountry),
+  );
+
+  return {
+    query,
+    stored,
+    storedRows: rows.filter(({ status }) => status !== 'available'),
+    availableRows: rows.filter(({ status }) => status === 'available'),
+  };
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeletePackSheet } from '@/components/offline/DeletePackSheet';
+import { NoPacksOffered } from '@/components/offline/NoPacksOffered';
+import { PackCard } from '@/components/offline/PackCard';
+import { PacksOverview } from '@/components/offline/PacksOverview';
+import { PagedList, Screen, SearchField, SectionHeader, Text } from '@/components/ui';
+import { useCanOpenPacks } from '@/hooks/offline/useCanOpenPacks';
+import { usePackDownloads } from '@/hooks/offline/usePackDownloads';
+import { type LabelledPackRow, usePackRows } from '@/hooks/offline/usePackRows';
+
+/** A section's title, or a country. */
+type ListItem = string | LabelledPackRow;
+
+function buildSection(title: string, rows: LabelledPackRow[]): ListItem[] {
+  return rows.length > 0 ? [title, ...rows] : [];
+}
+
+export function OfflineMapsScreen() {
+  const { t } = useTranslation('offline');
+  const [searchText, setSearchText] = useState('');
+  const [rowToDelete, setRowToDelete] = useState<LabelledPackRow | null>(null);
+  const canOpenPacks = useCanOpenPacks();
+  const downloads = usePackDownloads();
+  const { query, stored, storedRows, availableRows } = usePackRows(searchText);
+
+  const items = [
+    ...buildSection(t('sections.stored'), storedRows),
+    ...buildSection(t('sections.available'), availableRows),
+  ];
+  const footer =
+    availableRows.length > 0 ? (
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('attribution')}
+      </Text>
+    ) : (
+      <NoPacksOffered
+        query={query}
+        searchText={searchText}
+        isBelowRows={storedRows.length > 0}
+        onClearSearch={() => setSearchText('')}
+      />
+    );
+
+  return (
+    <Screen
+      title={t('title')}
+      controls={
+        canOpenPacks && (
+          <SearchField placeholder={t('search')} value={searchText} onChangeText={setSearchText} />
+        )
+      }
+    >
+      <PagedList
+        // The footer shows the loading and error states, so that stored packs stay listed.
+        query={canOpenPacks ? { isPending: false, error: null, refetch: query.refetch } : undefined}
+        items={items}
+        header={!searchText && !stored.isPending && <PacksOverview stored={stored} />}
+        footer={canOpenPacks && footer}
+        keyExtractor={(item) => (typeof item === 'string' ? item : item.country)}
+        getItemType={(item) => typeof item}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <SectionHeader title={item} />
+          ) : (
+            <PackCard
+              row={item}
+              onStart={() => downloads.start(item.country)}
+              onCancel={() => downloads.cancel(item.country)}
+              onDelete={() => setRowToDelete(item)}
+            />
+          )
+        }
+      />
+      {rowToDelete && <DeletePackSheet row={rowToDelete} onClose={() => setRowToDelete(null)} />}
+    </Screen>
+  );
+}
