@@ -36,8 +36,9 @@ async function renderOfflineMaps({
   return { ...rendered, server, tileStore };
 }
 
-const pressButton = async (name: string | RegExp) =>
+async function pressButton(name: string): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 afterEach(() => jest.restoreAllMocks());
 

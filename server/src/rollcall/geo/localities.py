@@ -1,10 +1,12 @@
-"""The bundled GeoNames localities: cities, towns and the districts that belong to them."""
+"""The bundled GeoNames localities: cities, towns and the districts that belong to them.
+
+They are kept as the lines of their file and parsed on demand, which takes a fifth of the memory.
+"""
 
 import csv
 import lzma
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
-from dataclasses import dataclass
 from functools import cache
 from typing import NamedTuple
 
@@ -39,19 +41,22 @@ class Locality(NamedTuple):
 
 class Surroundings(NamedTuple):
     nearest: Locality
-    # The locality with the smallest distance relative to its reach.
-    enclosing: Locality
+    # The city of the locality with the smallest distance relative to its reach.
+    city: Locality
 
 
 class LocalityIndex:
     """Proximity queries over the localities of one state."""
 
-    def __init__(self, localities: list[Locality]) -> None:
-        self._localities = sorted(localities, key=lambda locality: locality.lat)
-        self._lats = np.array([locality.lat for locality in self._localities])
-        self._lngs = np.array([locality.lng for locality in self._localities])
-        populations = np.array([locality.population for locality in self._localities])
+    def __init__(self, lines: list[str]) -> None:
+        self._lines = sorted(lines, key=lambda line: next(_parse_lines([line])).lat)
+        localities = list(_parse_lines(self._lines))
+        self._lats = np.array([locality.lat for locality in localities])
+        self._lngs = np.array([locality.lng for locality in localities])
+        populations = np.array([locality.population for locality in localities])
         self._reaches = np.maximum(populations, MIN_POPULATION) ** REACH_EXPONENT
+        indexes_by_id = {locality.id: index for index, locality in enumerate(localities)}
+        self._city_indexes = np.array([indexes_by_id[locality.city_id] for locality in localities])
 
     def find_surroundings(self, lat: float, lng: float) -> Surroundings | None:
         """Return None if no locality is within MAX_LOCALITY_DISTANCE_KM."""
@@ -62,48 +67,43 @@ class LocalityIndex:
         if not is_in_range.any():
             return None
         scores = np.where(is_in_range, distances / self._reaches[start:stop], np.inf)
-        return Surroundings(
-            self._localities[start + distances.argmin()], self._localities[start + scores.argmin()]
-        )
+        nearest_line = self._lines[start + distances.argmin()]
+        city_line = self._lines[self._city_indexes[start + scores.argmin()]]
+        return Surroundings(*_parse_lines([nearest_line, city_line]))
 
 
-@dataclass(frozen=True)
-class Gazetteer:
-    cities_by_id: dict[int, Locality]
-    indexes_by_state_id: dict[str, LocalityIndex]
+@cache
+def get_locality_index(state_id: str) -> LocalityIndex:
+    return LocalityIndex(_read_lines_by_state_id().get(state_id, []))
+
+
+def iterate_cities(state_ids: Iterable[str] | None = None) -> Iterator[Locality]:
+    """The localities of `state_ids` (default: all) that are not districts."""
+    lines_by_state_id = _read_lines_by_state_id()
+    for state_id in lines_by_state_id if state_ids is None else state_ids:
+        localities = _parse_lines(lines_by_state_id.get(state_id, []))
+        yield from (locality for locality in localities if locality.is_city)
 
 
 def write_localities(localities: Iterable[Locality]) -> None:
     with lzma.open(LOCALITIES_PATH, "wt", encoding="utf-8", newline="") as file:
-        csv.writer(file, dialect="excel-tab", lineterminator="\n").writerows(
+        csv.writer(file, "excel-tab", lineterminator="\n").writerows(
             (*locality[:-1], "" if locality.is_city else locality.city_id)
             for locality in localities
         )
 
 
-def read_localities() -> Iterator[Locality]:
-    with lzma.open(LOCALITIES_PATH, "rt", encoding="utf-8", newline="") as file:
-        for id_, name, state_id, lat, lng, population, city_id in csv.reader(file, "excel-tab"):
-            yield Locality(
-                int(id_),
-                name,
-                state_id,
-                float(lat),
-                float(lng),
-                int(population),
-                int(city_id or id_),
-            )
-
-
 @cache
-def get_gazetteer() -> Gazetteer:
-    cities_by_id = {}
-    localities_by_state_id = defaultdict(list)
-    for locality in read_localities():
-        localities_by_state_id[locality.state_id].append(locality)
-        if locality.is_city:
-            cities_by_id[locality.id] = locality
-    return Gazetteer(
-        cities_by_id,
-        {state_id: LocalityIndex(members) for state_id, members in localities_by_state_id.items()},
-    )
+def _read_lines_by_state_id() -> dict[str, list[str]]:
+    lines_by_state_id = defaultdict(list)
+    with lzma.open(LOCALITIES_PATH, "rt", encoding="utf-8") as file:
+        for line in file:
+            lines_by_state_id[line.split("\t", 3)[2]].append(line.rstrip("\n"))
+    return lines_by_state_id
+
+
+def _parse_lines(lines: Iterable[str]) -> Iterator[Locality]:
+    for id_, name, state_id, lat, lng, population, city_id in csv.reader(lines, "excel-tab"):
+        yield Locality(
+            int(id_), name, state_id, float(lat), float(lng), int(population), int(city_id or id_)
+        )

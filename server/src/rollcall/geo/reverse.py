@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from tzfpy import get_tz
 
-from rollcall.geo.localities import Locality, get_gazetteer
+from rollcall.geo.localities import Locality, get_locality_index
 from rollcall.geo.states import StateShape, find_state
 
 
@@ -37,12 +37,10 @@ def reverse_geocode(lat: float, lng: float) -> Address | None:
     state = find_state(lat, lng)
     if state is None:
         return None
-    gazetteer = get_gazetteer()
-    index = gazetteer.indexes_by_state_id.get(state.id)
-    surroundings = index.find_surroundings(lat, lng) if index else None
+    surroundings = get_locality_index(state.id).find_surroundings(lat, lng)
     return Address(
         state=state,
-        city=gazetteer.cities_by_id[surroundings.enclosing.city_id] if surroundings else None,
+        city=surroundings.city if surroundings else None,
         locality=surroundings.nearest if surroundings else None,
         time_zone=get_tz(lng, lat),
     )

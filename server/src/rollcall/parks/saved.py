@@ -1,18 +1,21 @@
 """A rider's saved parks."""
 
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, tuple_
+from sqlalchemy import Select, Text, Uuid, bindparam, delete, func, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from rollcall.core.database import db, fetch_rows
 from rollcall.core.pagination import CursorCodec, PageQuery
-from rollcall.core.viewer import Viewer
+from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.geo import City
 from rollcall.models.parks import Park, SavedPark
 from rollcall.parks.schemas import ParkPage
 from rollcall.parks.service import resolve_park
+from rollcall.parks.sql import build_constant
 from rollcall.parks.summaries import SUMMARY_COLUMNS
 
 CURSOR = CursorCodec(tuple[str, UUID])
@@ -31,21 +34,27 @@ def unsave_park(park_id: UUID, viewer: Viewer) -> None:
 
 
 def list_saved_parks(query: PageQuery, viewer_id: UUID) -> ParkPage:
+    after_key, after_id = CURSOR.decode(query.cursor) if query.cursor else ("", UUID(int=0))
+    parameters = {"viewer_id": viewer_id, "after_key": after_key, "after_id": after_id}
+    rows = fetch_rows(_build_statement(query.limit), parameters)
+    items, cursor = CURSOR.split_page(rows, query.limit, lambda row: (row["sort_key"], row["id"]))
+    return ParkPage.model_validate({"items": items, "next_cursor": cursor})
+
+
+@cache
+def _build_statement(limit: int) -> Select[*tuple[Any, ...]]:
     """Ordered by country, city and name, so that the parks of one city are adjacent."""
     city = aliased(City)
     sort_key = func.format(
         "%s\t%s\t%s\t%s", Park.country, func.fold_text(city.name), city.id, Park.sort_name
     ).collate("C")
-    statement = (
+    after = tuple_(bindparam("after_key", type_=Text()), bindparam("after_id", type_=Uuid()))
+    return (
         select(*SUMMARY_COLUMNS, sort_key.label("sort_key"))
         .join_from(SavedPark, Park)
         .outerjoin(city, city.id == Park.city_id)
-        .where(SavedPark.user_id == viewer_id, Park.merged_into_id.is_(None))
+        .where(SavedPark.user_id == VIEWER_ID, Park.merged_into_id.is_(None))
+        .where(tuple_(sort_key, Park.id) > after)
         .order_by("sort_key", Park.id)
-        .limit(query.limit + 1)
+        .limit(build_constant(limit + 1))
     )
-    if query.cursor:
-        statement = statement.where(tuple_(sort_key, Park.id) > CURSOR.decode(query.cursor))
-    rows = fetch_rows(statement, {"viewer_id": viewer_id})
-    items, cursor = CURSOR.split_page(rows, query.limit, lambda row: (row["sort_key"], row["id"]))
-    return ParkPage.model_validate({"items": items, "next_cursor": cursor})

@@ -11,7 +11,7 @@ from typing import NamedTuple
 import numpy as np
 from PIL import ImageFont
 
-from rollcall.geo.localities import get_gazetteer
+from rollcall.geo.localities import iterate_cities
 from rollcall.packs.tiles.grid import TILE_SIZE, Tile, project
 
 FONT_SIZE = 11
@@ -53,11 +53,7 @@ def _place_labels(zoom: int) -> dict[Tile, list[Label]]:
     """Larger cities first; a label that would overlap an earlier one is left out."""
     min_population = MIN_POPULATION_BY_ZOOM.get(zoom, math.inf)
     cities = sorted(
-        (
-            city
-            for city in get_gazetteer().cities_by_id.values()
-            if city.population >= min_population
-        ),
+        (city for city in iterate_cities() if city.population >= min_population),
         key=lambda city: (-city.population, city.id),
     )
     coordinates = np.array([(city.lng, city.lat) for city in cities]).reshape(-1, 2)
