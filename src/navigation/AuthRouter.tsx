@@ -1,3 +1,4 @@
+import { useLanguageSync } from '@/hooks/useLanguageSync';
 import { useEarlyTokenRefresh } from '@/hooks/account/useEarlyTokenRefresh';
 import { hasProfile, MeContext, useMeQuery } from '@/hooks/account/useMe';
 import { useSignOutCleanup } from '@/hooks/account/useSignOutCleanup';
@@ -14,6 +15,7 @@ import type { AppLinking } from './useLinking';
 export function AuthRouter({ linking }: { linking: AppLinking }) {
   const userId = useAuthUserId();
   useConnectionMonitor();
+  useLanguageSync();
 
   return (
     <RiderScope key={userId} userId={userId}>

@@ -16,7 +16,7 @@ export function RiderScope({ userId, children }: { userId?: string; children: Re
 
   const content = (
     <JotaiProvider>
-      <ScreenBannerContext value={retryBanner}>{children}</ScreenBannerContext>
+      <ScreenBannerContext value={userId ? retryBanner : null}>{children}</ScreenBannerContext>
       <ToastHost />
     </JotaiProvider>
   );

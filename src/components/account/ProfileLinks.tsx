@@ -1,3 +1,4 @@
+import { useQueueCounts } from '@/hooks/community/useModeration';
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Download from 'lucide-react-native/icons/download';
@@ -18,6 +19,8 @@ export function ProfileLinks() {
   const { navigate } = useNavigation();
   const { handle, isPro, isModerator } = useMe();
   const shareProfile = useShareProfile(handle);
+  const queueCounts = useQueueCounts().data;
+  const waitingCount = queueCounts && queueCounts.parks + queueCounts.edits + queueCounts.flags;
   const reviewYear = useBasicStats().data?.reviewYears[0];
   const proNote = isPro ? undefined : t('profile.withPro');
 
@@ -54,7 +57,7 @@ export function ProfileLinks() {
         {isModerator && (
           <ListRow
             icon={ShieldCheck}
-            title={t('profile.moderation')}
+            title={t('profile.moderation')} value={waitingCount ? t('profile.waiting', { count: waitingCount }) : undefined}
             onPress={() => navigate('Moderation')}
           />
         )}

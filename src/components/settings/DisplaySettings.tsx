@@ -3,7 +3,6 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui';
-import { applyLanguageSetting } from '@/lib/i18n/language';
 import { type Settings, updateSettings, useSettings } from '@/lib/stores/settings';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales';
 import { ChoiceRow } from './ChoiceRow';
@@ -46,7 +45,7 @@ export function DisplaySettings() {
         ]}
         value={settings.language}
         onChange={(language) =>
-          Promise.all([updateSettings({ language }), applyLanguageSetting(language)])
+          updateSettings({ language })
         }
       />
     </ListGroup>

@@ -37,3 +37,13 @@ export function createFormatters(language: string, unitsSetting: Settings['units
 }
 
 export type Formatters = ReturnType<typeof createFormatters>;
+
+// Reading the device's locale is a native call, and every row of a list asks for formatters.
+const formattersBySettings = new Map<string, Formatters>();
+
+export function getFormatters(language: string, unitsSetting: Settings['units']): Formatters {
+  const key = `${language}/${unitsSetting}`;
+  const formatters = formattersBySettings.get(key) ?? createFormatters(language, unitsSetting);
+  formattersBySettings.set(key, formatters);
+  return formatters;
+}

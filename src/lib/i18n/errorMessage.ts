@@ -1,17 +1,17 @@
 import { ApiError } from '@/lib/api/ApiError';
 import { LocationError } from '@/lib/device/location';
-import { createFormatters } from '@/lib/format/formatters';
+import { getFormatters } from '@/lib/format/formatters';
 import { getSettings } from '@/lib/stores/settings';
 import { catalogues } from '@/locales';
 import { i18n } from './index';
 
 const NAMESPACES = Object.keys(catalogues.en) as (keyof typeof catalogues.en)[];
 
-const getFormatters = () => createFormatters(i18n.language, getSettings().units);
+const getCurrentFormatters = () => getFormatters(i18n.language, getSettings().units);
 
 // Catalogues use these as {{distanceMeters, distance}} and {{retryAfterSeconds, duration}}.
-i18n.services.formatter?.add('distance', (meters) => getFormatters().formatDistance(meters));
-i18n.services.formatter?.add('duration', (seconds) => getFormatters().formatDuration(seconds));
+i18n.services.formatter?.add('distance', (meters) => getCurrentFormatters().formatDistance(meters));
+i18n.services.formatter?.add('duration', (seconds) => getCurrentFormatters().formatDuration(seconds));
 
 /** Words an error code from the `errors` key of whichever namespace has it. */
 export function translateErrorCode(code: string, params: Record<string, unknown> = {}): string {

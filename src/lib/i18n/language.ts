@@ -3,5 +3,6 @@ import type { Settings } from '@/lib/stores/settings';
 import { i18n } from './index';
 
 export async function applyLanguageSetting(setting: Settings['language']): Promise<void> {
-  await i18n.changeLanguage(resolveLanguage(setting));
+  const language = resolveLanguage(setting);
+  if (language !== i18n.language) await i18n.changeLanguage(language);
 }
