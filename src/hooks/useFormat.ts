@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getFormatters, type Formatters } from '@/lib/format/formatters';
+import { type Formatters, getFormatters } from '@/lib/format/formatters';
 import { useSettings } from '@/lib/stores/settings';
 
 export function useFormat(): Formatters {

@@ -1,9 +1,9 @@
-import { useLanguageSync } from '@/hooks/useLanguageSync';
 import { useEarlyTokenRefresh } from '@/hooks/account/useEarlyTokenRefresh';
 import { hasProfile, MeContext, useMeQuery } from '@/hooks/account/useMe';
 import { useSignOutCleanup } from '@/hooks/account/useSignOutCleanup';
 import { useTimeZoneSync } from '@/hooks/account/useTimeZoneSync';
 import { useConnectionMonitor } from '@/hooks/useConnectionMonitor';
+import { useLanguageSync } from '@/hooks/useLanguageSync';
 import { useAuthUserId } from '@/lib/auth/authSession';
 import { BackgroundSync } from '@/providers/BackgroundSync';
 import { RiderScope } from '@/providers/RiderScope';

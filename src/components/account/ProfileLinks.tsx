@@ -1,4 +1,3 @@
-import { useQueueCounts } from '@/hooks/community/useModeration';
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Download from 'lucide-react-native/icons/download';
@@ -10,8 +9,11 @@ import UserPen from 'lucide-react-native/icons/user-pen';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
+import { useQueueCounts } from '@/hooks/community/useModeration';
 import { useShareProfile } from '@/hooks/friends/useShareProfile';
+import { usePackStorageBytes } from '@/hooks/offline/usePacks';
 import { useBasicStats } from '@/hooks/pro/useStats';
+import { useFormat } from '@/hooks/useFormat';
 import { StreakFreezeRow } from './StreakFreezeRow';
 
 export function ProfileLinks() {
@@ -21,6 +23,8 @@ export function ProfileLinks() {
   const shareProfile = useShareProfile(handle);
   const queueCounts = useQueueCounts().data;
   const waitingCount = queueCounts && queueCounts.parks + queueCounts.edits + queueCounts.flags;
+  const { formatBytes } = useFormat();
+  const packBytes = usePackStorageBytes();
   const reviewYear = useBasicStats().data?.reviewYears[0];
   const proNote = isPro ? undefined : t('profile.withPro');
 
@@ -36,7 +40,7 @@ export function ProfileLinks() {
         <ListRow
           icon={Download}
           title={t('profile.offlineMaps')}
-          value={proNote}
+          value={packBytes > 0 ? formatBytes(packBytes) : proNote}
           onPress={() => navigate('OfflineMaps')}
         />
         <ListRow
@@ -57,7 +61,8 @@ export function ProfileLinks() {
         {isModerator && (
           <ListRow
             icon={ShieldCheck}
-            title={t('profile.moderation')} value={waitingCount ? t('profile.waiting', { count: waitingCount }) : undefined}
+            title={t('profile.moderation')}
+            value={waitingCount ? t('profile.waiting', { count: waitingCount }) : undefined}
             onPress={() => navigate('Moderation')}
           />
         )}

@@ -44,9 +44,7 @@ export function DisplaySettings() {
           ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
         ]}
         value={settings.language}
-        onChange={(language) =>
-          updateSettings({ language })
-        }
+        onChange={(language) => updateSettings({ language })}
       />
     </ListGroup>
   );

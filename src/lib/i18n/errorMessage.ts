@@ -11,7 +11,9 @@ const getCurrentFormatters = () => getFormatters(i18n.language, getSettings().un
 
 // Catalogues use these as {{distanceMeters, distance}} and {{retryAfterSeconds, duration}}.
 i18n.services.formatter?.add('distance', (meters) => getCurrentFormatters().formatDistance(meters));
-i18n.services.formatter?.add('duration', (seconds) => getCurrentFormatters().formatDuration(seconds));
+i18n.services.formatter?.add('duration', (seconds) =>
+  getCurrentFormatters().formatDuration(seconds),
+);
 
 /** Words an error code from the `errors` key of whichever namespace has it. */
 export function translateErrorCode(code: string, params: Record<string, unknown> = {}): string {
