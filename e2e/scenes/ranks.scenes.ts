@@ -5,7 +5,7 @@ import { expect } from '../support/fixtures';
 const REYKJAVIK = { homeCityId: 3413829 };
 
 const getOwnRow = (page: Page) => page.getByRole('button', { name: /^Your rank/ });
-const getFirstRank = (page: Page) => page.getByRole('button', { name: /^Rank 1,/ });
+const getFirstRank = (page: Page) => page.getByLabel(/^Rank 1,/);
 
 async function openLeaderboard(page: Page, category: string, scope: string) {
   await page.getByRole('tab', { name: category }).click();

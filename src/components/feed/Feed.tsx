@@ -18,6 +18,7 @@ export function Feed() {
   const feed = useFeed();
   const friendCount = useFriends().firstPage?.totalCount;
   const [cheerersActivityId, setCheerersActivityId] = useState<string | null>(null);
+  const [isAtTop, setIsAtTop] = useState(true);
   const hasItems = feed.items.length > 0;
 
   const findFriends = {
@@ -47,6 +48,9 @@ export function Feed() {
             onShowCheerers={setCheerersActivityId}
           />
         )}
+        // A live item appears at the top, but does not move the rows that the rider is reading.
+        maintainVisibleContentPosition={{ disabled: isAtTop }}
+        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
         header={
           hasItems &&
           friendCount === 0 && (

@@ -36,7 +36,7 @@ export const FeedCard = memo(({ item, isOwn, onShowCheerers }: FeedCardProps) =>
         {/* The key keeps a pending cheer from following a recycled row. */}
         {!isOwn && <CheerButton key={item.id} item={item} />}
       </RiderRow>
-      {session && park && <SessionActivity session={session} park={park} handle={actor.handle} />}
+      {session && park && <SessionActivity session={session} park={park} handle={actor.handle} isOwn={isOwn} />}
       {review && park && <ReviewActivity review={review} park={park} />}
       {badge && <BadgeActivity badge={badge} />}
       {isOwn && <CheerSummary item={item} onPress={() => onShowCheerers(item.id)} />}

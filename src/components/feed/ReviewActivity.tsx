@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { ParkCover } from '@/components/explore/ParkCover';
-import { RemotePhoto } from '@/components/photos/RemotePhoto';
 import { Row, Stack, StarRating, Text, Touchable } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import type { FeedPark } from '@/lib/api/feed';
 import type { Schemas } from '@/lib/api/types';
 import { NewParkTag } from './NewParkTag';
+import { ParkPicture } from './ParkPicture';
 
 interface ReviewActivityProps {
   review: Schemas['FeedReview'];
@@ -22,10 +21,7 @@ export function ReviewActivity({ review, park }: ReviewActivityProps) {
     >
       <Row gap="md">
         <View style={styles.thumbnail}>
-          <ParkCover park={park} style={StyleSheet.absoluteFill} />
-          {park.coverPhotoId && (
-            <RemotePhoto photoId={park.coverPhotoId} style={StyleSheet.absoluteFill} />
-          )}
+          <ParkPicture park={park} />
         </View>
         <Stack flex gap="xs">
           <Text variant="bodyStrong" numberOfLines={2}>

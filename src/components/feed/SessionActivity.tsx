@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ParkCover } from '@/components/explore/ParkCover';
 import { RemotePhoto } from '@/components/photos/RemotePhoto';
 import { Row, Tag, Text, Touchable } from '@/components/ui';
 import { radius, spacing } from '@/constants';
@@ -9,18 +8,25 @@ import type { FeedPark } from '@/lib/api/feed';
 import type { Schemas } from '@/lib/api/types';
 import { createThemedStyles } from '@/lib/theme';
 import { NewParkTag } from './NewParkTag';
+import { ParkPicture } from './ParkPicture';
 
 interface SessionActivityProps {
   session: Schemas['FeedSession'];
   park: FeedPark;
   handle: string;
+  isOwn: boolean;
 }
 
-export function SessionActivity({ session, park, handle }: SessionActivityProps) {
+export function SessionActivity({ session, park, handle, isOwn }: SessionActivityProps) {
   const { t } = useTranslation('friends');
   const navigation = useNavigation();
   const styles = useStyles();
   const { photoIds, trickTags } = session;
+
+  function openPhoto(initialIndex: number) {
+    const ownPhotoIds = isOwn ? photoIds : undefined;
+    navigation.navigate('PhotoViewer', { photoIds, ownPhotoIds, initialIndex });
+  }
 
   return (
     <>
@@ -29,10 +35,7 @@ export function SessionActivity({ session, park, handle }: SessionActivityProps)
         onPress={() => navigation.navigate('ParkDetail', { parkId: park.id })}
         style={[styles.cover, photoIds.length > 0 && styles.shortCover]}
       >
-        <ParkCover park={park} style={StyleSheet.absoluteFill} />
-        {park.coverPhotoId && (
-          <RemotePhoto photoId={park.coverPhotoId} style={StyleSheet.absoluteFill} />
-        )}
+        <ParkPicture park={park} />
         <View style={styles.parkName}>
           <Text variant="control" color="onOverlay" numberOfLines={2}>
             {park.name}
@@ -45,7 +48,7 @@ export function SessionActivity({ session, park, handle }: SessionActivityProps)
             <Touchable
               key={photoId}
               aria-label={t('feed.photo', { index: index + 1, total: photoIds.length, handle })}
-              onPress={() => navigation.navigate('PhotoViewer', { photoIds, initialIndex: index })}
+              onPress={() => openPhoto(index)}
               style={[styles.photo, { aspectRatio: photoIds.length === 1 ? 3 / 2 : 1 }]}
             >
               <RemotePhoto photoId={photoId} style={StyleSheet.absoluteFill} />

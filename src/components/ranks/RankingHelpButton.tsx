@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, DividedList, Icon, ListRow, Sheet, Text, Touchable } from '@/components/ui';
 import { MIN_TOUCH_TARGET } from '@/constants';
+import { useCurrentTimeMs } from '@/hooks/community/useCurrentTimeMs';
 import { useStanding } from '@/hooks/ranks/useLeaderboard';
 import { useFormat } from '@/hooks/useFormat';
 import type { LeaderboardSelection } from '@/lib/api/leaderboards';
@@ -26,6 +27,8 @@ export function RankingHelpButton({ selection }: { selection: LeaderboardSelecti
   const { t } = useTranslation(['ranks', 'common']);
   const { formatRelativeTime } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
+  // Keeps the age current while the screen stays open.
+  useCurrentTimeMs();
   const computedAt = useStanding(selection).data?.computedAt;
   const updateText = computedAt && t('updated', { time: formatRelativeTime(computedAt) });
   const closeSheet = () => setIsOpen(false);

@@ -1,11 +1,26 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { type InfiniteData, type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useToast } from '@/components/ui';
 import { hasErrorCode } from '@/lib/api/ApiError';
-import { type FeedItem, feedApi } from '@/lib/api/feed';
+import { type CheerState, type FeedItem, type FeedPage, feedApi } from '@/lib/api/feed';
 import { triggerHaptic } from '@/lib/haptics';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
 import { friendQueryKeys } from './friendQueryKeys';
-import { updateFeedItem } from './useFeed';
+
+/** The other items keep their identity, so their rows do not render again. */
+function storeCheerState(queryClient: QueryClient, activityId: string, cheerState: CheerState) {
+  const queryKey = friendQueryKeys.feed;
+  const updateItem = (item: FeedItem) => (item.id === activityId ? { ...item, ...cheerState } : item);
+  queryClient.setQueryData<InfiniteData<FeedPage>>(
+    queryKey,
+    (feed) =>
+      feed && {
+        ...feed,
+        pages: feed.pages.map((page) => ({ ...page, items: page.items.map(updateItem) })),
+      },
+  );
+  // A fetch in flight started before the cheer and would undo it, so it is restarted.
+  if (queryClient.isFetching({ queryKey })) void queryClient.invalidateQueries({ queryKey });
+}
 
 /** The viewer's cheer on `item`. A toggle shows at once and reverts if it fails. */
 export function useCheer(item: FeedItem) {
@@ -17,7 +32,7 @@ export function useCheer(item: FeedItem) {
       shouldCheer ? feedApi.addCheer(item.id) : feedApi.removeCheer(item.id),
     // Quick toggles reach the server in order.
     scope: { id: `cheer-${item.id}` },
-    onSuccess: (cheerState) => updateFeedItem(queryClient, item.id, () => cheerState),
+    onSuccess: (cheerState) => storeCheerState(queryClient, item.id, cheerState),
     onError(error) {
       showToast(getErrorMessage(error), 'error');
       if (hasErrorCode(error, 'not_found')) {

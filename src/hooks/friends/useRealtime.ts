@@ -7,31 +7,30 @@ import { useDependencies } from '@/lib/dependencies';
 import { i18n } from '@/lib/i18n';
 import type { RealtimeListeners } from '@/lib/realtime/realtime';
 import { friendQueryKeys } from './friendQueryKeys';
-import { updateFeedItem } from './useFeed';
 
 function createListeners(
   queryClient: QueryClient,
   showToast: (message: string) => void,
 ): RealtimeListeners {
-  const invalidateQueries = (queryKey: QueryKey) =>
-    void queryClient.invalidateQueries({ queryKey });
+  // Invalidation alone would join a query's first fetch, which may predate the event.
+  async function reloadQueries(queryKey: QueryKey) {
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
+  }
 
   return {
-    onConnect: () => invalidateQueries(friendQueryKeys.all),
+    onConnect: () => void reloadQueries(friendQueryKeys.all),
     // The request gets 401, which ends the session.
-    onRevoked: () => invalidateQueries(meQueryKey),
+    onRevoked: () => void reloadQueries(meQueryKey),
     events: {
-      'activity:new': () => invalidateQueries(friendQueryKeys.feed),
-      'cheer:new': ({ activityId, cheerCount, handle }) => {
-        updateFeedItem(queryClient, activityId, ({ cheererHandles }) => ({
-          cheerCount,
-          cheererHandles: [...new Set([handle, ...cheererHandles])].slice(0, cheerCount),
-        }));
-        invalidateQueries(friendQueryKeys.cheerers(activityId));
+      'activity:new': () => void reloadQueries(friendQueryKeys.feed),
+      'cheer:new': ({ activityId, handle }) => {
+        void reloadQueries(friendQueryKeys.feed);
+        void reloadQueries(friendQueryKeys.cheerers(activityId));
         showToast(i18n.t('friends:live.cheer', { handle }));
       },
       'friend:request': ({ handle, isAccepted }) => {
-        invalidateQueries(friendQueryKeys.all);
+        void reloadQueries(friendQueryKeys.all);
         showToast(
           i18n.t(isAccepted ? 'friends:live.accepted' : 'friends:live.request', { handle }),
         );
