@@ -70,6 +70,7 @@ export const ParkCard = memo(function ParkCard({ park, origin }: ParkCardProps) 
   const navigation = useNavigation();
   const { formatDistance } = useFormat();
   const formatPlace = useFormatPlace();
+  const { fontScale } = useWindowDimensions();
   const tagLabels = getTagLabels(park, t);
   return (
     <Card
@@ -82,7 +83,7 @@ export const ParkCard = memo(function ParkCard({ park, origin }: ParkCardProps) 
         <Text variant="subheading" align="left" numberOfLines={2} style={styles.name}>
           {park.name}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={fontScale > 1 ? 2 : 1}>
           {origin && (
             <>
               <Text variant="captionStrong">{formatDistance(getDistanceMeters(origin, park))}</Text>

@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
   header: { minHeight: 20, marginTop: spacing.xs },
   title: { flexShrink: 1 },
   // The 44-point target overlaps the gaps around the header instead of enlarging it.
-  action: { flexShrink: 1, marginVertical: -spacing.md },
+  action: { maxWidth: '60%', paddingVertical: spacing.md, marginVertical: -spacing.md },
 });

@@ -7,6 +7,8 @@ import { clusterPins } from '@/lib/parks/clusterPins';
 import { parkQueryKeys } from './parkQueryKeys';
 import { useParkDirectory } from './useParkDirectory';
 
+/** A pan changes the reported zoom slightly, which must not regroup the pins. */
+const ZOOM_STEP = 0.25;
 const PIN_CACHE_TIME_MS = 5 * 60 * 1000;
 
 /** The pins around `region`, clustered for its zoom. The previous pins stay while new ones load. */
@@ -20,7 +22,7 @@ export function useParkPins(region: Region, filterQuery: ParkFilterQuery) {
     gcTime: PIN_CACHE_TIME_MS,
     meta: { persist: false },
   });
-  const zoom = Math.floor(getZoom(region, useWindowDimensions().width));
+  const zoom = Math.round(getZoom(region, useWindowDimensions().width) / ZOOM_STEP) * ZOOM_STEP;
   const pins = useMemo(() => clusterPins(data?.items ?? [], zoom), [data, zoom]);
   const isEmpty = data?.items.length === 0 && !isFetching;
   return { pins, isEmpty, isStored: data?.isStored ?? false, error, refetch };

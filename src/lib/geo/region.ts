@@ -14,7 +14,7 @@ export interface Bounds {
   north: number;
 }
 
-const TILE_SIZE = 256;
+export const TILE_SIZE = 256;
 const MAX_LAT_SPAN = 140;
 const MAX_LNG_SPAN = 300;
 const FIT_PADDING_FACTOR = 1.4;

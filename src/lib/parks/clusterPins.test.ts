@@ -19,3 +19,8 @@ test('keeps pins on both sides of the antimeridian', () => {
 
   expect(clusterPins(pins, 6)).toHaveLength(2);
 });
+
+test('separates pins at a fractional zoom', () => {
+  expect(clusterPins([park, cell], 12)).toHaveLength(1);
+  expect(clusterPins([park, cell], 12.5)).toHaveLength(2);
+});

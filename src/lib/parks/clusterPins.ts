@@ -1,17 +1,17 @@
 import Supercluster from 'supercluster';
 import type { ParkPin } from '@/lib/api/parks';
+import { TILE_SIZE } from '@/lib/geo/region';
 
-/** In points, on tiles of `TILE_EXTENT`: one marker's width. */
+/** One marker's width, in points. */
 const CLUSTER_RADIUS = 44;
-const TILE_EXTENT = 256;
-const MAX_CLUSTER_ZOOM = 18;
 
 /** Merges the `pins` whose markers would overlap at `zoom`, and sums their park counts. */
 export function clusterPins(pins: readonly ParkPin[], zoom: number): ParkPin[] {
   const index = new Supercluster<ParkPin, Pick<ParkPin, 'parkCount'>>({
     radius: CLUSTER_RADIUS,
-    extent: TILE_EXTENT,
-    maxZoom: MAX_CLUSTER_ZOOM,
+    // One level whose single tile is the world at `zoom`, because levels are whole numbers.
+    maxZoom: 0,
+    extent: TILE_SIZE * 2 ** zoom,
     map: ({ parkCount }) => ({ parkCount }),
     reduce: (total, { parkCount }) => {
       total.parkCount += parkCount;
@@ -24,7 +24,7 @@ export function clusterPins(pins: readonly ParkPin[], zoom: number): ParkPin[] {
       properties: pin,
     })),
   );
-  return index.getClusters([-180, -90, 180, 90], zoom).map(({ geometry, properties }) => {
+  return index.getClusters([-180, -90, 180, 90], 0).map(({ geometry, properties }) => {
     if (!('cluster' in properties)) {
       return properties;
     }
