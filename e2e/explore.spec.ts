@@ -102,6 +102,19 @@ test('"Friends rode here" keeps only the parks that a friend rode', async ({
   await expect(getParkCards(page)).toHaveText([/Southbank Undercroft/]);
 });
 
+test('a viewed park opens with no signal after a restart', async ({ app, page, server }) => {
+  const { id } = await server.findPark('Southbank');
+  await app.signIn('rider', `/parks/${id}`);
+  await expect(getButton(page, 'Directions')).toBeVisible();
+  await app.setOffline(true);
+  await page.goto('/');
+
+  await searchParks(page, 'southbank');
+  await getParkCard(page, 'Southbank Undercroft').click();
+
+  await expect(page.getByText(/mi northeast of you/)).toBeVisible();
+});
+
 test('saves a park that was opened from a link', async ({ app, page, server }) => {
   const { id } = await server.findPark('MACBA');
   await app.signIn('rider', `/parks/${id}`);

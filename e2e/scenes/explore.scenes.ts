@@ -73,7 +73,8 @@ defineScenes('explore', {
   'list-offline': async (fixtures) => {
     await showList(fixtures);
     await fixtures.app.setOffline(true);
-    await expect(fixtures.page.getByText(/You’re offline/)).toBeVisible();
+    await getButton(fixtures.page, 'Free').click();
+    await expect(fixtures.page.getByText(/downloaded to this phone/)).toBeVisible();
   },
   'list-location-denied': async (fixtures) => {
     await fixtures.app.setLocationPermission('denied');

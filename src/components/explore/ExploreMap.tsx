@@ -8,6 +8,7 @@ import { spacing } from '@/constants';
 import { usePark } from '@/hooks/explore/usePark';
 import { useParkPins } from '@/hooks/explore/useParkPins';
 import { useTargetRegion } from '@/hooks/explore/useTargetRegion';
+import { useOfflineTiles } from '@/hooks/offline/usePacks';
 import { useLocation } from '@/hooks/useLocation';
 import type { ParkPin } from '@/lib/api/parks';
 import { useDependencies } from '@/lib/dependencies';
@@ -51,6 +52,8 @@ export const ExploreMap = memo(function ExploreMap({ filters, query }: ExploreMa
     toFilterQuery(filters, query),
   );
 
+  const offlineTiles = useOfflineTiles(region);
+
   function pressPin(pin: ParkPin) {
     setSelectedParkId(pin.parkId);
     if (pin.parkId === null) {
@@ -75,6 +78,7 @@ export const ExploreMap = memo(function ExploreMap({ filters, query }: ExploreMa
         label={t('map.label')}
         targetRegion={targetRegion}
         markers={markers}
+        offlineTiles={offlineTiles}
         onRegionChange={setVisibleRegion}
         onPress={() => setSelectedParkId(null)}
       />

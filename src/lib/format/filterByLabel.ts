@@ -1,23 +1,8 @@
-/** Letters that Unicode normalization does not decompose. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  æ: 'ae',
-  đ: 'd',
-  ð: 'd',
-  ı: 'i',
-  ł: 'l',
-  ø: 'o',
-  œ: 'oe',
-  ß: 'ss',
-  þ: 'th',
-};
+import { foldText } from './foldText';
 
-/** Lowercases `text` and removes its accents, spaces and punctuation. */
-function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[^\p{L}\p{N}]/gu, '')
-    .replace(/./gu, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+/** Removes the case, accents, spaces and punctuation of `text`. */
+function toSearchKey(text: string): string {
+  return foldText(text).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /** The `options` whose label contains `searchText`: prefix matches first, then alphabetically. */
@@ -25,9 +10,9 @@ export function filterByLabel<Option extends { label: string }>(
   options: readonly Option[],
   searchText: string,
 ): Option[] {
-  const term = foldText(searchText);
+  const term = toSearchKey(searchText);
   return options
-    .map((option) => ({ option, name: foldText(option.label) }))
+    .map((option) => ({ option, name: toSearchKey(option.label) }))
     .filter(({ name }) => name.includes(term))
     .sort(
       (first, second) =>

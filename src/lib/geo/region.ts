@@ -20,7 +20,7 @@ const MAX_LNG_SPAN = 300;
 const FIT_PADDING_FACTOR = 1.4;
 
 /** Viewport spans in degrees. */
-export const spans = { park: 0.008, neighbourhood: 0.04, city: 0.25, country: 12 } as const;
+export const spans = { park: 0.008, neighbourhood: 0.04, city: 0.25, county: 0.6 } as const;
 
 export const WORLD_REGION: Region = { lat: 30, lng: 0, latSpan: 120, lngSpan: 160 };
 

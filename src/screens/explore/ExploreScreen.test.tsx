@@ -72,6 +72,15 @@ describe('list', () => {
     expect(screen.getAllByLabelText('Visited')).toHaveLength(1);
   });
 
+  test('a card shows the latest condition', async () => {
+    const createdAt = new Date().toISOString();
+    mountParks(api, [{ ...macba, latestCondition: { crowd: 'busy', surface: 'dry', createdAt } }]);
+
+    await renderExplore();
+
+    expect(screen.getByText(/Busy · Dry/)).toBeOnTheScreen();
+  });
+
   test('a card opens Park Detail', async () => {
     const { onNavigate } = await renderExplore();
 

@@ -1,5 +1,7 @@
+import { mountCommunity } from '@dev/memory-api/community';
 import { createMemoryApi, type MemoryApi, MemoryApiError } from '@dev/memory-api/core';
 import { createPark, mountParks } from '@dev/memory-api/parks';
+import { mountSessions } from '@dev/memory-api/sessions';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
@@ -11,6 +13,8 @@ let api: MemoryApi;
 
 beforeEach(() => {
   api = createMemoryApi();
+  mountCommunity(api);
+  mountSessions(api);
 });
 
 async function renderPark(overrides: Partial<ParkDetail> = {}) {
