@@ -9,4 +9,6 @@ const { host } = parseArgs({
 }).values;
 const issuer = process.env.OIDC_ISSUER ?? exitWithMessage('OIDC_ISSUER is not set.');
 
-createProvider(issuer).listen(Number(new URL(issuer).port), host);
+createProvider(issuer).listen(Number(new URL(issuer).port), host, () => {
+  console.log(`Listening at ${issuer}`);
+});

@@ -11,10 +11,10 @@ from rollcall.models.accounts import Discipline, User
 from rollcall.models.parks import Park
 
 TRICKS = {
-    Discipline.SKATEBOARD: ["Kickflip", "50-50", "Rock to fakie", "Boardslide", "Manual", "Ollie"],
-    Discipline.BMX: ["Barspin", "Tabletop", "Feeble", "Manual", "180"],
-    Discipline.INLINE: ["Soul grind", "Royale", "Mizou", "360"],
-    Discipline.SCOOTER: ["Tailwhip", "Barspin", "Bri flip", "Manual"],
+    Discipline.SKATEBOARD: ["kickflip", "50-50", "rock to fakie", "boardslide", "manual", "ollie"],
+    Discipline.BMX: ["barspin", "tabletop", "feeble", "manual", "180"],
+    Discipline.INLINE: ["soul grind", "royale", "mizou", "360"],
+    Discipline.SCOOTER: ["tailwhip", "barspin", "bri flip", "manual"],
 }
 NOTES = [
     "Three in a row before the light went.",
