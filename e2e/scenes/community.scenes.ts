@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   chooseOptions,
+  moderateTarget,
   openPark,
   openParkMenuItem,
   postConditions,
@@ -47,8 +48,7 @@ defineScenes('community', {
       lat: 34.0049,
       lng: -118.4312,
     });
-    const approval = { type: 'approve', targetType: 'park', targetId: park.id };
-    await server.sendAs('mod', 'PUT', `/moderation/actions/${crypto.randomUUID()}`, approval);
+    await moderateTarget({ server }, 'approve', 'park', park.id);
     await app.signIn('free', `/parks/${park.id}`);
     await scrollToText(page, 'Ridden here? Be the first to rate it.');
   },
@@ -91,6 +91,16 @@ defineScenes('community', {
     await pressButton(page, 'Delete review');
     await waitForText(page, 'Delete your review?');
   },
+  'review-hidden': async ({ page, ...fixtures }) => {
+    const { server } = fixtures;
+    const park = await server.findPark('the cove');
+    const path = `/parks/${park.id}/rating`;
+    const { ownReview } = await server.sendAs<{ ownReview: { id: string } }>('free', 'GET', path);
+    await moderateTarget(fixtures, 'hide', 'review', ownReview.id);
+    await openPark(fixtures, 'free', 'the cove');
+    await pressButton(page, 'Edit your review');
+    await waitForText(page, 'Really good');
+  },
   'review-offline': async ({ page, ...fixtures }) => {
     await openPark(fixtures, 'free', 'the cove');
     await pressButton(page, 'Edit your review');
@@ -125,7 +135,7 @@ defineScenes('community', {
 
   gallery: async ({ page, ...fixtures }) => {
     await openParkPage(fixtures, 'the cove', 'photos');
-    await expect(page.getByRole('button', { name: 'Open photo 9' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Open photo 9' }).locator('img')).toBeVisible();
   },
   'gallery-empty': async ({ page, ...fixtures }) => {
     await openParkPage(fixtures, 'venice', 'photos');

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from '../support/community';
+import { moderateTarget, pressButton } from '../support/community';
 import { defineScenes } from '../support/defineScenes';
 import { expect, type Fixtures } from '../support/fixtures';
 
@@ -60,8 +60,7 @@ defineScenes('moderation', {
   empty: async ({ page, app, server }) => {
     type Edits = { items: { id: string }[] };
     for (const { id } of (await server.sendAs<Edits>('mod', 'GET', '/moderation/edits')).items) {
-      const approval = { type: 'approve', targetType: 'edit', targetId: id };
-      await server.sendAs('mod', 'PUT', `/moderation/actions/${crypto.randomUUID()}`, approval);
+      await moderateTarget({ server }, 'approve', 'edit', id);
     }
     await openQueue({ page, app }, 'Edits');
     await expect(page.getByText('All clear')).toBeVisible();

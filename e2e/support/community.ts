@@ -27,3 +27,13 @@ export function postConditions({ server }: Fixtures, handle: string, park: TestP
   const report = { crowd: 'quiet', vibe: 'chill', surface: 'dry', note, position };
   return server.sendAs(handle, 'POST', `/parks/${park.id}/conditions`, report);
 }
+
+export function moderateTarget(
+  { server }: Pick<Fixtures, 'server'>,
+  type: string,
+  targetType: string,
+  targetId: string,
+) {
+  const path = `/moderation/actions/${crypto.randomUUID()}`;
+  return server.sendAs('mod', 'PUT', path, { type, targetType, targetId });
+}

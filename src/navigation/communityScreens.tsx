@@ -41,19 +41,23 @@ export const communityLinks: PathConfigMap<CommunityParamList> = {
 };
 
 export const communityScreens = (
-  <Stack.Group>
-    <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
-    <Stack.Screen name="ParkReviews" component={ParkReviewsScreen} />
-    <Stack.Screen name="ReportConditions" component={ReportConditionsScreen} />
-    <Stack.Screen name="ParkGallery" component={ParkGalleryScreen} />
-    <Stack.Screen name="SubmitPark" component={SubmitParkScreen} />
-    <Stack.Screen name="MySubmissions" component={MySubmissionsScreen} />
-    <Stack.Screen name="SuggestEdit" component={SuggestEditScreen} />
-    <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
-    <Stack.Screen name="Moderation" component={ModerationScreen} />
-    <Stack.Screen name="ModeratePark" component={ModerateParkScreen} />
-    <Stack.Screen name="ModerationHistory" component={ModerationHistoryScreen} />
-  </Stack.Group>
+  <>
+    <Stack.Group>
+      <Stack.Screen name="ParkReviews" component={ParkReviewsScreen} />
+      <Stack.Screen name="ParkGallery" component={ParkGalleryScreen} />
+      <Stack.Screen name="MySubmissions" component={MySubmissionsScreen} />
+      <Stack.Screen name="Moderation" component={ModerationScreen} />
+      <Stack.Screen name="ModeratePark" component={ModerateParkScreen} />
+      <Stack.Screen name="ModerationHistory" component={ModerationHistoryScreen} />
+    </Stack.Group>
+    <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+      <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
+      <Stack.Screen name="ReportConditions" component={ReportConditionsScreen} />
+      <Stack.Screen name="SubmitPark" component={SubmitParkScreen} />
+      <Stack.Screen name="SuggestEdit" component={SuggestEditScreen} />
+      <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
+    </Stack.Group>
+  </>
 );
 
 /** Also reachable before sign-in. */

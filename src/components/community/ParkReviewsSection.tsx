@@ -5,19 +5,16 @@ import {
   Card,
   ErrorState,
   SectionHeader,
-  Skeleton,
-  SkeletonGroup,
   Stack,
   StarRatingInput,
   Text,
 } from '@/components/ui';
-import { radius } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import { useParkRating, useParkReviews } from '@/hooks/community/useReviews';
 import type { ParkDetail } from '@/lib/api/parks';
 import type { OwnReview } from '@/lib/api/reviews';
 import { RatingCard } from './RatingCard';
-import { ReviewCard } from './ReviewCard';
+import { ReviewCard, ReviewSkeletons } from './ReviewCard';
 
 const PREVIEW_REVIEW_COUNT = 3;
 const PREVIEW_LINE_COUNT = 5;
@@ -58,10 +55,7 @@ function ReviewPreview({ parkId }: { parkId: string }) {
     return error ? (
       <ErrorState compact error={error} onRetry={refetch} />
     ) : (
-      <SkeletonGroup>
-        <Skeleton height={132} borderRadius={radius.card} />
-        <Skeleton height={96} borderRadius={radius.card} />
-      </SkeletonGroup>
+      <ReviewSkeletons count={2} />
     );
   }
   const { ownReview, reviewCount } = rating;

@@ -1,8 +1,17 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner, Card, Row, StarRating, Text } from '@/components/ui';
-import { spacing } from '@/constants';
+import {
+  Banner,
+  Card,
+  Row,
+  Skeleton,
+  SkeletonGroup,
+  Stack,
+  StarRating,
+  Text,
+} from '@/components/ui';
+import { radius, spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import { useFormat } from '@/hooks/useFormat';
 import type { ParkReview } from '@/lib/api/reviews';
@@ -44,6 +53,26 @@ export function ReviewCard({ review, maxLineCount }: ReviewCardProps) {
       </Row>
       {review.hidden && <Banner tone="warning" icon={EyeOff} message={t('reviews.hidden')} />}
     </Card>
+  );
+}
+
+export function ReviewSkeletons({ count }: { count: number }) {
+  return (
+    <SkeletonGroup>
+      {[...Array(count).keys()].map((key) => (
+        <Card key={key} style={styles.card}>
+          <Row gap="md">
+            <Skeleton width={40} height={40} borderRadius={radius.pill} />
+            <Stack flex gap="sm">
+              <Skeleton width="45%" />
+              <Skeleton width="60%" height={10} />
+            </Stack>
+          </Row>
+          <Skeleton />
+          <Skeleton width="70%" />
+        </Card>
+      ))}
+    </SkeletonGroup>
   );
 }
 

@@ -1,4 +1,4 @@
-import { array, boolean, type InferType, mixed, number, object } from 'yup';
+import { array, boolean, type InferType, lazy, mixed, number, object, string } from 'yup';
 import type { ParkCondition } from '@/lib/api/conditions';
 import type { FlagReason } from '@/lib/api/contributions';
 import type { ParkDetail } from '@/lib/api/parks';
@@ -15,11 +15,13 @@ export const textLimits = {
   moderationNote: { max: 300 },
 } as const;
 
-function choiceSchema<Value extends string>() {
+type TextLimits = Parameters<typeof textSchema>[0];
+
+function createChoiceSchema<Value extends string>() {
   return mixed<Value>().required(() => i18n.t('community:validation.choice'));
 }
 
-function unknownableSchema<Value extends string>() {
+function createNullableChoiceSchema<Value extends string>() {
   return mixed<Value>().nullable().defined();
 }
 
@@ -31,14 +33,14 @@ export const reviewSchema = object({
 });
 
 export const conditionSchema = object({
-  crowd: choiceSchema<ParkCondition['crowd']>(),
-  vibe: choiceSchema<ParkCondition['vibe']>(),
-  surface: choiceSchema<ParkCondition['surface']>(),
+  crowd: createChoiceSchema<ParkCondition['crowd']>(),
+  vibe: createChoiceSchema<ParkCondition['vibe']>(),
+  surface: createChoiceSchema<ParkCondition['surface']>(),
   note: textSchema(textLimits.conditionNote),
 });
 
 export const flagSchema = object({
-  reason: choiceSchema<FlagReason>(),
+  reason: createChoiceSchema<FlagReason>(),
   note: textSchema(textLimits.moderationNote).when('reason', ([reason], schema) =>
     reason === 'other' ? textSchema({ ...textLimits.moderationNote, min: 1 }) : schema,
   ),
@@ -52,9 +54,9 @@ export function createReasonSchema(isRequired: boolean) {
 export const parkSchema = object({
   name: textSchema(textLimits.parkName),
   pin: mixed<Coordinates>().required(() => i18n.t('community:validation.pin')),
-  surface: unknownableSchema<NonNullable<ParkDetail['surface']>>(),
+  surface: createNullableChoiceSchema<NonNullable<ParkDetail['surface']>>(),
   features: array(mixed<ParkDetail['features'][number]>().defined()).defined(),
-  admission: unknownableSchema<NonNullable<ParkDetail['admission']>>(),
+  admission: createNullableChoiceSchema<NonNullable<ParkDetail['admission']>>(),
   admissionNote: textSchema(textLimits.parkNote),
   hoursNote: textSchema(textLimits.parkNote),
   kidFriendly: boolean().nullable().defined(),
@@ -62,6 +64,17 @@ export const parkSchema = object({
   lit: boolean().nullable().defined(),
   note: textSchema(textLimits.moderationNote),
 });
+
+/** Imported text may exceed the limits, so text that the rider left as it was is not checked. */
+export function createEditSchema(initial: ParkValues) {
+  const createTextSchema = (name: 'name' | 'admissionNote' | 'hoursNote', limits: TextLimits) =>
+    lazy((text) => (text === initial[name] ? string().defined() : textSchema(limits)));
+  return parkSchema.shape({
+    name: createTextSchema('name', textLimits.parkName),
+    admissionNote: createTextSchema('admissionNote', textLimits.parkNote),
+    hoursNote: createTextSchema('hoursNote', textLimits.parkNote),
+  });
+}
 
 export type ConditionValues = InferType<typeof conditionSchema>;
 export type ParkValues = InferType<typeof parkSchema>;

@@ -3,7 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RatingCard, STARS_DESCENDING } from '@/components/community/RatingCard';
-import { ReviewCard } from '@/components/community/ReviewCard';
+import { ReviewCard, ReviewSkeletons } from '@/components/community/ReviewCard';
 import { Chip, ChipGroup, EmptyState, IconButton, PagedList, Screen } from '@/components/ui';
 import { useParkRating, useParkReviews } from '@/hooks/community/useReviews';
 import { usePark } from '@/hooks/explore/usePark';
@@ -64,6 +64,7 @@ export function ParkReviewsScreen({ route, navigation }: RootScreenProps<'ParkRe
         items={reviews.items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ReviewCard review={item} />}
+        skeleton={<ReviewSkeletons count={5} />}
         header={
           rating?.reviewCount ? (
             <>

@@ -11,7 +11,7 @@ import { PinField } from '@/components/community/PinField';
 import { useSuggestEdit } from '@/hooks/community/useSubmissions';
 import { usePark } from '@/hooks/explore/usePark';
 import type { ParkDetail } from '@/lib/api/parks';
-import { type ParkValues, parkSchema, textLimits } from '@/lib/community/forms';
+import { createEditSchema, type ParkValues, textLimits } from '@/lib/community/forms';
 import { getParkChanges, getParkValues } from '@/lib/community/parkValues';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -20,7 +20,7 @@ function EditForm({ park }: { park: ParkDetail }) {
   const suggestion = useSuggestEdit(park.id);
   const [initialValues] = useState(() => getParkValues(park));
   const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(parkSchema),
+    resolver: yupResolver(createEditSchema(initialValues)),
     defaultValues: initialValues,
   });
 
