@@ -121,6 +121,7 @@ defineScenes('explore', {
     await page.getByRole('checkbox', { name: 'Bowl' }).click();
     await page.getByRole('checkbox', { name: 'Concrete' }).click();
     await page.getByRole('switch', { name: 'Free admission' }).click();
+    await expect(page.getByRole('button', { name: /^Show \d+/ })).toBeVisible();
   },
   'filters-country': async (fixtures) => {
     await showFilters(fixtures);

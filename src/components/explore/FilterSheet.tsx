@@ -34,7 +34,8 @@ export function FilterSheet({
   const { t } = useTranslation('explore');
   const [draft, setDraft] = useState(filters);
   const effectiveDraft = applyDefaultCountry(draft, defaultCountry);
-  const count = useParkCount(toFilterQuery(effectiveDraft, query)).data?.count;
+  const counts = useParkCount(toFilterQuery(effectiveDraft, query));
+  const count = counts.isPlaceholderData ? undefined : counts.data?.count;
   const update = (changes: Partial<ParkFilters>) => setDraft({ ...draft, ...changes });
 
   function getApplyLabel(): string {
