@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   'standard-navigation',
   'expo',
   '@expo',
+  '@notifee',
   '@shopify/flash-list',
   'lucide-react-native',
   'supercluster',

@@ -15,7 +15,7 @@ import type { RootScreenProps } from '@/navigation/types';
 const { background } = palettes.dark;
 
 /** The headline's size as a share of the screen's width, so that each line stays one line. */
-const HEADLINE_SCALE = 0.138;
+const HEADLINE_SCALE = 0.13;
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation('account');
