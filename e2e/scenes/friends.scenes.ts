@@ -26,8 +26,17 @@ defineScenes('friends', {
     await app.signIn('newcomer', '/friends');
     await expect(page.getByText(/The snake run/)).toBeVisible();
   },
+  async 'feed-photos'({ app, page, server }) {
+    await server.createFriendship('newcomer', 'maya_rolls');
+    await app.signIn('newcomer', '/friends');
+    const photo = page.getByRole('button', { name: 'Photo 3 of 3 by maya_rolls' });
+    await photo.scrollIntoViewIfNeeded();
+    await expect(photo.locator('img')).toBeVisible();
+  },
   async 'feed-only-own'({ app, page, server }) {
-    await server.createSessions('newcomer', [{ daysAgo: 0, trickTags: ['ollie', 'キックフリップ'] }]);
+    await server.createSessions('newcomer', [
+      { daysAgo: 0, trickTags: ['ollie', 'キックフリップ'] },
+    ]);
     await app.signIn('newcomer', '/friends');
     await expect(page.getByText('It’s only you in here so far.')).toBeVisible();
   },
@@ -38,7 +47,10 @@ defineScenes('friends', {
       await server.sendAs(handle, 'PUT', `/feed/${items[0]?.id}/cheer`);
     }
     await app.signIn('free', '/friends');
-    await getCards(page).first().getByRole('button', { name: /^3 cheers/ }).click();
+    await getCards(page)
+      .first()
+      .getByRole('button', { name: /^3 cheers/ })
+      .click();
     await expect(page.getByRole('dialog').getByText('maya_rolls')).toBeVisible();
   },
   async 'feed-empty'({ app, page }) {

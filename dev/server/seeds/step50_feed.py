@@ -1,24 +1,31 @@
-"""Puts each rider's latest badge and recent reviews in the feed, between their sessions."""
+"""Adds each rider's latest badge, recent reviews and a few session photos to the feed."""
 
 from datetime import timedelta
 from random import Random
 
 from sqlalchemy import select
 
+from dev.server.records import get_or_create_rider
+from dev.server.seeds.contributions import add_photos
 from dev.server.seeds.step25_friends import FEED_WINDOW
 from rollcall.core.clock import get_now
 from rollcall.core.database import db
 from rollcall.models.accounts import User
 from rollcall.models.activity import ActivityItem, ActivityType
 from rollcall.models.badges import UserBadge
+from rollcall.models.parks import Park
 from rollcall.models.reviews import Review
+from rollcall.models.sessions import RideSession
+from rollcall.photos.service import refresh_park_photos
 
 BADGE_WINDOW_HOURS = 5 * 24
+PHOTO_COUNTS = {"maya_rolls": 3, "bowl_troll": 1}
 
 
 def seed() -> None:
     add_badges(Random(50))
     add_reviews()
+    add_session_photos(Random(51))
 
 
 def add_badges(random: Random) -> None:
@@ -53,3 +60,16 @@ def add_reviews() -> None:
         )
         for review in db.scalars(unpublished_reviews).all()
     )
+
+
+def add_session_photos(random: Random) -> None:
+    for handle, photo_count in PHOTO_COUNTS.items():
+        session = db.scalars(
+            select(RideSession)
+            .where(RideSession.user_id == get_or_create_rider(handle).id)
+            .order_by(RideSession.started_at.desc())
+            .limit(1)
+        ).one()
+        for photo in add_photos(random, db.get_one(Park, session.park_id), [handle], photo_count):
+            photo.session_id, photo.is_published = session.id, False
+        refresh_park_photos(session.park_id)

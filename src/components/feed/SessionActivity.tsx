@@ -22,6 +22,7 @@ export function SessionActivity({ session, park, handle, isOwn }: SessionActivit
   const navigation = useNavigation();
   const styles = useStyles();
   const { photoIds, trickTags } = session;
+  const hasOnePhoto = photoIds.length === 1;
 
   function openPhoto(initialIndex: number) {
     const ownPhotoIds = isOwn ? photoIds : undefined;
@@ -49,9 +50,13 @@ export function SessionActivity({ session, park, handle, isOwn }: SessionActivit
               key={photoId}
               aria-label={t('feed.photo', { index: index + 1, total: photoIds.length, handle })}
               onPress={() => openPhoto(index)}
-              style={[styles.photo, { aspectRatio: photoIds.length === 1 ? 3 / 2 : 1 }]}
+              style={[styles.photo, { aspectRatio: hasOnePhoto ? 3 / 2 : 1 }]}
             >
-              <RemotePhoto photoId={photoId} style={StyleSheet.absoluteFill} />
+              <RemotePhoto
+                photoId={photoId}
+                size={hasOnePhoto ? 'full' : 'thumbnail'}
+                style={StyleSheet.absoluteFill}
+              />
             </Touchable>
           ))}
         </Row>
