@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RemotePhoto } from '@/components/photos/RemotePhoto';
-import { Row, Tag, Text, Touchable } from '@/components/ui';
-import { radius, spacing } from '@/constants';
+import { Row, Tag, Touchable } from '@/components/ui';
+import { radius } from '@/constants';
 import type { FeedPark } from '@/lib/api/feed';
 import type { Schemas } from '@/lib/api/types';
 import { createThemedStyles } from '@/lib/theme';
 import { NewParkTag } from './NewParkTag';
-import { ParkPicture } from './ParkPicture';
+import { SessionParkLink } from './SessionParkLink';
 
 interface SessionActivityProps {
   session: Schemas['FeedSession'];
@@ -31,18 +31,7 @@ export function SessionActivity({ session, park, handle, isOwn }: SessionActivit
 
   return (
     <>
-      <Touchable
-        aria-label={t('feed.openPark', { name: park.name })}
-        onPress={() => navigation.navigate('ParkDetail', { parkId: park.id })}
-        style={[styles.cover, photoIds.length > 0 && styles.shortCover]}
-      >
-        <ParkPicture park={park} />
-        <View style={styles.parkName}>
-          <Text variant="control" color="onOverlay" numberOfLines={2}>
-            {park.name}
-          </Text>
-        </View>
-      </Touchable>
+      <SessionParkLink park={park} isCompact={photoIds.length > 0} />
       {photoIds.length > 0 && (
         <Row gap="xs">
           {photoIds.map((photoId, index) => (
@@ -74,21 +63,6 @@ export function SessionActivity({ session, park, handle, isOwn }: SessionActivit
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  cover: {
-    minHeight: 150,
-    alignItems: 'flex-start',
-    padding: spacing.sm,
-    overflow: 'hidden',
-    borderRadius: radius.thumbnail,
-  },
-  shortCover: { minHeight: 84 },
-  parkName: {
-    maxWidth: '100%',
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
-    borderRadius: spacing.sm,
-    backgroundColor: colors.overlay,
-  },
   photo: {
     flex: 1,
     overflow: 'hidden',

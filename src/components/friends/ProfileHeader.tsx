@@ -4,6 +4,9 @@ import { Avatar, ProBadge, Row, Stack, StatRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { Schemas } from '@/lib/api/types';
 
+/** A longer handle is set smaller, so that it fits one line of a small phone. */
+const MAX_LARGE_HANDLE_LENGTH = 14;
+
 interface ProfileHeaderProps {
   rider: {
     handle: string;
@@ -22,13 +25,18 @@ export function ProfileHeader({ rider, homeName }: ProfileHeaderProps) {
   const { t } = useTranslation(['friends', 'common']);
   const { formatNumber } = useFormat();
   const discipline = t(`common:disciplines.${rider.discipline}`);
+  const isLongHandle = rider.handle.length > MAX_LARGE_HANDLE_LENGTH;
   return (
     <Stack gap="md">
       <Row gap="md">
         <Avatar handle={rider.handle} size={78} ring={rider.isPro ? 'pro' : 'border'} />
         <Stack flex gap="xxs">
           <Row wrap>
-            <Text role="heading" variant="heading" style={styles.handle}>
+            <Text
+              role="heading"
+              variant={isLongHandle ? 'numeral' : 'heading'}
+              style={styles.handle}
+            >
               {rider.handle}
             </Text>
             {rider.isPro && <ProBadge />}

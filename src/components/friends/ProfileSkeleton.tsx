@@ -14,7 +14,7 @@ export function ProfileSkeleton() {
       <Skeleton height={88} borderRadius={radius.card} />
       <Skeleton width="25%" />
       <Skeleton height={100} borderRadius={radius.card} />
-      <Skeleton height={164} borderRadius={radius.card} />
+      <Skeleton height={110} borderRadius={radius.card} />
     </SkeletonGroup>
   );
 }

@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CityField } from '@/components/places';
-import { EmptyState, Stack } from '@/components/ui';
+import { EmptyState } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import { useSetHomeCity } from '@/hooks/ranks/useSetHomeCity';
@@ -15,28 +15,25 @@ export function HomeCityPrompt() {
   const { mutate: setHomeCity, error } = useSetHomeCity();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <CityField
+        label={t('homeCity.label')}
+        country={homeCountry}
+        value={null}
+        error={error ? getErrorMessage(error) : undefined}
+        onChange={(city) => city && setHomeCity(city.id)}
+      />
+
       <EmptyState
         title={t('homeCity.title')}
         message={t('homeCity.message')}
         sky="ocean"
         terrain="stairs"
         icon={MapPin}
-      >
-        <Stack style={styles.field}>
-          <CityField
-            label={t('homeCity.label')}
-            country={homeCountry}
-            value={null}
-            error={error ? getErrorMessage(error) : undefined}
-            onChange={(city) => city && setHomeCity(city.id)}
-          />
-        </Stack>
-      </EmptyState>
+      />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen },
-  field: { alignSelf: 'stretch', marginTop: spacing.md },
 });

@@ -1,5 +1,4 @@
 import Award from 'lucide-react-native/icons/award';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flame from 'lucide-react-native/icons/flame';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +23,7 @@ interface LoadedProfileProps {
 function LoadedProfile({ profile, onRefresh }: LoadedProfileProps) {
   const { handle } = profile;
   const { t } = useTranslation('friends');
-  const { formatCountry, formatDate, formatNumber } = useFormat();
+  const { formatNumber } = useFormat();
   const relationshipControl = useRelationship(profile);
 
   return (
@@ -35,8 +34,12 @@ function LoadedProfile({ profile, onRefresh }: LoadedProfileProps) {
       action={<ProfileMenu rider={profile} {...relationshipControl} />}
       footer={<ProfileActions handle={handle} {...relationshipControl} />}
     >
-      <ProfileHeader rider={profile} homeName={formatCountry(profile.homeCountry)} />
-      <RiderBadgeShowcase handle={handle} badges={profile.showcase} isFriend={profile.relationship === 'friend'} />
+      <ProfileHeader rider={profile} />
+      <RiderBadgeShowcase
+        handle={handle}
+        badges={profile.showcase}
+        isFriend={profile.relationship === 'friend'}
+      />
       <ListGroup>
         <ListRow
           icon={Flame}
@@ -47,11 +50,6 @@ function LoadedProfile({ profile, onRefresh }: LoadedProfileProps) {
           icon={Award}
           title={t('profile.badgeCount')}
           value={formatNumber(profile.badgeCount)}
-        />
-        <ListRow
-          icon={CalendarDays}
-          title={t('profile.joined')}
-          value={formatDate(profile.createdAt, 'month')}
         />
       </ListGroup>
     </Screen>
