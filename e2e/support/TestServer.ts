@@ -31,6 +31,9 @@ export interface TestPark {
   lng: number;
 }
 
+// Long enough for a Celery task that draws map tiles.
+const REQUEST_TIMEOUT_MS = 120_000;
+
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** Arranges data on the real API, through its own routes and those of dev/server/e2e_routes.py. */
@@ -92,7 +95,12 @@ export class TestServer {
   }
 
   async send<T>(method: Method, path: string, body?: unknown, headers = {}): Promise<T> {
-    const response = await this.request.fetch(this.url + path, { method, data: body, headers });
+    const response = await this.request.fetch(this.url + path, {
+      method,
+      data: body,
+      headers,
+      timeout: REQUEST_TIMEOUT_MS,
+    });
     const text = await response.text();
     if (!response.ok()) throw new Error(`${method} ${path} returned ${response.status()}: ${text}`);
     return text ? JSON.parse(text) : (undefined as T);

@@ -1,15 +1,15 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+// The headless shell comes first, because it opens a page more than twice as fast.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
 export function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .flatMap((directory: string) =>
-        ['chromium', 'chromium-browser'].map((n) => path.join(directory, n)),
-      )
-      .find(existsSync);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH.');
   return executablePath;
 }
