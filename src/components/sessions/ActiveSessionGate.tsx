@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveSession, useOutboxSession } from '@/hooks/sessions/useOutbox';
 import type { OutboxSession } from '@/lib/offline/outboxTypes';
-import { isOutboxLoadedAtom } from '@/lib/stores/outbox';
+import { isOutboxLoadedAtom, queuedSessionsAtom } from '@/lib/stores/outbox';
 import { NoActiveSession } from './NoActiveSession';
 import { SessionLoadingScreen } from './SessionLoadingScreen';
 
@@ -19,8 +19,10 @@ export function ActiveSessionGate({
   const { t } = useTranslation('sessions');
   const isLoaded = useAtomValue(isOutboxLoadedAtom);
   const activeSession = useActiveSession();
+  // The server may refuse a check-in before this screen has opened.
+  const refusedCheckIn = useAtomValue(queuedSessionsAtom).find(({ status }) => status === 'active');
   const [sessionId, setSessionId] = useState(activeSession?.id);
-  const session = useOutboxSession(sessionId);
+  const session = useOutboxSession(sessionId ?? refusedCheckIn?.id);
   if (!sessionId && activeSession) setSessionId(activeSession.id);
 
   if (!isLoaded) return <SessionLoadingScreen title={t('detail.title')} />;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton, Row, Stack, Text, useToast } from '@/components/ui';
 import { palettes, radius, spacing, typography } from '@/constants';
-import { useOutbox } from '@/hooks/sessions/useOutbox';
+import { useSaveDraft } from '@/hooks/sessions/useOutbox';
 import { useFormat } from '@/hooks/useFormat';
 import type { OutboxSession } from '@/lib/offline/outboxTypes';
 import { createThemedStyles } from '@/lib/theme';
@@ -23,7 +23,7 @@ export function ActiveSessionView({ session }: { session: OutboxSession }) {
   const { t } = useTranslation('sessions');
   const navigation = useNavigation();
   const styles = useStyles();
-  const outbox = useOutbox();
+  const saveDraft = useSaveDraft(session.id);
   const showToast = useToast();
   const { formatTime } = useFormat();
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -82,7 +82,7 @@ export function ActiveSessionView({ session }: { session: OutboxSession }) {
       <TrickPicker
         label={t('active.tricks')}
         tricks={session.details.trickTags}
-        onChange={(trickTags) => outbox.saveDraft(id, { trickTags })}
+        onChange={(trickTags) => saveDraft({ trickTags })}
       />
       <ActiveSessionActions session={session} />
       {isDiscarding && (

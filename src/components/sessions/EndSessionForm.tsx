@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { useSessionPhotoPicker } from '@/components/photos/useSessionPhotoPicker';
 import { Banner, Button, Field, FormScreen } from '@/components/ui';
-import { useOutbox } from '@/hooks/sessions/useOutbox';
+import { useOutbox, useSaveDraft } from '@/hooks/sessions/useOutbox';
 import { type SessionFormValues, useSessionForm } from '@/hooks/sessions/useSessionForm';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
 import type { OutboxSession } from '@/lib/offline/outboxTypes';
@@ -21,6 +21,7 @@ interface EndSessionFormProps {
 export function EndSessionForm({ session, onEnded }: EndSessionFormProps) {
   const { t } = useTranslation('sessions');
   const outbox = useOutbox();
+  const saveDraft = useSaveDraft(session.id);
   const picker = useSessionPhotoPicker(session);
   const { control, handleSubmit, subscribe } = useSessionForm(session.details);
   const end = useMutation({
@@ -33,10 +34,9 @@ export function EndSessionForm({ session, onEnded }: EndSessionFormProps) {
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values: { endedAt: _, ...draft } }) =>
-          void outbox.saveDraft(session.id, draft),
+        callback: ({ values: { endedAt: _, ...draft } }) => saveDraft(draft),
       }),
-    [subscribe, outbox, session.id],
+    [subscribe, saveDraft],
   );
 
   const photosField = (

@@ -2,6 +2,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ParkQuestionCard } from '@/components/community/ParkQuestionCard';
 import { UnlockedBadgeCard } from '@/components/pro/UnlockedBadgeCard';
 import { Banner, Card, StatRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
@@ -65,6 +66,7 @@ export function SyncedSummary({ summary }: { summary: SessionSummary }) {
         />
       )}
       <ReminderPrompt />
+      <ParkQuestionCard parkId={session.park.id} />
     </>
   );
 }

@@ -1,12 +1,14 @@
 import { useAtomValue, useSetAtom } from 'jotai';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useMe } from '@/hooks/account/useMe';
+import type { SessionDetails } from '@/lib/api/sessions';
 import { useDependencies } from '@/lib/dependencies';
 import { useDatabases } from '@/lib/offline/databases';
 import { createOutbox, type Outbox } from '@/lib/offline/outbox';
 import type { OutboxPhoto, OutboxSession } from '@/lib/offline/outboxTypes';
 import {
   activeSessionAtom,
+  draftEditsAtom,
   outboxAtom,
   storedOutboxAtom,
   unsyncedCountAtom,
@@ -21,6 +23,19 @@ export function useOutbox(): Outbox {
   return useMemo(
     () => createOutbox({ database, photoStore, userId, onChange }),
     [database, photoStore, userId, onChange],
+  );
+}
+
+/** Returns a function that edits the active session's draft, on screen at once and in SQLite. */
+export function useSaveDraft(sessionId: string): (changes: Partial<SessionDetails>) => void {
+  const outbox = useOutbox();
+  const setDraftEdits = useSetAtom(draftEditsAtom);
+  return useCallback(
+    (changes) => {
+      setDraftEdits((edits) => ({ [sessionId]: { ...edits[sessionId], ...changes } }));
+      void outbox.saveDraft(sessionId, changes);
+    },
+    [outbox, sessionId, setDraftEdits],
   );
 }
 

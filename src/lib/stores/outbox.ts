@@ -1,4 +1,5 @@
 import { atom } from 'jotai';
+import type { SessionDetails } from '@/lib/api/sessions';
 import {
   selectActiveSession,
   selectQueuedSessions,
@@ -12,7 +13,21 @@ export const storedOutboxAtom = atom<OutboxState | null>(null);
 
 export const isOutboxLoadedAtom = atom((get) => get(storedOutboxAtom) !== null);
 
-export const outboxAtom = atom((get) => get(storedOutboxAtom) ?? { sessions: [], photos: [] });
+/** Draft edits by session id. They apply at once, because the next tap may precede SQLite's answer. */
+export const draftEditsAtom = atom<Record<string, Partial<SessionDetails>>>({});
+
+export const outboxAtom = atom((get): OutboxState => {
+  const { sessions = [], photos = [] } = get(storedOutboxAtom) ?? {};
+  const draftEdits = get(draftEditsAtom);
+  return {
+    sessions: sessions.map((session) =>
+      session.status === 'active'
+        ? { ...session, details: { ...session.details, ...draftEdits[session.id] } }
+        : session,
+    ),
+    photos,
+  };
+});
 
 export const activeSessionAtom = atom((get) => selectActiveSession(get(outboxAtom)));
 

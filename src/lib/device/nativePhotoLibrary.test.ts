@@ -1,0 +1,51 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { nativePhotoLibrary } from './nativePhotoLibrary';
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+function mockImage(width: number, height: number) {
+  const saveAsync = jest.fn(async () => ({ uri: 'file:///cache/result.jpg' }));
+  const image = { width, height, saveAsync, release: jest.fn() };
+  const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() };
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
+  return { context, image };
+}
+
+test.each([
+  [8064, 6048, [[{ width: 2048 }]]],
+  [1179, 2556, [[{ height: 2048 }]]],
+  [2048, 1000, []],
+])('a %i×%i image is resized with %j', async (width, height, expectedCalls) => {
+  const { context } = mockImage(width, height);
+
+  await nativePhotoLibrary.convertPhoto('file:///cache/original.heic');
+
+  expect(context.resize.mock.calls).toEqual(expectedCalls);
+});
+
+test('a small PNG is still saved as JPEG', async () => {
+  const { image } = mockImage(400, 200);
+
+  const uri = await nativePhotoLibrary.convertPhoto('file:///cache/screenshot.png');
+
+  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+  expect(uri).toBe('file:///cache/result.jpg');
+});
+
+test('a cancelled picker gives no photos', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await nativePhotoLibrary.pickPhotos(5)).toEqual([]);
+});
+
+test('a selection over the limit is cut', async () => {
+  const assets = ['a', 'b', 'c'].map((uri) => ({ uri, width: 1, height: 1 }));
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+
+  expect(await nativePhotoLibrary.pickPhotos(2)).toEqual(['a', 'b']);
+});
