@@ -56,7 +56,7 @@ async function openSessionWithPhoto(context: SceneContext): Promise<void> {
   await openSession(context);
   await getButton(context.page, 'Add photo').click();
   await takePhoto(context.page);
-  await expect(context.page.locator('img[src^="blob:"]').first()).toBeAttached();
+  await expect(getButton(context.page, 'Photo 1 of 1')).toBeVisible();
 }
 
 /** Ends a session offline that overlaps one which the server has, then reconnects. */
@@ -209,7 +209,8 @@ defineScenes('sessions', {
     await context.page.getByRole('dialog').getByRole('radio').first().click();
     await expectText(context, 'First tried');
   },
-  detail: openSessionWithPhoto,
+  detail: openSession,
+  'detail-photos': openSessionWithPhoto,
   'detail-refused': async (context) => {
     await queueRefusedSession(context);
     await getButton(context.page, 'Done').click();

@@ -1,15 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ParkCover } from '@/components/explore/ParkCover';
 import { ActionBar, Row, ScreenBanner } from '@/components/ui';
-import { spacing } from '@/constants';
+import { MIN_TOUCH_TARGET, spacing } from '@/constants';
 import type { SessionPark } from '@/lib/api/sessions';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
 const COVER_HEIGHT_RATIO = 0.29;
+const SCROLL_EVENT_INTERVAL_MS = 32;
 
 interface HeroScreenProps {
   park: Pick<SessionPark, 'id' | 'features'>;
@@ -19,17 +20,25 @@ interface HeroScreenProps {
   children: ReactNode;
 }
 
-/** A scrolling screen under a park's cover art. */
+/** A scrolling screen under a park's cover art. Past the cover, its controls get a solid bar. */
 export function HeroScreen({ park, controls, footer, children }: HeroScreenProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const height = useWindowDimensions().height * COVER_HEIGHT_RATIO + insets.top;
+  const barHeight = insets.top + MIN_TOUCH_TARGET + 2 * spacing.sm;
   const isFocused = useIsFocused();
+  const [isPastCover, setIsPastCover] = useState(false);
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar style="light" />}
-      <ScrollView contentContainerStyle={styles.scroll}>
+      {isFocused && !isPastCover && <StatusBar style="light" />}
+      <ScrollView
+        contentContainerStyle={styles.scroll}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        onScroll={({ nativeEvent }) =>
+          setIsPastCover(nativeEvent.contentOffset.y > height - barHeight)
+        }
+      >
         <ParkCover
           park={park}
           fadeTo={scheme === 'dark' ? colors.background : undefined}
@@ -40,6 +49,7 @@ export function HeroScreen({ park, controls, footer, children }: HeroScreenProps
           {children}
         </View>
       </ScrollView>
+      {isPastCover && <View style={[styles.bar, { height: barHeight }]} />}
       <Row justify="space-between" style={[styles.controls, { top: insets.top + spacing.sm }]}>
         {controls}
       </Row>
@@ -58,6 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.xl,
   },
+  bar: { position: 'absolute', left: 0, right: 0, top: 0, backgroundColor: colors.surface },
   controls: {
     position: 'absolute',
     left: spacing.screen,

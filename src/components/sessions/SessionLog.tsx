@@ -67,7 +67,8 @@ export function SessionLog({ filters, onFiltersChange }: SessionLogProps) {
   const header = (
     <>
       <RefusedPhotoBanners />
-      {hasHistory && <StreakCard />}
+      {/* Without the card, matches stay visible above the keyboard. */}
+      {hasHistory && !isFiltered && <StreakCard />}
       {(totalSessions > 0 || isFiltered) && (
         <LogFilterBar
           searchText={searchText}

@@ -14,8 +14,11 @@ export function SessionDetailScreen({ route }: RootScreenProps<'SessionDetail'>)
   const query = useSession(sessionId, { enabled: !queuedSession });
 
   if (queuedSession) return <SessionOverview session={toLoggedSession(queuedSession)} />;
-  // A cached copy may have left the free history window since it was read.
-  if (!query.data || hasErrorCode(query.error, 'pro_required')) {
+  // A cached copy may have been deleted, or have left the free history window, since it was read.
+  const isUnavailable = ['not_found', 'pro_required'].some((code) =>
+    hasErrorCode(query.error, code),
+  );
+  if (!query.data || isUnavailable) {
     return <SessionLoadingScreen title={t('detail.title')} query={query} />;
   }
   return <SessionOverview session={query.data} />;
