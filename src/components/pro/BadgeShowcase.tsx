@@ -7,6 +7,7 @@ import { useBadgeCollection } from '@/hooks/pro/useBadges';
 import { MAX_PINNED_BADGES } from '@/lib/api/badges';
 import { BadgeShelf } from './BadgeShelf';
 import { QueryContent } from './QueryContent';
+import { skeletons } from './skeletons';
 
 /** The signed-in rider's showcase, as others see it, with a way to the Badges screen. */
 export function BadgeShowcase() {
@@ -30,7 +31,7 @@ export function BadgeShowcase() {
         actionLabel={t('common:seeAll')}
         onAction={openBadges}
       />
-      <QueryContent compact query={collection} skeletonHeights={[98]}>
+      <QueryContent compact query={collection} skeleton={skeletons.showcase}>
         {({ showcase }) =>
           showcase.length > 0 ? (
             <BadgeShelf badges={showcase} />

@@ -9,6 +9,7 @@ import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
 import { statsQueryKey, useBasicStats } from '@/hooks/pro/useStats';
 import { useFormat } from '@/hooks/useFormat';
 import { QueryContent } from './QueryContent';
+import { skeletons } from './skeletons';
 import { LockedStats } from './stats/LockedStats';
 import { ProStats } from './stats/ProStats';
 import { YearInReviewCard } from './stats/YearInReviewCard';
@@ -28,7 +29,7 @@ export function StatsView() {
 
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-      <QueryContent query={stats} skeletonHeights={[88, 220, 300]}>
+      <QueryContent query={stats} skeleton={skeletons.stats}>
         {({ currentStreak, totalSessions, parksVisited, reviewYears }) =>
           totalSessions === 0 ? (
             <EmptyState

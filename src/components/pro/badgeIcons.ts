@@ -22,7 +22,7 @@ import Orbit from 'lucide-react-native/icons/orbit';
 import Plane from 'lucide-react-native/icons/plane';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Rocket from 'lucide-react-native/icons/rocket';
-import Signpost from 'lucide-react-native/icons/signpost';
+import Route from 'lucide-react-native/icons/route';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -34,7 +34,7 @@ const BADGE_ICONS: Record<string, IconComponent> = {
   scout: Binoculars,
   ten_parks: Compass,
   road_tripper: MapIcon,
-  trailblazer: Signpost,
+  trailblazer: Route,
   collector: Trophy,
   city_hopper: Building,
   state_line: Milestone,

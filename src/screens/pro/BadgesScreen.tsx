@@ -5,6 +5,7 @@ import { BadgeGrid } from '@/components/pro/badges/BadgeGrid';
 import { BadgeSheet } from '@/components/pro/badges/BadgeSheet';
 import { CollectionSummary } from '@/components/pro/badges/CollectionSummary';
 import { QueryContent } from '@/components/pro/QueryContent';
+import { skeletons } from '@/components/pro/skeletons';
 import { UpgradeCard } from '@/components/pro/UpgradeCard';
 import { EmptyState, Screen } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
@@ -68,7 +69,7 @@ export function BadgesScreen() {
   const collection = useBadgeCollection();
   return (
     <Screen scroll title={t('badges.title')} onRefresh={collection.refetch}>
-      <QueryContent query={collection} skeletonHeights={[110, 150, 150, 150]}>
+      <QueryContent query={collection} skeleton={skeletons.badges}>
         {({ items }) => <Collection items={items} />}
       </QueryContent>
     </Screen>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ComparisonGroups } from '@/components/pro/badges/ComparisonGroups';
 import { ComparisonScore } from '@/components/pro/badges/ComparisonScore';
 import { QueryContent } from '@/components/pro/QueryContent';
+import { skeletons } from '@/components/pro/skeletons';
 import { EmptyState, Screen } from '@/components/ui';
 import { useBadgeComparison } from '@/hooks/pro/useBadges';
 import { hasErrorCode } from '@/lib/api/ApiError';
@@ -24,7 +25,7 @@ export function CompareBadgesScreen({ navigation, route }: RootScreenProps<'Comp
           onAction={() => navigation.navigate('FindFriends')}
         />
       ) : (
-        <QueryContent query={query} skeletonHeights={[176, 216, 216]}>
+        <QueryContent query={query} skeleton={skeletons.summaryAndList}>
           {(comparison) => (
             <>
               <ComparisonScore comparison={comparison} />

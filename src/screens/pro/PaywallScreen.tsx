@@ -8,6 +8,7 @@ import { BenefitList } from '@/components/pro/paywall/BenefitList';
 import { PlanPicker } from '@/components/pro/paywall/PlanPicker';
 import { PurchaseActions } from '@/components/pro/paywall/PurchaseActions';
 import { QueryContent } from '@/components/pro/QueryContent';
+import { skeletons } from '@/components/pro/skeletons';
 import { ActionBar, BackButton, Banner, Button, CoverArt, Text } from '@/components/ui';
 import { palettes, spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
@@ -48,7 +49,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
               message={t('paywall.activeUntil', { date: formatDate(proUntil) })}
             />
           ) : (
-            <QueryContent compact query={plans} skeletonHeights={[110]}>
+            <QueryContent compact query={plans} skeleton={skeletons.plans}>
               {(data) => <PlanPicker plans={data} selectedId={plan?.id} onSelect={setPlanId} />}
             </QueryContent>
           )}

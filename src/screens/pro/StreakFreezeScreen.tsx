@@ -6,6 +6,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { FreezeBalance } from '@/components/pro/FreezeBalance';
 import { QueryContent } from '@/components/pro/QueryContent';
+import { skeletons } from '@/components/pro/skeletons';
 import { Banner, Button, Icon, ListGroup, ListRow, Screen, SectionHeader } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
 import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
@@ -56,7 +57,7 @@ export function StreakFreezeScreen({ navigation }: RootScreenProps<'StreakFreeze
       onRefresh={query.refetch}
       footer={isPro ? undefined : <Button label={t('goPro')} onPress={openPaywall} />}
     >
-      <QueryContent query={query} skeletonHeights={[200, 220, 54]}>
+      <QueryContent query={query} skeleton={skeletons.summaryAndList}>
         {(status) => (
           <>
             <FreezeBalance status={status} />

@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { DarkScheme } from '@/components/pro/DarkScheme';
 import { QueryContent } from '@/components/pro/QueryContent';
 import { Story } from '@/components/pro/review/Story';
+import { skeletons } from '@/components/pro/skeletons';
 import { ActionSheet, EmptyState, IconButton, Screen, Stack } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
 import { useBasicStats, useYearInReview } from '@/hooks/pro/useStats';
 import type { RootScreenProps } from '@/navigation/types';
-
-const SKELETON_HEIGHTS = [3, 400, 56];
 
 function NoReview({ title, message }: { title: string; message: string }) {
   const { t } = useTranslation('pro');
@@ -34,7 +33,7 @@ function NoReview({ title, message }: { title: string; message: string }) {
 function Review({ year }: { year: number }) {
   const { t } = useTranslation('pro');
   return (
-    <QueryContent query={useYearInReview(year)} skeletonHeights={SKELETON_HEIGHTS}>
+    <QueryContent query={useYearInReview(year)} skeleton={skeletons.review}>
       {(review) =>
         review.sessionCount > 0 ? (
           <Story key={year} review={review} />
@@ -70,7 +69,7 @@ export function YearInReviewScreen({ navigation, route }: RootScreenProps<'YearI
     }
     if (year) return <Review year={year} />;
     return (
-      <QueryContent query={stats} skeletonHeights={SKELETON_HEIGHTS}>
+      <QueryContent query={stats} skeleton={skeletons.review}>
         {() => <NoReview title={t('review.notReadyTitle')} message={t('review.notReadyMessage')} />}
       </QueryContent>
     );

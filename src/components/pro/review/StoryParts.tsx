@@ -1,8 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row, Stack, Text } from '@/components/ui';
 import { spacing } from '@/constants';
+import { useBadgeText } from '@/hooks/pro/useBadgeText';
 import { useFormat } from '@/hooks/useFormat';
+import type { Badge } from '@/lib/api/badges';
 import { applyOpacity, useTheme } from '@/lib/theme';
+import { BadgeEmblem } from '../BadgeEmblem';
 
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
@@ -85,9 +88,27 @@ export function MonthBars({ months }: { months: { date: string; sessionCount: nu
   );
 }
 
+export function BadgeRow({ badges }: { badges: Badge[] }) {
+  const { getName } = useBadgeText();
+  return (
+    <View style={styles.badges}>
+      {badges.map((badge) => (
+        <View key={badge.id} style={styles.badge}>
+          <BadgeEmblem badge={badge} size={64} />
+          <Text variant="tag" align="center">
+            {getName(badge)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   bigNumber: { rowGap: 0, marginTop: -spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   figure: { width: '50%', paddingRight: spacing.sm },
   name: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginTop: spacing.xs },
+  badge: { width: '33.33%', alignItems: 'center' },
 });

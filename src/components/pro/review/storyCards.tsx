@@ -1,13 +1,10 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Row, Text } from '@/components/ui';
-import { useBadgeText } from '@/hooks/pro/useBadgeText';
+import { Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { YearInReview } from '@/lib/api/stats';
-import { BadgeEmblem } from '../BadgeEmblem';
 import { StoryFrame } from './StoryFrame';
-import { BigNumber, FigureGrid, MonthBars, Ranking, useIsTallWindow } from './StoryParts';
+import { BadgeRow, BigNumber, FigureGrid, MonthBars, Ranking, useIsTallWindow } from './StoryParts';
 
 interface CardProps {
   review: YearInReview;
@@ -82,21 +79,11 @@ function TricksCard({ review: { year, topTricks } }: CardProps) {
 
 function BadgesCard({ review: { year, badges } }: CardProps) {
   const { t } = useTranslation('pro');
-  const { getName } = useBadgeText();
   const visibleBadges = badges.slice(0, useIsTallWindow() ? 6 : 3);
   return (
     <StoryFrame year={year} sky="night" terrain="vert" lead={t('review.badgesLead')}>
       <BigNumber value={badges.length} unit={t('review.badgesUnit', { count: badges.length })} />
-      <Row wrap align="flex-start" style={{ columnGap: 0 }}>
-        {visibleBadges.map((badge) => (
-          <View key={badge.id} style={{ width: '33.33%', alignItems: 'center' }}>
-            <BadgeEmblem badge={badge} size={64} />
-            <Text variant="tag" align="center">
-              {getName(badge)}
-            </Text>
-          </View>
-        ))}
-      </Row>
+      <BadgeRow badges={visibleBadges} />
     </StoryFrame>
   );
 }
@@ -105,6 +92,7 @@ function SummaryCard({ review }: CardProps) {
   const { t } = useTranslation('pro');
   const { sessionCount, parkCount } = review;
   const rideTime = useRideTime(review.rideSeconds);
+  const isTall = useIsTallWindow();
   return (
     <StoryFrame year={review.year} sky="sunset" terrain="vert" lead={t('review.summaryLead')}>
       <FigureGrid
@@ -115,6 +103,7 @@ function SummaryCard({ review }: CardProps) {
           { label: t('review.longestStreak'), value: review.longestStreak },
         ]}
       />
+      {isTall && <BadgeRow badges={review.badges.slice(0, 3)} />}
     </StoryFrame>
   );
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 import { ParkCover } from '@/components/explore/ParkCover';
 import { DividedList, ErrorState, IconButton, ListRow, Sheet, SkeletonRows } from '@/components/ui';
 import { radius } from '@/constants';
 import { useLog } from '@/hooks/sessions/useLog';
 import { useFormat } from '@/hooks/useFormat';
+import { getDurationSeconds } from '@/lib/sessions/time';
 
 interface DaySheetProps {
   date: string;
@@ -53,12 +53,14 @@ export function DaySheet({ date, rideDates, onChangeDate }: DaySheetProps) {
         <ErrorState compact error={log.error} onRetry={log.refresh} />
       ) : null}
       <DividedList>
-        {log.items.map(({ session: { id, park, startedAt, endedAt, trickTags } }) => (
+        {log.items.map(({ session: { id, park, startedAt, endedAt, isAutoClosed, trickTags } }) => (
           <ListRow
             key={id}
             title={park.name}
             subtitle={[formatTime(startedAt, park.timeZone), ...trickTags].join(' · ')}
-            value={formatDuration(moment(endedAt).diff(startedAt, 'seconds'))}
+            value={
+              isAutoClosed ? undefined : formatDuration(getDurationSeconds({ startedAt, endedAt }))
+            }
             leading={
               <ParkCover
                 park={park}

@@ -3,6 +3,7 @@ import { StatRow } from '@/components/ui';
 import { useAdvancedStats } from '@/hooks/pro/useStats';
 import { useFormat } from '@/hooks/useFormat';
 import { QueryContent } from '../QueryContent';
+import { skeletons } from '../skeletons';
 import { HeatmapCard } from './HeatmapCard';
 import { StateMapCard } from './StateMapCard';
 import { TopLists } from './TopLists';
@@ -12,7 +13,7 @@ export function ProStats() {
   const { formatDuration, formatNumber } = useFormat();
   const query = useAdvancedStats();
   return (
-    <QueryContent compact query={query} skeletonHeights={[220, 88, 300]}>
+    <QueryContent compact query={query} skeleton={skeletons.proStats}>
       {(stats) => (
         <>
           <HeatmapCard startDate={stats.startDate} sessionCounts={stats.sessionCounts} />

@@ -7,6 +7,7 @@ import { useMe } from '@/hooks/account/useMe';
 import { useStateCompletion } from '@/hooks/pro/useStats';
 import { useFormat } from '@/hooks/useFormat';
 import { QueryContent } from '../QueryContent';
+import { skeletons } from '../skeletons';
 import { CountryCompletion } from './CountryCompletion';
 import { StatsCard } from './StatsCard';
 
@@ -30,7 +31,7 @@ export function StateMapCard() {
         />
       }
     >
-      <QueryContent compact query={completion} skeletonHeights={[240, 32, 32]}>
+      <QueryContent compact query={completion} skeleton={skeletons.stateMap}>
         {(data) => <CountryCompletion key={country} country={country} {...data} />}
       </QueryContent>
       {isPickingCountry && (
