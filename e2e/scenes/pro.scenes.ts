@@ -7,7 +7,9 @@ const STATS_PATH = '/log?view=stats';
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
 async function scrollToTop(page: Page, text: string): Promise<void> {
-  await page.getByText(text).evaluate((element) => element.parentElement?.scrollIntoView());
+  await page
+    .getByText(text)
+    .evaluate((element) => element.parentElement?.parentElement?.scrollIntoView());
 }
 
 function showText(handle: string, path: string, text: string | RegExp): Scene {
@@ -103,7 +105,8 @@ defineScenes('pro', {
 
   'map-us': async ({ app, page }) => {
     await app.signIn('pro', STATS_PATH);
-    await page.getByTestId('state-US-CO').click();
+    await page.getByRole('img', { name: /^Map of/ }).click({ position: { x: 110, y: 95 } });
+    await expect(page.getByText('Colorado')).toBeVisible();
     await scrollToTop(page, 'Parks by state');
   },
   'map-france': showStateMap('FR'),
@@ -128,7 +131,10 @@ defineScenes('pro', {
 
   freeze: async ({ app, page, server }) => {
     await server.getOrCreateRider('rester', { isPro: true });
-    await server.createSessions('rester', [40, 38, 6, 4, 3, 2].map((daysAgo) => ({ daysAgo })));
+    await server.createSessions(
+      'rester',
+      [40, 38, 6, 4, 3, 2].map((daysAgo) => ({ daysAgo })),
+    );
     await app.signIn('rester', '/streak-freeze');
     await expect(page.getByText('1 of 2 held')).toBeVisible();
   },

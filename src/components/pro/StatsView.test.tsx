@@ -12,18 +12,18 @@ const STATES = [
   { id: 'US-OR', name: 'Oregon', parkCount: 2, visitedCount: 2 },
   { id: 'US-CA', name: 'California', parkCount: 412, visitedCount: 24 },
 ];
-const MAP_SHAPES = [...STATES, { id: 'US-WY', name: 'Wyoming' }].map(({ id, name }) => ({
+const MAP_SHAPES = [...STATES, { id: 'US-WY', name: 'Wyoming' }].map(({ id, name }, index) => ({
   id,
   name,
-  path: 'M0 0l9 0 0 9z',
+  path: `M${index * 100} 0l100 0 0 100-100 0z`,
 }));
 
 function StatsWithExploreFilters() {
-  const { place, notVisited } = useAtomValue(filtersAtom);
+  const filters = useAtomValue(filtersAtom);
   return (
     <>
       <StatsView />
-      <Text testID="filters">{`${place?.state?.id}, notVisited=${notVisited}`}</Text>
+      <Text testID="filters">{`${filters?.place?.state?.id}, notVisited=${filters?.notVisited}`}</Text>
     </>
   );
 }
@@ -47,6 +47,12 @@ function renderStats({ isPro = true, totalSessions = 147 } = {}) {
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function tapPicture(label: RegExp, locationX: number, locationY: number) {
+  const picture = await screen.findByLabelText(label);
+  fireEvent(picture, 'pressIn', { nativeEvent: { locationX, locationY } });
+  fireEvent.press(picture);
 }
 
 test('a free rider gets three counts, and the app asks for nothing more', async () => {
@@ -84,10 +90,8 @@ test('a Pro rider gets the longest streak and the weekly rate', async () => {
 
 test('a tapped day lists its sessions, which open', async () => {
   const { onNavigate } = await renderStats();
-  const heatmap = await screen.findByLabelText('Calendar of your sessions per day');
 
-  fireEvent(heatmap, 'pressIn', { nativeEvent: { locationX: 7, locationY: 110 } });
-  fireEvent.press(heatmap);
+  await tapPicture(/^Calendar/, 7, 110);
   await pressButton(/1 h 30 min/);
 
   expect(onNavigate).toHaveBeenCalledWith('SessionDetail', { sessionId: 'session-1' });
@@ -118,7 +122,7 @@ test.each([
 test('a state tapped on the map moves to the top of the list', async () => {
   await renderStats();
 
-  fireEvent.press(await screen.findByTestId('state-US-CA'));
+  await tapPicture(/^Map of United States/, 150, 50);
 
   expect(screen.getAllByText(/^(California|Oregon)$/)[0]).toHaveTextContent('California');
 });
@@ -126,7 +130,7 @@ test('a state tapped on the map moves to the top of the list', async () => {
 test('a tapped state with no parks says so', async () => {
   await renderStats();
 
-  fireEvent.press(await screen.findByTestId('state-US-WY'));
+  await tapPicture(/^Map of United States/, 250, 50);
 
   expect(screen.getByText('No parks listed in Wyoming yet.')).toBeOnTheScreen();
 });

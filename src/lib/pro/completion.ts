@@ -2,9 +2,9 @@ import type { StateCompletion } from '@/lib/api/stats';
 
 /** The percentages of map levels 1 to 3. Level 0 is a state with no park ridden. */
 export const COMPLETION_RANGES = [
-  { from: 1, to: 24 },
-  { from: 25, to: 74 },
-  { from: 75, to: 100 },
+  { from: 1, to: 9 },
+  { from: 10, to: 49 },
+  { from: 50, to: 100 },
 ] as const;
 
 /** 0 only when no park is ridden, and 100 only when all are. */

@@ -5,11 +5,11 @@ from uuid import UUID
 
 import click
 from flask.cli import AppGroup
-from sqlalchemy import select
 
+from rollcall.accounts.service import get_user_by_handle
 from rollcall.core.database import db
+from rollcall.core.errors import NotFoundError
 from rollcall.entitlements import service
-from rollcall.models.accounts import User
 
 MAX_GRANT_DAYS = 3660
 
@@ -17,11 +17,10 @@ commands = AppGroup("pro", help="Grant and end Pro.")
 
 
 def _get_user_id(handle: str) -> UUID:
-    folded_handle = handle.strip().removeprefix("@").lower()
-    user_id = db.scalar(select(User.id).where(User.folded_handle == folded_handle))
-    if user_id is None:
-        raise click.ClickException(f"No rider has the handle {handle}")
-    return user_id
+    try:
+        return get_user_by_handle(handle.strip().removeprefix("@")).id
+    except NotFoundError as error:
+        raise click.ClickException(f"No rider has the handle {handle}") from error
 
 
 @commands.command("grant")

@@ -1,12 +1,14 @@
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import Svg, { G, Rect, Text as SvgText } from 'react-native-svg';
 import { fonts, MIN_TOUCH_TARGET } from '@/constants';
 import { useIntensityColors } from '@/hooks/pro/useIntensityColors';
 import { useFormat } from '@/hooks/useFormat';
 import { CELL_SIZE, CELL_STEP, findNearestDay, type HeatmapDay } from '@/lib/pro/heatmap';
+import type { Point } from '@/lib/pro/stateShapes';
 import { useTheme } from '@/lib/theme';
+import { TappablePicture } from './TappablePicture';
 
 const LABEL_HEIGHT = 18;
 const LABEL_WIDTH = 28;
@@ -25,9 +27,14 @@ export const Heatmap = memo(function Heatmap({ days, onSelect }: HeatmapProps) {
   const { formatLocalDate } = useFormat();
   const fills = useIntensityColors();
   const scrollRef = useRef<ScrollView>(null);
-  const touchedDay = useRef<HeatmapDay>(undefined);
   const width = (days.at(-1)?.x ?? 0) + CELL_SIZE;
   const scrollToToday = () => scrollRef.current?.scrollToEnd({ animated: false });
+
+  function selectNearestDay({ x, y }: Point): void {
+    const rideDays = days.filter((day) => day.sessionCount > 0);
+    const day = findNearestDay(rideDays, { x, y: y - LABEL_HEIGHT }, MIN_TOUCH_TARGET / 2);
+    if (day) onSelect(day.date);
+  }
 
   return (
     <ScrollView
@@ -37,49 +44,37 @@ export const Heatmap = memo(function Heatmap({ days, onSelect }: HeatmapProps) {
       onLayout={scrollToToday}
       onContentSizeChange={scrollToToday}
     >
-      <Pressable
-        role="img"
-        aria-label={t('heatmap.description')}
-        onPressIn={({ nativeEvent: { locationX, locationY } }) => {
-          const rideDays = days.filter((day) => day.sessionCount > 0);
-          const point = { x: locationX, y: locationY - LABEL_HEIGHT };
-          touchedDay.current = findNearestDay(rideDays, point, MIN_TOUCH_TARGET / 2);
-        }}
-        onPress={() => touchedDay.current && onSelect(touchedDay.current.date)}
-      >
-        {/* A touch's location is relative to the view that it lands on. */}
-        <View style={{ pointerEvents: 'none' }}>
-          <Svg width={width} height={HEIGHT}>
-            {days
-              .filter(({ date }) => date.endsWith('-01'))
-              .map(({ date, x }) => (
-                <SvgText
-                  key={date}
-                  x={Math.min(x, width - LABEL_WIDTH)}
-                  y={11}
-                  fill={colors.textSecondary}
-                  fontFamily={fonts.regular}
-                  fontSize={12}
-                >
-                  {formatLocalDate(date, 'monthShort')}
-                </SvgText>
-              ))}
-            <G transform={`translate(0 ${LABEL_HEIGHT})`}>
-              {days.map(({ date, level, x, y }) => (
-                <Rect
-                  key={date}
-                  x={x}
-                  y={y}
-                  width={CELL_SIZE}
-                  height={CELL_SIZE}
-                  rx={4}
-                  fill={fills[level]}
-                />
-              ))}
-            </G>
-          </Svg>
-        </View>
-      </Pressable>
+      <TappablePicture label={t('heatmap.description')} onTap={selectNearestDay}>
+        <Svg width={width} height={HEIGHT}>
+          {days
+            .filter(({ date }) => date.endsWith('-01'))
+            .map(({ date, x }) => (
+              <SvgText
+                key={date}
+                x={Math.min(x, width - LABEL_WIDTH)}
+                y={11}
+                fill={colors.textSecondary}
+                fontFamily={fonts.regular}
+                fontSize={12}
+              >
+                {formatLocalDate(date, 'monthShort')}
+              </SvgText>
+            ))}
+          <G transform={`translate(0 ${LABEL_HEIGHT})`}>
+            {days.map(({ date, level, x, y }) => (
+              <Rect
+                key={date}
+                x={x}
+                y={y}
+                width={CELL_SIZE}
+                height={CELL_SIZE}
+                rx={4}
+                fill={fills[level]}
+              />
+            ))}
+          </G>
+        </Svg>
+      </TappablePicture>
     </ScrollView>
   );
 });

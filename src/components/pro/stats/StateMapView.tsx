@@ -1,16 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Row, Text } from '@/components/ui';
+import { MIN_TOUCH_TARGET } from '@/constants';
 import { useIntensityColors } from '@/hooks/pro/useIntensityColors';
 import type { StateCompletion, StateMap } from '@/lib/api/stats';
 import { COMPLETION_RANGES, getCompletionLevel } from '@/lib/pro/completion';
-import { useTheme } from '@/lib/theme';
+import { findStateId, type Point } from '@/lib/pro/stateShapes';
+import { mixColors, useTheme } from '@/lib/theme';
 import { Swatch } from './Swatch';
+import { TappablePicture } from './TappablePicture';
 
-function Legend() {
+function Legend({ fills }: { fills: string[] }) {
   const { t } = useTranslation('pro');
-  const fills = useIntensityColors();
   const labels = [
     t('stateMap.legendNone'),
     ...COMPLETION_RANGES.map((range) => t('stateMap.legendRange', range)),
@@ -34,23 +37,34 @@ interface StateMapViewProps {
   map: StateMap;
   states: StateCompletion[];
   selectedId: string | undefined;
-  onSelect: (stateId: string) => void;
+  onSelect: (stateId: string | undefined) => void;
 }
 
 export function StateMapView({ label, map, states, selectedId, onSelect }: StateMapViewProps) {
   const { colors } = useTheme();
-  const fills = useIntensityColors();
+  const [width, setWidth] = useState(map.width);
+  // Most of a map is unridden land, which needs more contrast than an empty heatmap cell.
+  const landFill = mixColors(colors.border, colors.textSecondary, 0.16);
+  const fills = [landFill, ...useIntensityColors().slice(1)];
   const statesById = new Map(states.map((state) => [state.id, state]));
   const selectedShape = map.states.find(({ id }) => id === selectedId);
+
+  function selectState({ x, y }: Point): void {
+    const scale = map.width / width;
+    onSelect(
+      findStateId(map.states, { x: x * scale, y: y * scale }, (MIN_TOUCH_TARGET / 2) * scale),
+    );
+  }
+
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={label}
+      <TappablePicture
+        label={label}
+        onTap={selectState}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={{ aspectRatio: map.width / map.height }}
       >
-        <Svg width="100%" height="100%" viewBox={`0 0 ${map.width} ${map.height}`}>
+        <Svg style={StyleSheet.absoluteFill} viewBox={`0 0 ${map.width} ${map.height}`}>
           {map.insets.map((frame) => (
             <Rect
               key={`${frame.x},${frame.y}`}
@@ -64,14 +78,12 @@ export function StateMapView({ label, map, states, selectedId, onSelect }: State
           {map.states.map(({ id, path }) => (
             <Path
               key={id}
-              testID={`state-${id}`}
               d={path}
               fill={fills[getCompletionLevel(statesById.get(id))]}
               fillRule="evenodd"
               stroke={colors.surface}
               strokeWidth={2}
               strokeLinejoin="round"
-              onPress={() => onSelect(id)}
             />
           ))}
           {selectedShape && (
@@ -84,8 +96,8 @@ export function StateMapView({ label, map, states, selectedId, onSelect }: State
             />
           )}
         </Svg>
-      </View>
-      <Legend />
+      </TappablePicture>
+      <Legend fills={fills} />
     </>
   );
 }

@@ -25,7 +25,7 @@ export function StatsCard({ title, action, children }: StatsCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingTop: spacing.xs },
+  card: { gap: spacing.sm, paddingTop: spacing.sm },
   header: {
     minHeight: MIN_TOUCH_TARGET,
     rowGap: 0,
