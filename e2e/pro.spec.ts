@@ -112,7 +112,7 @@ test('a state opens its unvisited parks in Explore', async ({ page, app, server 
   await server.createSessions('rider', [{ daysAgo: 1 }]);
   await app.signIn('rider', STATS_PATH);
 
-  await page.getByRole('button', { name: /^California 1 of/ }).click();
+  await page.getByRole('button', { name: /^California, 1 of/ }).click();
 
   const parkCards = page.getByTestId('park-card');
   await expect(parkCards.filter({ hasText: 'The Cove' })).toBeVisible();

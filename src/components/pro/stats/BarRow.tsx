@@ -30,7 +30,7 @@ export function BarRow({ title, value, progress, onPress }: BarRowProps) {
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable aria-label={`${title}, ${value}`} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   ) : (
