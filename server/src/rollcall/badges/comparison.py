@@ -1,16 +1,28 @@
-from sqlalchemy import bindparam, select
+from uuid import UUID
 
-from rollcall.accounts.riders import RIDER_SUMMARY, RiderSummary
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, func, select
+
+from rollcall.accounts.riders import RIDER_SUMMARY
 from rollcall.badges.catalogue import BADGES_BY_ID
 from rollcall.badges.schemas import BadgeComparison, BadgeComparisonRow
-from rollcall.badges.service import get_unlock_times
 from rollcall.core.database import fetch_row
 from rollcall.core.errors import NotFoundError
-from rollcall.core.viewer import Viewer
+from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
+from rollcall.models.badges import UserBadge
 from rollcall.visibility import build_is_friend
 
-SELECT_FRIEND = select(RIDER_SUMMARY.label("rider")).where(
+
+def _select_badge_ids(user_id: SQLColumnExpression[UUID]) -> ColumnElement[list[str]]:
+    badge_ids = select(UserBadge.badge_id).where(UserBadge.user_id == user_id).correlate(User)
+    return func.array(badge_ids.scalar_subquery())
+
+
+SELECT_COMPARISON = select(
+    RIDER_SUMMARY.label("friend"),
+    _select_badge_ids(VIEWER_ID).label("viewer_badge_ids"),
+    _select_badge_ids(User.id).label("friend_badge_ids"),
+).where(
     User.folded_handle == bindparam("folded_handle"),
     User.suspended_at.is_(None),
     build_is_friend(User.id),
@@ -18,19 +30,16 @@ SELECT_FRIEND = select(RIDER_SUMMARY.label("rider")).where(
 
 
 def compare_badges(viewer: Viewer, handle: str) -> BadgeComparison:
-    row = fetch_row(SELECT_FRIEND, {"viewer_id": viewer.id, "folded_handle": handle.lower()})
+    row = fetch_row(SELECT_COMPARISON, {"viewer_id": viewer.id, "folded_handle": handle.lower()})
     if row is None:
         raise NotFoundError("friend", handle)
-    friend = RiderSummary.model_validate(row["rider"])
-    viewer_badge_ids = get_unlock_times(viewer.id)
-    friend_badge_ids = get_unlock_times(friend.id)
     return BadgeComparison(
-        friend=friend,
+        friend=row["friend"],
         items=[
             BadgeComparisonRow(
                 badge=badge,
-                viewer_has_badge=badge.id in viewer_badge_ids,
-                friend_has_badge=badge.id in friend_badge_ids,
+                viewer_has_badge=badge.id in row["viewer_badge_ids"],
+                friend_has_badge=badge.id in row["friend_badge_ids"],
             )
             for badge in BADGES_BY_ID.values()
         ],
