@@ -121,6 +121,7 @@ test('a state opens its unvisited parks in Explore', async ({ page, app, server 
 
 test('a Year in Review card is shared as a PNG', async ({ page, app }) => {
   await app.signIn('pro', '/year-in-review');
+  await expect(getButton(page, 'Share')).toBeVisible();
   const downloadEvent = page.waitForEvent('download');
 
   await getButton(page, 'Share').click();
