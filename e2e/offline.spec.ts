@@ -1,0 +1,78 @@
+import type { Schemas } from '../src/lib/api/types';
+import { chooseOption, getButton, getParkCards, searchParks } from './support/explore';
+import { expect, test } from './support/fixtures';
+import {
+  downloadPack,
+  openOfflineMaps,
+  SOUTHBANK,
+  waitUntilRiderIsPersisted,
+} from './support/offline';
+
+/** The monthly plan that `openOfflineMaps` buys has ended by then. */
+const AFTER_LAPSE = '2027-01-09T23:30:00Z';
+
+test('a downloaded country can be browsed and ridden after a restart with no signal', async ({
+  app,
+  page,
+  server,
+}) => {
+  await openOfflineMaps({ app, server });
+  await downloadPack(page);
+  await waitUntilRiderIsPersisted(page);
+  await app.setOffline(true);
+  await app.setPosition(SOUTHBANK);
+  await page.goto('/');
+
+  await getButton(page, 'Filters').click();
+  await chooseOption(page, 'Country', 'United Kingdom');
+  await chooseOption(page, 'State', 'England');
+  await chooseOption(page, 'City', 'London');
+  await getButton(page, 'Show 6 parks').click();
+  await getParkCards(page).filter({ hasText: 'Southbank Undercroft' }).click();
+  await expect(page.getByText('Open 24 hours')).toBeVisible();
+  await getButton(page, 'Check in').filter({ visible: true }).last().click();
+  await getButton(page, 'End session').click();
+  await getButton(page, 'Save session').click();
+  await getButton(page, 'Done').click();
+  await app.setOffline(false);
+
+  await expect
+    .poll(async () => (await server.sendAs<Schemas['LogPage']>('rider', 'GET', '/sessions')).items)
+    .toMatchObject([{ park: { name: 'Southbank Undercroft' } }]);
+});
+
+test('a download that a restart interrupts continues by itself', async ({ app, page, server }) => {
+  await openOfflineMaps({ app, server });
+  await app.stallRequests(/\/parts\//);
+  await getButton(page, 'Download United Kingdom').click();
+  await page.waitForRequest(/\/parts\//);
+
+  await page.unrouteAll();
+  await page.reload();
+
+  await expect(page.getByText(/^Saved /)).toBeVisible();
+});
+
+test('a pack locks when Pro lapses offline, and opens on renewal', async ({
+  app,
+  page,
+  server,
+}) => {
+  await openOfflineMaps({ app, server });
+  await downloadPack(page);
+  await waitUntilRiderIsPersisted(page);
+  await app.setOffline(true);
+
+  await app.setClock(AFTER_LAPSE);
+  await page.goto('/offline-maps');
+  await expect(page.getByText('Your maps are locked')).toBeVisible();
+  await page.goto('/');
+  await searchParks(page, 'Southbank');
+  await expect(getButton(page, 'Offline maps')).toBeVisible();
+
+  await server.sendAs('rider', 'POST', '/dev/purchases', { planId: 'monthly' });
+  await app.setOffline(false);
+  await page.goto('/offline-maps');
+
+  await expect(page.getByText(/^Saved /)).toBeVisible();
+});

@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+import { getButton } from './explore';
+import { expect, type Fixtures } from './fixtures';
+
+export const SOUTHBANK = { lat: 51.5068, lng: -0.1165 };
+
+/** Builds the United Kingdom's pack, and opens Offline Maps as the Pro rider `rider`. */
+export async function openOfflineMaps({ app, server }: Fixtures): Promise<void> {
+  await server.runTask('build_offline_pack', 'GB');
+  await server.sendAs('rider', 'POST', '/dev/purchases', { planId: 'monthly' });
+  await app.signIn('rider', '/offline-maps');
+}
+
+export async function downloadPack(page: Page): Promise<void> {
+  await getButton(page, 'Download United Kingdom').click();
+  await expect(page.getByText(/^Saved /)).toBeVisible();
+}
+
+/** Waits until the rider and their Pro end date are in device storage, as a restart needs. */
+export async function waitUntilRiderIsPersisted(page: Page): Promise<void> {
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('proUntil'));
+}
