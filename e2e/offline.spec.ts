@@ -4,12 +4,10 @@ import { expect, test } from './support/fixtures';
 import {
   downloadPack,
   openOfflineMaps,
+  reopenAfterLapse,
   SOUTHBANK,
   waitUntilRiderIsPersisted,
 } from './support/offline';
-
-/** The monthly plan that `openOfflineMaps` buys has ended by then. */
-const AFTER_LAPSE = '2027-01-09T23:30:00Z';
 
 test('a downloaded country can be browsed and ridden after a restart with no signal', async ({
   app,
@@ -44,8 +42,9 @@ test('a downloaded country can be browsed and ridden after a restart with no sig
 test('a download that a restart interrupts continues by itself', async ({ app, page, server }) => {
   await openOfflineMaps({ app, server });
   await app.stallRequests(/\/parts\//);
+  const partRequest = page.waitForRequest(/\/parts\//);
   await getButton(page, 'Download United Kingdom').click();
-  await page.waitForRequest(/\/parts\//);
+  await partRequest;
 
   await page.unrouteAll();
   await page.reload();
@@ -63,16 +62,16 @@ test('a pack locks when Pro lapses offline, and opens on renewal', async ({
   await waitUntilRiderIsPersisted(page);
   await app.setOffline(true);
 
-  await app.setClock(AFTER_LAPSE);
-  await page.goto('/offline-maps');
+  await reopenAfterLapse(app);
   await expect(page.getByText('Your maps are locked')).toBeVisible();
   await page.goto('/');
   await searchParks(page, 'Southbank');
   await expect(getButton(page, 'Offline maps')).toBeVisible();
 
   await server.sendAs('rider', 'POST', '/dev/purchases', { planId: 'monthly' });
-  await app.setOffline(false);
   await page.goto('/offline-maps');
+  await expect(page.getByText('Locked', { exact: true })).toBeVisible();
+  await app.setOffline(false);
 
   await expect(page.getByText(/^Saved /)).toBeVisible();
 });

@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 import { defineScenes } from '../support/defineScenes';
 import { getButton } from '../support/explore';
 import { expect, type Fixtures } from '../support/fixtures';
-import { downloadPack, openOfflineMaps, SOUTHBANK } from '../support/offline';
+import {
+  downloadPack,
+  openOfflineMaps,
+  reopenAfterLapse,
+  SOUTHBANK,
+  waitUntilRiderIsPersisted,
+} from '../support/offline';
 
 /** Listed beside the one real pack, because drawing their tiles would take minutes. */
 const OTHER_PACKS = [
@@ -89,8 +95,7 @@ defineScenes('offline', {
   async lapsed({ app, page, server }) {
     await openOfflineMaps({ app, server });
     await downloadPack(page);
-    await server.sendAs('rider', 'DELETE', '/dev/purchases');
-    await page.reload();
+    await reopenAfterLapse(app);
     await expect(page.getByText('Your maps are locked')).toBeVisible();
   },
 
@@ -119,6 +124,7 @@ defineScenes('offline', {
   async 'map-tiles'({ app, page, server }) {
     await openOfflineMaps({ app, server });
     await downloadPack(page);
+    await waitUntilRiderIsPersisted(page);
     await app.setOffline(true);
     await app.setPosition(SOUTHBANK);
     await page.goto('/');

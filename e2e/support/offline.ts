@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getButton } from './explore';
 import { expect, type Fixtures } from './fixtures';
+import type { PreviewApp } from './PreviewApp';
 
 export const SOUTHBANK = { lat: 51.5068, lng: -0.1165 };
 
@@ -14,6 +15,12 @@ export async function openOfflineMaps({ app, server }: Fixtures): Promise<void> 
 export async function downloadPack(page: Page): Promise<void> {
   await getButton(page, 'Download United Kingdom').click();
   await expect(page.getByText(/^Saved /)).toBeVisible();
+}
+
+/** Moves past the end of the monthly plan. The token is as old by then, so it is replaced. */
+export async function reopenAfterLapse(app: PreviewApp): Promise<void> {
+  await app.setClock('2027-01-15T12:00:00Z');
+  await app.signIn('rider', '/offline-maps');
 }
 
 /** Waits until the rider and their Pro end date are in device storage, as a restart needs. */

@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, SkeletonRows } from '@/components/ui';
+import { EmptyState, ErrorState, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
+import { radius } from '@/constants';
 
 interface NoPacksOfferedProps {
   query: UseQueryResult;
@@ -9,6 +10,20 @@ interface NoPacksOfferedProps {
   /** Whether stored packs are listed above. */
   isBelowRows: boolean;
   onClearSearch: () => void;
+}
+
+const SKELETON_KEYS = ['first', 'second', 'third', 'fourth'];
+
+function PackSkeletons() {
+  return (
+    <SkeletonGroup>
+      <Stack gap="md">
+        {SKELETON_KEYS.map((key) => (
+          <Skeleton key={key} height={76} borderRadius={radius.card} />
+        ))}
+      </Stack>
+    </SkeletonGroup>
+  );
 }
 
 /** Takes the place of the countries to download while there are none to list. */
@@ -20,7 +35,7 @@ export function NoPacksOffered({
 }: NoPacksOfferedProps) {
   const { t } = useTranslation('offline');
   if (query.isPending) {
-    return <SkeletonRows />;
+    return <PackSkeletons />;
   }
   if (query.data === undefined) {
     return <ErrorState compact error={query.error} onRetry={query.refetch} />;

@@ -32,8 +32,9 @@ export function usePackDownloads() {
       void invalidateParks();
     }
 
-    async function start(country: string): Promise<void> {
-      if (getState(country)?.status === 'running') return;
+    /** Resolves to whether this call installed the pack. */
+    async function start(country: string): Promise<boolean> {
+      if (getState(country)?.status === 'running') return false;
       const controller = new AbortController();
       const onProgress = (progress: number) =>
         setState(country, { status: 'running', progress, abort: () => controller.abort() });
@@ -44,9 +45,11 @@ export function usePackDownloads() {
         await settle(country);
         triggerHaptic('success');
         reloadDependentQueries();
+        return true;
       } catch (error) {
         if (controller.signal.aborted) await discard(country);
         else await settle(country, { status: 'failed', error });
+        return false;
       }
     }
 

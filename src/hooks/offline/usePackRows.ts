@@ -9,8 +9,11 @@ import { useOfferedPacks, useStoredPacks } from './usePacks';
 
 export type LabelledPackRow = PackRow & { label: string };
 
-/** The countries that match `searchText`, by name, with the rider's home country first. */
-export function usePackRows(searchText: string) {
+/**
+ * The countries that match `searchText`, by name, with the rider's home country first. The first
+ * download of one of `startedCountries` stays among the available rows, where it was tapped.
+ */
+export function usePackRows(searchText: string, startedCountries: readonly string[]) {
   const { homeCountry } = useMe();
   const { formatCountry } = useFormat();
   const canOpenPacks = useCanOpenPacks();
@@ -26,11 +29,13 @@ export function usePackRows(searchText: string) {
     (first, second) =>
       Number(second.country === homeCountry) - Number(first.country === homeCountry),
   );
+  const isAvailable = ({ country, status, downloadedAt }: PackRow) =>
+    status === 'available' || (startedCountries.includes(country) && !downloadedAt);
 
   return {
     query,
     stored,
-    storedRows: rows.filter(({ status }) => status !== 'available'),
-    availableRows: rows.filter(({ status }) => status === 'available'),
+    storedRows: rows.filter((row) => !isAvailable(row)),
+    availableRows: rows.filter(isAvailable),
   };
 }

@@ -3,7 +3,7 @@ import { cacheParks, cacheViewedPark, forgetPark } from './parks/cache';
 import { countParks, listCityFacets, listCountryFacets, listStateFacets } from './parks/facets';
 import type { ParkFilters, ParkSource } from './parks/filters';
 import { listPins } from './parks/pins';
-import { getPark, listParks, listRecentlyViewed } from './parks/reads';
+import { getPark, listParks } from './parks/reads';
 
 export { isStoreCursor } from './parks/paging';
 
@@ -24,7 +24,6 @@ export function createParkStore(source: ParkSource) {
     listCityFacets: (query: QueryOf<'/parks/facets/cities', 'get'>) =>
       listCityFacets(source, query),
     getPark: (parkId: string) => getPark(source, parkId),
-    listRecentlyViewed: (limit: number) => listRecentlyViewed(source, limit),
     cacheParks: (parks: Schemas['ParkSummary'][]) => cacheParks(database, parks),
     cacheViewedPark: (park: Schemas['ParkDetail']) => cacheViewedPark(database, park),
     forgetPark: (parkId: string) => forgetPark(database, parkId),

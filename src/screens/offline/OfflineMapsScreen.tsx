@@ -4,7 +4,7 @@ import { DeletePackSheet } from '@/components/offline/DeletePackSheet';
 import { NoPacksOffered } from '@/components/offline/NoPacksOffered';
 import { PackCard } from '@/components/offline/PackCard';
 import { PacksOverview } from '@/components/offline/PacksOverview';
-import { PagedList, Screen, SearchField, SectionHeader, Text } from '@/components/ui';
+import { PagedList, Screen, SearchField, SectionHeader, Text, useToast } from '@/components/ui';
 import { useCanOpenPacks } from '@/hooks/offline/useCanOpenPacks';
 import { usePackDownloads } from '@/hooks/offline/usePackDownloads';
 import { type LabelledPackRow, usePackRows } from '@/hooks/offline/usePackRows';
@@ -20,9 +20,16 @@ export function OfflineMapsScreen() {
   const { t } = useTranslation('offline');
   const [searchText, setSearchText] = useState('');
   const [rowToDelete, setRowToDelete] = useState<LabelledPackRow | null>(null);
+  const [startedCountries, setStartedCountries] = useState<string[]>([]);
+  const showToast = useToast();
   const canOpenPacks = useCanOpenPacks();
   const downloads = usePackDownloads();
-  const { query, stored, storedRows, availableRows } = usePackRows(searchText);
+  const { query, stored, storedRows, availableRows } = usePackRows(searchText, startedCountries);
+
+  async function startDownload({ country, status, label }: LabelledPackRow): Promise<void> {
+    if (status === 'available') setStartedCountries((countries) => [...countries, country]);
+    if (await downloads.start(country)) showToast(t('finished', { country: label }));
+  }
 
   const items = [
     ...buildSection(t('sections.stored'), storedRows),
@@ -65,7 +72,7 @@ export function OfflineMapsScreen() {
           ) : (
             <PackCard
               row={item}
-              onStart={() => downloads.start(item.country)}
+              onStart={() => startDownload(item)}
               onCancel={() => downloads.cancel(item.country)}
               onDelete={() => setRowToDelete(item)}
             />

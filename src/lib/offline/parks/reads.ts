@@ -53,19 +53,6 @@ export async function getPark(
   return { ...toSummary(row), ...notes, status: row.status, saved: Boolean(row.saved) };
 }
 
-export async function listRecentlyViewed(
-  { database }: ParkSource,
-  limit: number,
-): Promise<Schemas['ParkSummary'][]> {
-  const rows = await database.getAllAsync<SummaryRow>(
-    `SELECT ${SUMMARY_COLUMNS} FROM parks
-      WHERE cached_at IS NOT NULL AND viewed_at IS NOT NULL AND status = 'approved'
-      ORDER BY viewed_at DESC LIMIT ?`,
-    [limit],
-  );
-  return rows.map(toSummary);
-}
-
 function buildSortKey({ lat, lng }: ParksQuery): Clause {
   if (typeof lat !== 'number' || typeof lng !== 'number') {
     return createClause('sort_name');

@@ -11,7 +11,7 @@ from typing import NamedTuple
 import numpy as np
 from PIL import ImageFont
 
-from rollcall.geo.localities import iterate_cities
+from rollcall.geo.localities import Locality, iterate_cities
 from rollcall.packs.tiles.grid import TILE_SIZE, Tile, project
 
 FONT_SIZE = 11
@@ -49,13 +49,17 @@ def list_labels(tile: Tile) -> list[Label]:
 
 
 @cache
+def _list_large_cities() -> list[Locality]:
+    min_population = min(MIN_POPULATION_BY_ZOOM.values())
+    cities = (city for city in iterate_cities() if city.population >= min_population)
+    return sorted(cities, key=lambda city: (-city.population, city.id))
+
+
+@cache
 def _place_labels(zoom: int) -> dict[Tile, list[Label]]:
     """Larger cities first; a label that would overlap an earlier one is left out."""
     min_population = MIN_POPULATION_BY_ZOOM.get(zoom, math.inf)
-    cities = sorted(
-        (city for city in iterate_cities() if city.population >= min_population),
-        key=lambda city: (-city.population, city.id),
-    )
+    cities = [city for city in _list_large_cities() if city.population >= min_population]
     coordinates = np.array([(city.lng, city.lat) for city in cities]).reshape(-1, 2)
     labels_by_tile: dict[Tile, list[Label]] = defaultdict(list)
     for city, (x, y) in zip(cities, (project(coordinates, zoom) * TILE_SIZE).tolist(), strict=True):

@@ -48,7 +48,7 @@ def _draw_shapes(tile: Tile) -> Image.Image:
         draw.polygon(outline, fill=LAND)
     for outline in _list_paths("urban_areas", tile):
         draw.polygon(outline, fill=URBAN_AREA)
-    if tile.zoom >= 4:
+    if tile.zoom >= 5:
         for outline in state_outlines:
             draw.line(outline, fill=STATE_BORDER, width=2)
     for outline in _list_paths("lakes", tile):

@@ -7,8 +7,8 @@ from rollcall.packs.tiles import mbtiles
 from rollcall.packs.tiles.grid import Tile, list_tiles_near
 from rollcall.packs.tiles.rendering import STYLE_VERSION, render_tile
 
-# Beyond zoom 8, Natural Earth has no further detail.
-BASE_ZOOMS = range(9)
+# A phone's map does not zoom out beyond 2, and Natural Earth has no detail beyond 8.
+BASE_ZOOMS = range(2, 9)
 STREET_ZOOMS = range(9, 16)
 # Distances from a park, in tile widths. One tile at zoom 8 is about 120 km wide.
 BASE_MARGIN = 1.0
