@@ -8,6 +8,7 @@ export const SOUTHBANK = { lat: 51.5068, lng: -0.1165 };
 /** Builds the United Kingdom's pack, and opens Offline Maps as the Pro rider `rider`. */
 export async function openOfflineMaps({ app, server }: Fixtures): Promise<void> {
   await server.runTask('build_offline_pack', 'GB');
+  await server.getOrCreateRider('rider', { homeCountry: 'GB' });
   await server.sendAs('rider', 'POST', '/dev/purchases', { planId: 'monthly' });
   await app.signIn('rider', '/offline-maps');
 }

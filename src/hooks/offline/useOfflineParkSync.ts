@@ -12,7 +12,7 @@ import { useCanOpenPacks } from './useCanOpenPacks';
 import { usePackDownloads } from './usePackDownloads';
 import { useHasOpenPacks, usePackStorage } from './usePacks';
 
-const NEARBY_PARK_COUNT = 100;
+const NEARBY_PARK_COUNT = 50;
 const NEARBY_STALE_TIME_MS = 6 * 60 * 60 * 1000;
 
 /** Keeps the park store ready for a loss of signal. Mount it once for the signed-in rider. */
