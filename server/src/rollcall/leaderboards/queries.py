@@ -38,16 +38,18 @@ COUNTRY = bindparam("country", type_=User.home_country.type)
 CITY_ID = bindparam("city_id", type_=User.home_city_id.type)
 AFTER_RANK = bindparam("after_rank", type_=BigInteger())
 
-# For each stored scope: its rank column, and the entries whose user still belongs to it.
+# For each stored scope: its rank column, its entries, and the users who still belong to it.
 STORED_SCOPES = {
-    LeaderboardScope.GLOBAL: (LeaderboardEntry.global_rank, true()),
+    LeaderboardScope.GLOBAL: (LeaderboardEntry.global_rank, true(), true()),
     LeaderboardScope.NATIONAL: (
         LeaderboardEntry.national_rank,
-        (LeaderboardEntry.country == COUNTRY) & (User.home_country == COUNTRY),
+        LeaderboardEntry.country == COUNTRY,
+        User.home_country == COUNTRY,
     ),
     LeaderboardScope.LOCAL: (
         LeaderboardEntry.local_rank,
-        (LeaderboardEntry.city_id == CITY_ID) & (User.home_city_id == CITY_ID),
+        LeaderboardEntry.city_id == CITY_ID,
+        User.home_city_id == CITY_ID,
     ),
 }
 PROFILE_COLUMNS = (User.handle, User.discipline, User.home_country)
@@ -60,13 +62,18 @@ def _build_leaderboard(category: LeaderboardCategory, scope: LeaderboardScope) -
         ranked_users = select_ranked_users(category, IS_ACTIVE & is_member)
         return ranked_users.add_columns(*PROFILE_COLUMNS).cte()
 
-    rank, is_in_scope = STORED_SCOPES[scope]
+    rank, is_entry_in_scope, is_user_in_scope = STORED_SCOPES[scope]
+    # With a plain join the planner expects few users to match, and sorts the whole leaderboard.
+    profile = _limit_rows(
+        select(*PROFILE_COLUMNS)
+        .where(User.id == LeaderboardEntry.user_id, is_user_in_scope, IS_PUBLICLY_RANKED)
+        .correlate(LeaderboardEntry),
+        1,
+    ).lateral()
     return (
-        select(
-            LeaderboardEntry.user_id, LeaderboardEntry.value, rank.label("rank"), *PROFILE_COLUMNS
-        )
-        .join(User, User.id == LeaderboardEntry.user_id)
-        .where(LeaderboardEntry.category == category.value, is_in_scope, IS_PUBLICLY_RANKED)
+        select(LeaderboardEntry.user_id, LeaderboardEntry.value, rank.label("rank"), profile)
+        .join_from(LeaderboardEntry, profile, true())
+        .where(LeaderboardEntry.category == category.value, is_entry_in_scope)
         .subquery()
     )
 

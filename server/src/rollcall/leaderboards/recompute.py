@@ -9,7 +9,20 @@ import zlib
 from typing import Any, cast
 
 from psycopg.errors import LockNotAvailable
-from sqlalchemy import Integer, MetaData, Select, Table, case, delete, exists, func, literal, select, text, union_all
+from sqlalchemy import (
+    Integer,
+    MetaData,
+    Select,
+    Table,
+    case,
+    delete,
+    exists,
+    func,
+    literal,
+    select,
+    text,
+    union_all,
+)
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.schema import AddConstraint, CreateIndex, CreateTableAs
 
@@ -69,8 +82,10 @@ def build_staging_table() -> None:
     db.execute(CreateTableAs(entries, STAGING_TABLE.name, schema=STAGING_SCHEMA))
 
     required_names = [column.name for column in STAGING_TABLE.columns if not column.nullable]
-    alterations = ", ".join(f"ALTER {name} SET NOT NULL" for name in required_names)
-    db.execute(text(f"ALTER TABLE {STAGING_TABLE.fullname} {alterations}"))
+    alterations = [f"ALTER {name} SET NOT NULL" for name in required_names]
+    # One prepared plan serves every city and country, so it must suit the largest, not the mean.
+    alterations += [f"ALTER {name} SET (n_distinct = 10)" for name in ("city_id", "country")]
+    db.execute(text(f"ALTER TABLE {STAGING_TABLE.fullname} {', '.join(alterations)}"))
     db.execute(AddConstraint(STAGING_TABLE.primary_key))
     for index in STAGING_TABLE.indexes:
         db.execute(CreateIndex(index))
