@@ -1,10 +1,11 @@
 /** `npm run dev`: prepares the database, then runs every service until Ctrl-C. */
+import { mkdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
 import { createDevEnvironment, LOOPBACK_ADDRESS } from './stack/environment';
 import { exitWithMessage } from './stack/exitWithMessage';
 import { findLanAddress, isPortFree } from './stack/network';
-import { PYTHON, ROOT_DIRECTORY } from './stack/paths';
+import { DATA_DIRECTORY, PYTHON, ROOT_DIRECTORY } from './stack/paths';
 import { DEV_PORTS } from './stack/ports';
 import { runPython } from './stack/runPython';
 
@@ -41,6 +42,7 @@ async function startServices(): Promise<void> {
   const host = getClientHost(isLan);
   const environment = createDevEnvironment(host);
   await checkPorts();
+  mkdirSync(DATA_DIRECTORY, { recursive: true });
   runPython(['-m', 'dev.server.cli', 'prepare'], environment);
 
   console.log(`

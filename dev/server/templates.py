@@ -5,6 +5,7 @@ from collections.abc import Callable
 from pathlib import Path
 
 from flask import current_app
+from sqlalchemy import select
 
 import rollcall
 from dev.server.databases import DatabaseCluster, get_database_name, require_disposable_database
@@ -12,6 +13,7 @@ from rollcall.core.database import db
 from rollcall.core.settings import get_settings
 from rollcall.geo.loading import load_places
 from rollcall.migrations.cli import upgrade_database
+from rollcall.models.geo import City
 
 PACKAGE_DIRECTORY = Path(rollcall.__file__).parent
 
@@ -32,7 +34,8 @@ def get_schema_version() -> str:
 def install_schema() -> None:
     """Migrate the configured database and load its states and cities."""
     upgrade_database()
-    load_places()
+    if not db.scalar(select(City.id).limit(1)):
+        load_places()
     db.commit()
 
 
