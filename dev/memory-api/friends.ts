@@ -11,8 +11,6 @@ export function createRider(handle: string, overrides: Partial<PublicProfile> = 
     currentStreak: 0,
     totalSessions: 0,
     parksVisited: 0,
-    homeCountry: 'US',
-    createdAt: '2026-06-15T12:00:00Z',
     longestStreak: 0,
     badgeCount: 0,
     showcase: [],
@@ -47,7 +45,9 @@ export function mountFriends(
   api.on('get', '/riders', ({ query }) =>
     listRiders((rider) => rider.handle.startsWith(query.query), query),
   );
-  api.on('get', '/riders/{handle}', ({ path }) => findRider(({ handle }) => handle === path.handle));
+  api.on('get', '/riders/{handle}', ({ path }) =>
+    findRider(({ handle }) => handle === path.handle),
+  );
   api.on('get', '/friends', ({ query }) =>
     listRiders((rider) => rider.relationship === 'friend', query),
   );

@@ -58,8 +58,6 @@ SELECT_RIDERS: Select[*tuple[Any, ...]] = select(
 )
 SELECT_RELATIONSHIP = select(RELATIONSHIP).where(User.id == bindparam("rider_id"), IS_VISIBLE_RIDER)
 SELECT_PROFILE = SELECT_RIDERS.add_columns(
-    User.home_country,
-    User.created_at,
     User.longest_streak,
     User.pinned_badge_ids,
     select(func.count()).where(UserBadge.user_id == User.id).label("badge_count"),

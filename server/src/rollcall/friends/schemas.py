@@ -1,4 +1,3 @@
-from datetime import datetime
 from enum import StrEnum
 
 from pydantic import Field
@@ -50,8 +49,6 @@ class RiderPage(Page[RiderListItem]):
 
 
 class PublicProfile(RiderListItem):
-    home_country: str
-    created_at: datetime
     longest_streak: int
     badge_count: int
     # The pinned badges of a free rider, or all badges of a Pro rider.
