@@ -12,6 +12,7 @@ import {
   toFilterQuery,
 } from '@/lib/parks/filters';
 import { PlaceFilterRows } from './PlaceFilterRows';
+import { type PlaceLevel, PlacePicker } from './PlacePickers';
 
 interface FilterSheetProps {
   filters: ParkFilters;
@@ -33,6 +34,8 @@ export function FilterSheet({
 }: FilterSheetProps) {
   const { t } = useTranslation('explore');
   const [draft, setDraft] = useState(filters);
+  const [openLevel, setOpenLevel] = useState<PlaceLevel | null>(null);
+  const closePicker = () => setOpenLevel(null);
   const effectiveDraft = applyDefaultCountry(draft, defaultCountry);
   const counts = useParkCount(toFilterQuery(effectiveDraft, query));
   const count = counts.isPlaceholderData ? undefined : counts.data?.count;
@@ -47,7 +50,17 @@ export function FilterSheet({
     <Sheet
       visible
       title={t('filters.title')}
-      onClose={onClose}
+      onClose={openLevel ? closePicker : onClose}
+      nestedSheet={
+        openLevel && (
+          <PlacePicker
+            level={openLevel}
+            place={effectiveDraft.place}
+            onChange={(place) => update({ place })}
+            onClose={closePicker}
+          />
+        )
+      }
       action={
         <TextButton
           label={t('filters.reset')}
@@ -65,7 +78,7 @@ export function FilterSheet({
         />
       }
     >
-      <PlaceFilterRows place={effectiveDraft.place} onChange={(place) => update({ place })} />
+      <PlaceFilterRows place={effectiveDraft.place} onOpen={setOpenLevel} />
       <MultiChoiceChips
         label={t('filters.features')}
         options={PARK_FEATURES.map((value) => ({ value, label: t(`features.${value}`) }))}

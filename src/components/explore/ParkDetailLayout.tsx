@@ -54,6 +54,7 @@ export function ParkDetailLayout({
         {renderActions?.(buttonVariant)}
       </Row>
       <ScrollView
+        tabIndex={0}
         refreshControl={useRefreshControl(onRefresh)}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>

@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DividedList, Divider, Icon, Text, Touchable } from '@/components/ui';
@@ -7,16 +6,14 @@ import { spacing } from '@/constants';
 import { useCountryFacets, useStateFacets } from '@/hooks/explore/useFacets';
 import { useFormat } from '@/hooks/useFormat';
 import type { Place } from '@/lib/parks/filters';
-import { CityFacetPicker, CountryFacetPicker, StateFacetPicker } from './PlacePickers';
-
-type Level = 'country' | 'state' | 'city';
+import type { PlaceLevel } from './PlacePickers';
 
 interface LevelRowProps {
-  level: Level;
+  level: PlaceLevel;
   name?: string;
   parkCount?: number;
   disabled?: boolean;
-  onOpen: (level: Level) => void;
+  onOpen: (level: PlaceLevel) => void;
 }
 
 function LevelRow({ level, name, parkCount, disabled, onOpen }: LevelRowProps) {
@@ -48,17 +45,15 @@ function LevelRow({ level, name, parkCount, disabled, onOpen }: LevelRowProps) {
 
 interface PlaceFilterRowsProps {
   place: Place | null;
-  onChange: (place: Place | null) => void;
+  onOpen: (level: PlaceLevel) => void;
 }
 
-export function PlaceFilterRows({ place, onChange }: PlaceFilterRowsProps) {
+export function PlaceFilterRows({ place, onOpen }: PlaceFilterRowsProps) {
   const { formatCountry } = useFormat();
-  const [openLevel, setOpenLevel] = useState<Level | null>(null);
   const country = useCountryFacets().data?.items.find((facet) => facet.country === place?.country);
   const state = useStateFacets(place?.country).data?.items.find(
     ({ id }) => id === place?.state?.id,
   );
-  const picker = { onChange, onClose: () => setOpenLevel(null) };
   return (
     <View>
       <Divider />
@@ -67,26 +62,23 @@ export function PlaceFilterRows({ place, onChange }: PlaceFilterRowsProps) {
           level="country"
           name={place ? formatCountry(place.country) : undefined}
           parkCount={country?.parkCount}
-          onOpen={setOpenLevel}
+          onOpen={onOpen}
         />
         <LevelRow
           level="state"
           name={place?.state?.name}
           parkCount={state?.parkCount}
           disabled={!place}
-          onOpen={setOpenLevel}
+          onOpen={onOpen}
         />
         <LevelRow
           level="city"
           name={place?.city?.name}
           parkCount={place?.city?.parkCount}
           disabled={!place}
-          onOpen={setOpenLevel}
+          onOpen={onOpen}
         />
       </DividedList>
-      {openLevel === 'country' && <CountryFacetPicker {...picker} place={place} />}
-      {openLevel === 'state' && place && <StateFacetPicker {...picker} place={place} />}
-      {openLevel === 'city' && place && <CityFacetPicker {...picker} place={place} />}
     </View>
   );
 }

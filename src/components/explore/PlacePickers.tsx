@@ -6,6 +6,8 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useFormat } from '@/hooks/useFormat';
 import { createCityPlace, type Place } from '@/lib/parks/filters';
 
+export type PlaceLevel = 'country' | 'state' | 'city';
+
 /** Each picker lists the places that have parks. A choice clears the levels below it. */
 interface PlacePickerProps<Current> {
   place: Current;
@@ -36,7 +38,7 @@ export function CountryFacetPicker({ place, onChange, onClose }: PlacePickerProp
   );
 }
 
-export function StateFacetPicker({ place, onChange, onClose }: PlacePickerProps<Place>) {
+function StateFacetPicker({ place, onChange, onClose }: PlacePickerProps<Place>) {
   const { t } = useTranslation('explore');
   const { formatNumber } = useFormat();
   const { country } = place;
@@ -60,7 +62,7 @@ export function StateFacetPicker({ place, onChange, onClose }: PlacePickerProps<
   );
 }
 
-export function CityFacetPicker({ place, onChange, onClose }: PlacePickerProps<Place>) {
+function CityFacetPicker({ place, onChange, onClose }: PlacePickerProps<Place>) {
   const { t } = useTranslation('explore');
   const { formatNumber } = useFormat();
   const [searchText, setSearchText] = useState('');
@@ -86,4 +88,16 @@ export function CityFacetPicker({ place, onChange, onClose }: PlacePickerProps<P
       onClose={onClose}
     />
   );
+}
+
+export function PlacePicker({
+  level,
+  place,
+  ...picker
+}: PlacePickerProps<Place | null> & { level: PlaceLevel }) {
+  if (level === 'country' || !place) {
+    return <CountryFacetPicker {...picker} place={place} />;
+  }
+  const Picker = level === 'state' ? StateFacetPicker : CityFacetPicker;
+  return <Picker {...picker} place={place} />;
 }

@@ -79,6 +79,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       data={items}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -42,6 +42,7 @@ export function Screen({
       </View>
       {scroll ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}

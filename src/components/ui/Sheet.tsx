@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { createContext, type ReactNode, use, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -30,13 +30,21 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Takes the full height and leaves scrolling to `children`, for a virtualized list. */
   fullHeight?: boolean;
+  /** Another sheet, shown in place of this one within the same native modal. */
+  nestedSheet?: ReactNode;
   children?: ReactNode;
 }
 
+const IsNestedContext = createContext(false);
+
 /** A bottom sheet. The backdrop, a downward drag and Android's back gesture call `onClose`. */
-export function Sheet({ visible, ...props }: SheetProps) {
+export function Sheet({ visible, nestedSheet, ...props }: SheetProps) {
+  const isNested = use(IsNestedContext);
   if (!visible) {
     return null;
+  }
+  if (isNested) {
+    return <SheetPanel {...props} />;
   }
   return (
     <Modal
@@ -46,7 +54,10 @@ export function Sheet({ visible, ...props }: SheetProps) {
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
-      <SheetPanel {...props} />
+      <View style={{ flex: 1, display: nestedSheet ? 'none' : 'flex' }}>
+        <SheetPanel {...props} />
+      </View>
+      <IsNestedContext value>{nestedSheet}</IsNestedContext>
     </Modal>
   );
 }
@@ -83,7 +94,7 @@ function SheetPanel({
   footer,
   fullHeight = false,
   children,
-}: Omit<SheetProps, 'visible'>) {
+}: Omit<SheetProps, 'visible' | 'nestedSheet'>) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -118,7 +129,11 @@ function SheetPanel({
           {fullHeight ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}
