@@ -18,7 +18,7 @@ export function LeaderboardSkeleton({ hasPodium }: { hasPodium: boolean }) {
           </Row>
         </SkeletonGroup>
       )}
-      <SkeletonRows />
+      <SkeletonRows count={hasPodium ? 4 : 7} />
     </Stack>
   );
 }
