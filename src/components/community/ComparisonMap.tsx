@@ -28,7 +28,7 @@ export function ComparisonMap({ subject, others }: ComparisonMapProps) {
   const { lat, lng } = subject;
   const radiusMeters = Math.max(0, ...others.map((point) => getDistanceMeters(subject, point)));
   const region = useMemo(() => {
-    const span = Math.max(spans.park / 2, (SPAN_FACTOR * radiusMeters) / METERS_PER_DEGREE);
+    const span = Math.max(spans.park / 4, (SPAN_FACTOR * radiusMeters) / METERS_PER_DEGREE);
     return createRegion({ lat, lng }, Math.min(span, MAX_SPAN_DEGREES));
   }, [lat, lng, radiusMeters]);
   return (

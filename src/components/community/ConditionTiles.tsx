@@ -43,7 +43,7 @@ export function ConditionTiles({ control, name, values }: ConditionTilesProps) {
               style={[styles.tile, { flexBasis }, isSelected && styles.selected]}
             >
               <Icon icon={CONDITION_ICONS[value]} size={22} color={color} />
-              <Text variant="control" color={color} align="center">
+              <Text variant="control" color={color} numberOfLines={1} adjustsFontSizeToFit>
                 {t(`conditions.values.${value}`)}
               </Text>
             </Touchable>

@@ -67,7 +67,7 @@ export function FlagCard({ target, decisions }: FlagCardProps) {
           <Text variant="label" color="textSecondary">
             {t(`moderation.targets.${target.type}`)} · {formatRelativeTime(target.createdAt)}
           </Text>
-          <Tag icon={Flag} color="streak" label={t('moderation.flagCount', { count: flagCount })} />
+          <Tag icon={Flag} color="danger" label={t('moderation.flagCount', { count: flagCount })} />
         </Row>
         <TargetPreview {...target} />
         <Divider />

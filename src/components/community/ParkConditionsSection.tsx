@@ -32,14 +32,16 @@ function ConditionRow({ report }: { report: ParkCondition }) {
   const author = report.isOwn ? t('you') : report.authorHandle;
   return (
     <Stack gap="sm" style={styles.row}>
-      <Row wrap gap="lg" style={styles.values}>
-        {[report.crowd, report.vibe, report.surface].map((value) => (
-          <Row key={value} gap="xs">
-            <Icon icon={CONDITION_ICONS[value]} size={18} color={getConditionColor(value)} />
-            <Text variant="control">{t(`conditions.values.${value}`)}</Text>
-          </Row>
-        ))}
-        <Text variant="caption" color="textSecondary" style={styles.age}>
+      <Row wrap justify="space-between" style={styles.wrapped}>
+        <Row wrap gap="lg" style={styles.wrapped}>
+          {[report.crowd, report.vibe, report.surface].map((value) => (
+            <Row key={value} gap="xs">
+              <Icon icon={CONDITION_ICONS[value]} size={18} color={getConditionColor(value)} />
+              <Text variant="control">{t(`conditions.values.${value}`)}</Text>
+            </Row>
+          ))}
+        </Row>
+        <Text variant="caption" color="textSecondary">
           {[author, formatRelativeTime(report.createdAt)].filter(Boolean).join(' · ')}
         </Text>
       </Row>
@@ -118,7 +120,6 @@ export function ParkConditionsSection({ park }: { park: ParkDetail }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
   row: { paddingVertical: 14 },
-  values: { rowGap: spacing.xs },
-  age: { marginLeft: 'auto' },
+  wrapped: { flexShrink: 1, rowGap: spacing.xs },
   note: { flex: 1 },
 });

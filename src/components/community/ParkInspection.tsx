@@ -9,7 +9,7 @@ import type { Park, ParkDetail } from '@/lib/api/parks';
 import { getDistanceMeters } from '@/lib/geo/distance';
 import { ComparisonMap } from './ComparisonMap';
 import { DecisionButton } from './DecisionButton';
-import { ParkLine, ParkLink } from './ParkLine';
+import { ParkLink } from './ParkLine';
 import type { Decisions } from './useDecisions';
 
 const NEARBY_RADIUS_METERS = 2000;
@@ -58,7 +58,7 @@ export function ParkInspection(props: ParkInspectionProps) {
   const distance = formatDistance(NEARBY_RADIUS_METERS);
   return (
     <>
-      <ParkLine park={park} />
+      <ParkLink park={park} />
       <ComparisonMap subject={park} others={nearbyParks ?? []} />
       <SectionHeader title={t('moderation.nearby')} />
       {nearby.isPending && <SkeletonCards count={1} />}

@@ -24,7 +24,8 @@ const RULES = ['respect', 'privacy', 'honesty', 'photos', 'parks', 'spam'] as co
 function RuleCard({ rule }: { rule: keyof typeof RULE_ICONS }) {
   const { t } = useTranslation('community');
   return (
-    <Card>
+    // The screen has no control below its header, so a keyboard scrolls it through the cards.
+    <Card tabIndex={0}>
       <Row gap="md" align="flex-start">
         <Icon icon={RULE_ICONS[rule]} size={22} color="accentText" />
         <Stack flex gap="xs">

@@ -15,7 +15,7 @@ from rollcall.core.database import db
 from rollcall.core.distance import compute_distance_meters
 from rollcall.core.errors import ApiError
 from rollcall.core.schemas import Position
-from rollcall.core.sql import build_json_object
+from rollcall.core.sql import build_array, build_json_object
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
 from rollcall.models.conditions import IS_CONDITION_CURRENT, ConditionReport
@@ -55,7 +55,7 @@ def _build_list_statement(includes_author: bool) -> Select[*tuple[Any, ...]]:
         ConditionReport.created_at > NOW - REPORT_INTERVAL,
     )
     return select_park_row(
-        func.array(reports.scalar_subquery()).label("items"),
+        build_array(reports).label("items"),
         next_report_at.label("next_report_at"),
     )
 

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from rollcall.contributions.columns import (
@@ -18,7 +18,7 @@ from rollcall.core.database import db
 from rollcall.core.errors import ApiError
 from rollcall.core.pagination import PageQuery
 from rollcall.core.sql import build_json_object
-from rollcall.core.viewer import Viewer
+from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.edits.schemas import EditableValues, EditRequest, ParkChanges, ParkEditPage
 from rollcall.geo.reverse import reverse_geocode
 from rollcall.geo.service import require_address
@@ -26,6 +26,20 @@ from rollcall.models.edits import EditStatus, SuggestedEdit
 from rollcall.models.parks import Park
 
 EDITABLE_COLUMNS = tuple(EditableValues.model_fields)
+
+SELECT_EDITS = select(
+    SuggestedEdit.id,
+    SuggestedEdit.changes,
+    SuggestedEdit.note,
+    SuggestedEdit.status,
+    SuggestedEdit.created_at,
+    build_json_object(**{name: getattr(Park, name) for name in EDITABLE_COLUMNS}).label("current"),
+    PARK_REFERENCE.label("park"),
+    select_rider_summary(SuggestedEdit.user_id).label("author"),
+    select_rejection_reason(SuggestedEdit.id).label("rejection_reason"),
+).join(Park, Park.id == SuggestedEdit.park_id)
+SELECT_OWN_EDITS = SELECT_EDITS.where(SuggestedEdit.user_id == VIEWER_ID)
+SELECT_PENDING_EDITS = SELECT_EDITS.where(SuggestedEdit.status == EditStatus.PENDING)
 
 
 def suggest_edit(park_id: UUID, request: EditRequest, viewer: Viewer) -> None:
@@ -57,13 +71,11 @@ def apply_edit(edit: SuggestedEdit, locked_park: Park) -> None:
 
 
 def list_own_edits(query: PageQuery, user_id: UUID) -> ParkEditPage:
-    statement = _select_edits(SuggestedEdit.user_id == user_id)
-    return _build_edit_page(fetch_page(statement, query, "newest_first"))
+    return _build_edit_page(fetch_page(SELECT_OWN_EDITS, query, "newest_first", viewer_id=user_id))
 
 
 def list_pending_edits(query: PageQuery) -> ParkEditPage:
-    statement = _select_edits(SuggestedEdit.status == EditStatus.PENDING)
-    return _build_edit_page(fetch_page(statement, query, "oldest_first"))
+    return _build_edit_page(fetch_page(SELECT_PENDING_EDITS, query, "oldest_first"))
 
 
 def _drop_unchanged_values(changes: ParkChanges, park: Park) -> dict[str, Any]:
@@ -81,22 +93,6 @@ def _get_changed_place(park: Park, lat: float, lng: float) -> dict[str, Any]:
     old_address = reverse_geocode(park.lat, park.lng)
     place = require_address(lat, lng).park_fields
     return {} if old_address is not None and old_address.park_fields == place else place
-
-
-def _select_edits(condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
-    current = build_json_object(**{name: getattr(Park, name) for name in EDITABLE_COLUMNS})
-    statement = select(
-        SuggestedEdit.id,
-        SuggestedEdit.changes,
-        SuggestedEdit.note,
-        SuggestedEdit.status,
-        SuggestedEdit.created_at,
-        current.label("current"),
-        PARK_REFERENCE.label("park"),
-        select_rider_summary(SuggestedEdit.user_id).label("author"),
-        select_rejection_reason(SuggestedEdit.id).label("rejection_reason"),
-    )
-    return statement.join(Park, Park.id == SuggestedEdit.park_id).where(condition)
 
 
 def _build_edit_page(page: dict[str, Any]) -> ParkEditPage:

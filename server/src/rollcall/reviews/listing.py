@@ -1,18 +1,14 @@
 """Reads of a park's rating and reviews."""
 
-from functools import cache
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select, tuple_
+from sqlalchemy import bindparam, select
 
-from rollcall.accounts.riders import RIDER_SUMMARY
-from rollcall.contributions.paging import CREATION_CURSOR, build_page
+from rollcall.contributions.columns import select_rider_summary
+from rollcall.contributions.paging import fetch_page
 from rollcall.contributions.parks import fetch_park_row, select_park_row
-from rollcall.core.database import fetch_rows
 from rollcall.core.sql import build_json_object
 from rollcall.core.viewer import VIEWER_ID, Viewer
-from rollcall.models.accounts import User
 from rollcall.models.parks import Park
 from rollcall.models.reviews import RatingDistribution, Review
 from rollcall.parks.service import resolve_park
@@ -37,6 +33,12 @@ SELECT_RATING = select_park_row(
     .label("own_review"),
 )
 
+# The author is a subquery, not a join, so that it is read only for the rows of the page.
+SELECT_REVIEWS = select(
+    *CONTENT_COLUMNS, select_rider_summary(Review.user_id).label("author")
+).where(Review.park_id == bindparam("park_id"), ~Review.hidden, ~build_is_blocked(Review.user_id))
+SELECT_REVIEWS_BY_STARS = SELECT_REVIEWS.where(Review.stars == bindparam("stars"))
+
 
 def get_rating(park_id: UUID, viewer: Viewer) -> ParkRating:
     row = fetch_park_row(SELECT_RATING, park_id, viewer)
@@ -45,38 +47,11 @@ def get_rating(park_id: UUID, viewer: Viewer) -> ParkRating:
 
 
 def list_reviews(park_id: UUID, query: ReviewsQuery, viewer: Viewer) -> ReviewPage:
-    parameters: dict[str, Any] = {"park_id": park_id, "viewer_id": viewer.id, "stars": query.stars}
-    if query.cursor:
-        parameters["before_time"], parameters["before_id"] = CREATION_CURSOR.decode(query.cursor)
-    statement = _build_page_statement(query.stars is not None, bool(query.cursor), query.limit)
-    rows = fetch_rows(statement, parameters)
-    # Only a public park has reviews, so only an empty page needs the visibility and merge check.
-    if not rows and (park := resolve_park(park_id, viewer)).id != park_id:
-        return list_reviews(park.id, query, viewer)
-    return ReviewPage.model_validate(build_page(rows, query.limit))
-
-
-@cache
-def _build_page_statement(
-    has_star_filter: bool, has_cursor: bool, limit: int
-) -> Select[*tuple[Any, ...]]:
-    statement = (
-        select(*CONTENT_COLUMNS, RIDER_SUMMARY.label("author"))
-        .join(User, User.id == Review.user_id)
-        .where(
-            Review.park_id == bindparam("park_id"),
-            ~Review.hidden,
-            ~build_is_blocked(Review.user_id),
-        )
-        .order_by(Review.created_at.desc(), Review.id.desc())
-        .limit(limit + 1)
+    statement = SELECT_REVIEWS if query.stars is None else SELECT_REVIEWS_BY_STARS
+    page = fetch_page(
+        statement, query, "newest_first", park_id=park_id, viewer_id=viewer.id, stars=query.stars
     )
-    if has_star_filter:
-        statement = statement.where(Review.stars == bindparam("stars"))
-    if has_cursor:
-        cursor_key = tuple_(
-            bindparam("before_time", type_=Review.created_at.type),
-            bindparam("before_id", type_=Review.id.type),
-        )
-        statement = statement.where(tuple_(Review.created_at, Review.id) < cursor_key)
-    return statement
+    # Only a public park has reviews, so only an empty page needs the visibility and merge check.
+    if not page["items"] and (park := resolve_park(park_id, viewer)).id != park_id:
+        return list_reviews(park.id, query, viewer)
+    return ReviewPage.model_validate(page)
