@@ -13,6 +13,7 @@ import { ActionBar, BackButton, Banner, Button, CoverArt, Text } from '@/compone
 import { palettes, spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import { usePlans } from '@/hooks/pro/useBilling';
+import { useIsTallWindow } from '@/hooks/pro/useIsTallWindow';
 import { useFormat } from '@/hooks/useFormat';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -24,6 +25,15 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const plans = usePlans();
   const [planId, setPlanId] = useState<string>();
   const plan = plans.data?.find(({ id }) => id === planId) ?? plans.data?.[0];
+  const isTall = useIsTallWindow();
+
+  const offer = proUntil ? (
+    <Banner icon={CircleCheck} message={t('paywall.activeUntil', { date: formatDate(proUntil) })} />
+  ) : (
+    <QueryContent compact query={plans} skeleton={skeletons.plans}>
+      {(data) => <PlanPicker plans={data} selectedId={plan?.id} onSelect={setPlanId} />}
+    </QueryContent>
+  );
 
   return (
     <DarkScheme>
@@ -42,17 +52,9 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
               {t('paywall.pro')}
             </Text>
           </Text>
-          <BenefitList leadingBenefit={route.params?.benefit} />
-          {proUntil ? (
-            <Banner
-              icon={CircleCheck}
-              message={t('paywall.activeUntil', { date: formatDate(proUntil) })}
-            />
-          ) : (
-            <QueryContent compact query={plans} skeleton={skeletons.plans}>
-              {(data) => <PlanPicker plans={data} selectedId={plan?.id} onSelect={setPlanId} />}
-            </QueryContent>
-          )}
+          {/* On a small phone the plans would otherwise start out of sight. */}
+          <BenefitList leadingBenefit={route.params?.benefit}>{!isTall && offer}</BenefitList>
+          {isTall && offer}
         </View>
       </ScrollView>
       <ActionBar>

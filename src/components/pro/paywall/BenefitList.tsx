@@ -5,6 +5,7 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, type IconComponent, Row, Stack, Text } from '@/components/ui';
 import { spacing } from '@/constants';
@@ -20,8 +21,14 @@ const BENEFIT_ICONS: Record<ProBenefit, IconComponent> = {
   badges: Award,
 };
 
+interface BenefitListProps {
+  leadingBenefit: string | undefined;
+  /** Shown between the leading benefit and the others. */
+  children?: ReactNode;
+}
+
 /** Every benefit, with `leadingBenefit` first and explained. */
-export function BenefitList({ leadingBenefit }: { leadingBenefit: string | undefined }) {
+export function BenefitList({ leadingBenefit, children }: BenefitListProps) {
   const { t } = useTranslation('pro');
   // A link can carry any text as the benefit.
   const lead = PRO_BENEFITS.find((benefit) => benefit === leadingBenefit);
@@ -40,6 +47,7 @@ export function BenefitList({ leadingBenefit }: { leadingBenefit: string | undef
           </Row>
         </Card>
       )}
+      {children && <Stack style={{ marginVertical: spacing.xs }}>{children}</Stack>}
       {PRO_BENEFITS.filter((benefit) => benefit !== lead).map((benefit) => (
         <Row key={benefit} gap="md">
           <Icon icon={BENEFIT_ICONS[benefit]} color="pro" />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CoverArt, Logo, Row, type TerrainName, Text } from '@/components/ui';
-import { type SkyName, skies, spacing } from '@/constants';
+import { palettes, radius, type SkyName, skies, spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 
 interface StoryFrameProps {
@@ -51,6 +51,14 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: 0 },
   // A frame wider than it is tall starts at the sky's top colour, so no seam shows.
   scene: { flexGrow: 1, minHeight: 110, maxHeight: 250, justifyContent: 'flex-end' },
-  signature: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  signature: {
+    alignSelf: 'flex-start',
+    margin: spacing.sm,
+    marginHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.input,
+    backgroundColor: palettes.dark.overlay,
+  },
   handle: { flexShrink: 1 },
 });

@@ -1,18 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row, Stack, Text } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useBadgeText } from '@/hooks/pro/useBadgeText';
+import { useIsTallWindow } from '@/hooks/pro/useIsTallWindow';
 import { useFormat } from '@/hooks/useFormat';
 import type { Badge } from '@/lib/api/badges';
 import { applyOpacity, useTheme } from '@/lib/theme';
 import { BadgeEmblem } from '../BadgeEmblem';
-
-const MIN_TALL_WINDOW_HEIGHT = 700;
-
-/** Whether the window has room for the story's large numerals and longer lists. */
-export function useIsTallWindow(): boolean {
-  return useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
-}
 
 export function BigNumber({ value, unit }: { value: number; unit: string }) {
   const { formatNumber } = useFormat();

@@ -1,10 +1,11 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
+import { useIsTallWindow } from '@/hooks/pro/useIsTallWindow';
 import { useFormat } from '@/hooks/useFormat';
 import type { YearInReview } from '@/lib/api/stats';
 import { StoryFrame } from './StoryFrame';
-import { BadgeRow, BigNumber, FigureGrid, MonthBars, Ranking, useIsTallWindow } from './StoryParts';
+import { BadgeRow, BigNumber, FigureGrid, MonthBars, Ranking } from './StoryParts';
 
 interface CardProps {
   review: YearInReview;

@@ -14,7 +14,7 @@ export function StatsCard({ title, action, children }: StatsCardProps) {
   return (
     <Card style={styles.card}>
       <Row wrap justify="space-between" style={styles.header}>
-        <Text role="heading" variant="bodyStrong">
+        <Text role="heading" variant="bodyStrong" style={styles.title}>
           {title}
         </Text>
         {action}
@@ -26,6 +26,7 @@ export function StatsCard({ title, action, children }: StatsCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.sm },
+  title: { paddingVertical: spacing.xs },
   header: {
     minHeight: MIN_TOUCH_TARGET,
     rowGap: 0,
