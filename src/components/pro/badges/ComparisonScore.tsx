@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RiderName } from '@/components/friends/RiderName';
-import { Avatar, Card, Row, Stack, Text } from '@/components/ui';
+import { Avatar, Card, Row, Stack, Text, Touchable } from '@/components/ui';
+import { spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import type { BadgeComparison } from '@/lib/api/badges';
 
@@ -12,15 +14,13 @@ interface RiderScoreProps {
 }
 
 function RiderScore({ name, rider, count, isAhead }: RiderScoreProps) {
+  const navigation = useNavigation();
   const { t } = useTranslation('pro');
   return (
-    <Stack
-      flex
-      accessible
-      role="group"
+    <Touchable
       aria-label={t('compare.score', { name, count })}
-      gap="xs"
-      align="center"
+      onPress={() => navigation.navigate('PublicProfile', { handle: rider.handle })}
+      style={{ flex: 1, alignItems: 'center', gap: spacing.xs }}
     >
       <Avatar handle={rider.handle} size={56} />
       <Text variant="display" color={isAhead ? 'accentText' : 'text'}>
@@ -29,7 +29,7 @@ function RiderScore({ name, rider, count, isAhead }: RiderScoreProps) {
       <Stack style={{ maxWidth: '100%' }}>
         <RiderName name={name} isPro={rider.isPro} variant="control" />
       </Stack>
-    </Stack>
+    </Touchable>
   );
 }
 
