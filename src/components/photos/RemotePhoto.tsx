@@ -19,8 +19,6 @@ export function RemotePhoto({ photoId, size = 'thumbnail', label, ...image }: Re
     () => ({
       uri: photosApi.getPhotoUrl(photoId, size),
       headers: { Authorization: `Bearer ${token}` },
-      // The default key on Android includes the headers, so a token refresh would empty the cache.
-      cacheKey: `${photoId}/${size}`,
     }),
     [photoId, size, token],
   );

@@ -17,7 +17,7 @@ import { SessionTimer } from './SessionTimer';
 import { TrickPicker } from './TrickPicker';
 
 /** The largest font size, as a share of the window's width, at which "5:59:59" fits. */
-const TIMER_WIDTH_RATIO = 0.28;
+const TIMER_WIDTH_RATIO = 0.26;
 
 export function ActiveSessionView({ session }: { session: OutboxSession }) {
   const { t } = useTranslation('sessions');

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,6 +11,8 @@ import { radius, spacing } from '@/constants';
 import { createThemedStyles } from '@/lib/theme';
 
 const PULSE_DURATION_MS = 1400;
+/** Below this window height, the emblem would push the message under the buttons. */
+const COMPACT_HEIGHT = 700;
 
 function PulseRing() {
   const styles = useStyles();
@@ -35,18 +37,21 @@ interface CheckInStatusProps {
 
 export function CheckInStatus({ icon, parkName, title, message, isLocating }: CheckInStatusProps) {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT && !isLocating;
   return (
     <Stack aria-live="polite" gap="sm" align="center" justify="center" style={styles.container}>
-      <View style={styles.emblem}>
-        {isLocating && <PulseRing />}
-        <View style={[styles.disc, isLocating && styles.locatingDisc]}>
-          <Icon icon={icon} size={30} color={isLocating ? 'onAccent' : 'accentText'} />
+      {!isCompact && (
+        <View style={styles.emblem}>
+          {isLocating && <PulseRing />}
+          <View style={[styles.disc, isLocating && styles.locatingDisc]}>
+            <Icon icon={icon} size={30} color={isLocating ? 'onAccent' : 'accentText'} />
+          </View>
         </View>
-      </View>
+      )}
       <Text variant="label" color="textSecondary" align="center">
         {parkName}
       </Text>
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
         {title}
       </Text>
       <Text color="textSecondary" align="center" style={styles.message}>

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ParkCover } from '@/components/explore/ParkCover';
 import { ActionBar, Row, ScreenBanner } from '@/components/ui';
@@ -68,7 +68,15 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.xl,
   },
-  bar: { position: 'absolute', left: 0, right: 0, top: 0, backgroundColor: colors.surface },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: 0,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
+  },
   controls: {
     position: 'absolute',
     left: spacing.screen,

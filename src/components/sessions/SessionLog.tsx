@@ -39,6 +39,8 @@ export function SessionLog({ filters, onFiltersChange }: SessionLogProps) {
     [isFiltered, queuedSessions, log.items],
   );
   const hasHistory = totalSessions > 0 || rows.length > 0 || isFiltered;
+  const hasLoadFailed = log.error !== null && log.items.length === 0;
+  const canFilter = isFiltered || (totalSessions > 0 && !hasLoadFailed);
   const olderSessionCount = log.firstPage?.olderSessionCount ?? 0;
 
   function clearFilters() {
@@ -69,7 +71,7 @@ export function SessionLog({ filters, onFiltersChange }: SessionLogProps) {
       <RefusedPhotoBanners />
       {/* Without the card, matches stay visible above the keyboard. */}
       {hasHistory && !isFiltered && <StreakCard />}
-      {(totalSessions > 0 || isFiltered) && (
+      {canFilter && (
         <LogFilterBar
           searchText={searchText}
           onSearchTextChange={setSearchText}

@@ -27,7 +27,7 @@ export function StreakWeek() {
   const calendar = useStreakCalendar();
 
   return (
-    <Row justify="space-between" gap="xxs">
+    <Row justify="space-between" gap="sm">
       {getWeekDates(calendar.today).map((date) => {
         const state = getDayState(date, calendar);
         const isToday = date === calendar.today;

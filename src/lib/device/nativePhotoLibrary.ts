@@ -30,8 +30,7 @@ export const nativePhotoLibrary: PhotoLibrary = {
       selectionLimit: limit,
       orderedSelection: true,
     });
-    // Android's fallback document picker ignores selectionLimit.
-    return (assets ?? []).slice(0, limit).map((asset) => asset.uri);
+    return (assets ?? []).map((asset) => asset.uri);
   },
   convertPhoto,
 };
