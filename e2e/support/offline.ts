@@ -10,6 +10,8 @@ export async function openOfflineMaps({ app, server }: Fixtures): Promise<void> 
   await server.runTask('build_offline_pack', 'GB');
   await server.getOrCreateRider('rider', { homeCountry: 'GB' });
   await server.sendAs('rider', 'POST', '/dev/purchases', { planId: 'monthly' });
+  // Nothing is cached from a list, so every park on the device comes from the pack.
+  await app.failRequests(/^\/parks/);
   await app.signIn('rider', '/offline-maps');
 }
 
