@@ -38,6 +38,7 @@ def test_skip_reason(tags, expected):
     ("tags", "column", "expected"),
     [
         ({"surface": "Cement"}, "surface", "concrete"),
+        ({"surface": "ｗｏｏｄ"}, "surface", "wood"),
         ({"surface": "concrete:plates"}, "surface", "concrete"),
         ({"surface": "asphalt_and_concrete"}, "surface", "mixed"),
         ({"surface": "paved"}, "surface", None),

@@ -16,3 +16,14 @@ def build_state_column(state_id: SQLColumnExpression[Any]) -> Label[Any]:
 def build_city_column(city_id: SQLColumnExpression[Any]) -> Label[Any]:
     city = build_json_object(id=City.id, name=City.name)
     return select(city).where(City.id == city_id).correlate_except(City).label("city")
+
+
+# The fields of `CitySummary`.
+CITY_COLUMNS = (
+    City.id,
+    City.name,
+    City.country,
+    City.lat,
+    City.lng,
+    build_state_column(City.state_id),
+)

@@ -1,9 +1,9 @@
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import bindparam, func, select, tuple_
 
 from rollcall.core.database import db, fetch_rows
 from rollcall.core.errors import ApiError, InvalidFieldError
 from rollcall.core.pagination import CursorCodec
-from rollcall.geo.columns import build_state_column
+from rollcall.geo.columns import CITY_COLUMNS
 from rollcall.geo.reverse import Address, reverse_geocode
 from rollcall.geo.schemas import (
     CitiesQuery,
@@ -17,6 +17,15 @@ from rollcall.models.geo import City, State
 from rollcall.search.terms import SEARCH_QUERY, resolve_search
 
 CITY_CURSOR = CursorCodec(tuple[int, int])
+
+SELECT_STATES = (
+    select(State.id, State.name)
+    .where(State.country == bindparam("country"))
+    .order_by(func.fold_text(State.name))
+)
+SELECT_CITIES = select(*CITY_COLUMNS, City.population).order_by(
+    City.population.desc(), City.id.desc()
+)
 
 
 def require_address(lat: float, lng: float) -> Address:
@@ -37,21 +46,11 @@ def describe_point(lat: float, lng: float) -> ReverseGeocodeResult:
 
 
 def list_states(country: str) -> StateList:
-    statement = (
-        select(State.id, State.name)
-        .where(State.country == country)
-        .order_by(func.fold_text(State.name))
-    )
-    return StateList.model_validate({"items": fetch_rows(statement)})
+    return StateList.model_validate({"items": fetch_rows(SELECT_STATES, {"country": country})})
 
 
 def list_cities(query: CitiesQuery) -> CityPage:
-    columns = (City.id, City.name, City.country, City.lat, City.lng, City.population)
-    statement = (
-        select(*columns, build_state_column(City.state_id))
-        .order_by(City.population.desc(), City.id.desc())
-        .limit(query.limit + 1)
-    )
+    statement = SELECT_CITIES.limit(query.limit + 1)
     if query.country:
         statement = statement.where(City.country == query.country)
     if query.state_id:

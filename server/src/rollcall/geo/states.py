@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from functools import cache
+from threading import Lock
 
 import shapely
 from shapely.geometry.base import BaseGeometry
@@ -10,6 +11,9 @@ from rollcall.geo.layers import read_layer
 
 # The coastline is generalized, so beaches, piers and islets lie outside every polygon.
 MAX_OFFSHORE_DEGREES = 0.25
+
+# A prepared GEOS geometry builds its index on first use, which is not thread-safe.
+_prepared_geometry_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -47,9 +51,10 @@ def find_state(lat: float, lng: float) -> StateShape | None:
     states = list_state_shapes()
     tree = read_layer("states").tree
     point = shapely.Point(lng, lat)
-    for index in sorted(tree.query(point)):
-        if states[index].geometry.intersects(point):
-            return states[int(index)]
+    with _prepared_geometry_lock:
+        for index in sorted(tree.query(point)):
+            if states[index].geometry.intersects(point):
+                return states[int(index)]
     nearest = tree.query_nearest(point, max_distance=MAX_OFFSHORE_DEGREES)
     return states[int(nearest.min())] if nearest.size else None
 

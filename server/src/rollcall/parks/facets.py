@@ -9,7 +9,7 @@ from sqlalchemy import Select, SQLColumnExpression, func, select, tuple_
 from rollcall.core.database import fetch_rows
 from rollcall.core.pagination import CursorCodec
 from rollcall.core.sql import build_json_object
-from rollcall.geo.columns import build_state_column
+from rollcall.geo.columns import CITY_COLUMNS
 from rollcall.models.geo import City, State
 from rollcall.models.parks import Park
 from rollcall.parks.cache import compute_once, read_directory_revision
@@ -73,6 +73,7 @@ def _compute_count(criteria: Criteria) -> ParkCount:
     return ParkCount.model_validate(row)
 
 
+@lru_cache(STATEMENT_CACHE_SIZE)
 def _select_groups(shape: FilterShape, key: SQLColumnExpression[Any]) -> Select[*tuple[Any, ...]]:
     bounds = build_json_object(
         west=func.min(Park.lng),
@@ -105,9 +106,8 @@ def _compute_states(criteria: Criteria) -> StateFacetList:
 def _compute_cities(criteria: Criteria, cursor: str | None, limit: int) -> CityFacetPage:
     """A park's search vector includes its city's words, so the search also narrows the groups."""
     groups = _select_groups(criteria.shape, Park.city_id).subquery()
-    columns = (City.id, City.name, City.country, City.lat, City.lng)
     statement = (
-        select(*columns, build_state_column(City.state_id), groups.c.park_count, groups.c.bounds)
+        select(*CITY_COLUMNS, groups.c.park_count, groups.c.bounds)
         .join_from(groups, City, City.id == groups.c.city_id)
         .order_by(groups.c.park_count.desc(), City.id.desc())
         .limit(limit + 1)

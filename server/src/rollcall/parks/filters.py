@@ -12,6 +12,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, bindparam, exists, false, func, or_, select, true
 
 from rollcall.core.viewer import VIEWER_ID
+from rollcall.geo.states import get_state_country
 from rollcall.models.parks import HAS_FEATURES, IS_LISTED, Admission, Feature, Park, Surface
 from rollcall.models.sessions import IS_COMPLETED, RideSession
 from rollcall.parks.schemas import AttributeFilters
@@ -60,6 +61,9 @@ class Criteria:
 def resolve_criteria(filters: AttributeFilters, viewer_id: UUID) -> Criteria:
     """`filters` may also have any of the place and search fields of `ParkFilters`."""
     places = {name: value for name in PLACE_COLUMNS if (value := getattr(filters, name, None))}
+    if "state_id" in places and get_state_country(places["state_id"]) == places.get("country"):
+        # PostgreSQL would take the two as independent, expect few rows, and sort the whole state.
+        del places["country"]
     search = resolve_search(getattr(filters, "query", None))
     shape = FilterShape(
         surfaces=frozenset(filters.surface),
@@ -91,7 +95,7 @@ def build_is_in_scope(shape: FilterShape, *, uses_search_index: bool = True) -> 
         conditions.append(Park.search_vector.bool_op("@@")(SEARCH_QUERY))
     elif shape.has_search:
         # The function behind the @@ operator, which no index serves.
-        conditions.append(func.ts_match_vq(Park.search_vector, select(SEARCH_QUERY).label(None)))
+        conditions.append(func.ts_match_vq(Park.search_vector, SEARCH_QUERY))
     if shape.not_visited:
         conditions.append(~IS_VISITED)
     if shape.friends_visited:

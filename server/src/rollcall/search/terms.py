@@ -7,7 +7,7 @@ mirrors it for downloaded parks.
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import bindparam, cast, text
+from sqlalchemy import bindparam, cast, select, text
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from rollcall.core.database import fetch_rows
@@ -21,14 +21,16 @@ GENERIC_WORDS = ("skatepark", "skate", "park")
 # No word is a space.
 MATCH_NOTHING = "' '"
 
-SEARCH_QUERY = cast(bindparam("search"), TSQUERY)
+# Behind a subquery, a parameter's value cannot improve the plan, so PostgreSQL plans only once.
+SEARCH_QUERY = select(cast(bindparam("search"), TSQUERY)).scalar_subquery()
 
 SELECT_TERMS = text(f"""
     SELECT term, completions.word_count,
         CASE WHEN completions.word_count = 0 AND length(term) >= {MIN_CORRECTABLE_LENGTH} THEN
             ARRAY(SELECT word FROM park_words WHERE variants && list_word_variants(term))
         END AS corrections
-    FROM unnest(list_search_words(:text)) WITH ORDINALITY AS terms(term, rank),
+    FROM unnest(CAST((SELECT list_search_words(:text)) AS text[]))
+        WITH ORDINALITY AS terms(term, rank),
     LATERAL (
         SELECT count(*) AS word_count FROM (
             SELECT FROM park_words WHERE word >= term AND word < term || chr(1114111)

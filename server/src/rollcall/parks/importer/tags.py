@@ -1,6 +1,7 @@
 """Maps OpenStreetMap tags to park attributes. None means that the tags do not say."""
 
 import re
+import unicodedata
 from collections.abc import Mapping
 from enum import StrEnum
 
@@ -120,7 +121,7 @@ def format_opening_hours(value: str) -> str:
 
 
 def _get_value(tags: Tags, key: str) -> str:
-    return tags.get(key, "").strip().lower()
+    return unicodedata.normalize("NFKC", tags.get(key, "")).strip().lower()
 
 
 def _list_values(tags: Tags, key: str) -> set[str]:
