@@ -9,7 +9,7 @@ const params = { handle: 'mika' };
 test('groups badges by who holds them, under both scores', async () => {
   const api = createMemoryApi();
   api.on('get', '/badges/comparison/{handle}', ({ path: { handle } }) => ({
-    friend: { id: 'friend-1', handle, discipline: 'bmx', isPro: false },
+    friend: { id: 'friend-1', handle, discipline: 'bmx' as const, isPro: false },
     items: [
       { badge: createBadge({ id: 'scout' }), viewerHasBadge: true, friendHasBadge: true },
       { badge: createBadge({ id: 'passport' }), viewerHasBadge: false, friendHasBadge: true },
