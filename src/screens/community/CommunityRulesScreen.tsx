@@ -24,8 +24,7 @@ const RULES = ['respect', 'privacy', 'honesty', 'photos', 'parks', 'spam'] as co
 function RuleCard({ rule }: { rule: keyof typeof RULE_ICONS }) {
   const { t } = useTranslation('community');
   return (
-    // The screen has no control below its header, so a keyboard scrolls it through the cards.
-    <Card tabIndex={0}>
+    <Card>
       <Row gap="md" align="flex-start">
         <Icon icon={RULE_ICONS[rule]} size={22} color="accentText" />
         <Stack flex gap="xs">
