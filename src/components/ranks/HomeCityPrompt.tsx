@@ -17,6 +17,7 @@ export function HomeCityPrompt() {
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <CityField
         label={t('homeCity.label')}
+        hint={t('homeCity.hint')}
         country={homeCountry}
         value={null}
         error={error ? getErrorMessage(error) : undefined}
