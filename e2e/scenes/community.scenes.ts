@@ -9,6 +9,7 @@ import {
 } from '../support/community';
 import { defineScenes } from '../support/defineScenes';
 import { expect, type Fixtures } from '../support/fixtures';
+import { checkInFromExplore, endSession } from '../support/sessionSteps';
 
 async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -181,6 +182,13 @@ defineScenes('community', {
     await openPark(fixtures, 'free', 'el segundo');
     await pressButton(page, /Know this park/);
     await waitForText(page, 'Send suggestion');
+  },
+  'park-question': async ({ page, app, server }) => {
+    await app.setPosition(await server.findPark('el dorado'));
+    await app.signIn('free');
+    await checkInFromExplore(page);
+    await endSession(page);
+    await scrollToText(page, 'One quick question');
   },
 
   'report-park': async ({ page, ...fixtures }) => {
