@@ -21,7 +21,9 @@ export function ProSettings() {
       <ListRow
         icon={Sparkles}
         title={t('pro.title')}
-        value={proUntil ? t('pro.activeUntil', { date: formatDate(proUntil) }) : t('pro.upgrade')}
+        subtitle={
+          proUntil ? t('pro.activeUntil', { date: formatDate(proUntil) }) : t('pro.upgrade')
+        }
         onPress={() => navigation.navigate('Paywall')}
       />
       <StreakFreezeRow />

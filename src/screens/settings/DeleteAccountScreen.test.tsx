@@ -1,4 +1,6 @@
+import { queueCheckIn } from '@dev/testing/outboxFixtures';
 import { renderScreen } from '@dev/testing/renderScreen';
+import { renderSessionScreen } from '@dev/testing/renderSessionScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getAuthToken } from '@/lib/auth/authSession';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
@@ -23,6 +25,17 @@ test('a confirmed deletion signs the rider out', async () => {
   fireEvent.press(await openConfirmation());
 
   await waitFor(() => expect(getAuthToken()).toBeUndefined());
+});
+
+test('a confirmed deletion removes the rider’s outbox from the device', async () => {
+  const { api, outbox } = await renderSessionScreen(DeleteAccountScreen, {
+    prepareOutbox: (storedOutbox) => queueCheckIn(storedOutbox, 'session-1'),
+  });
+  api.on('delete', '/me', () => undefined);
+
+  fireEvent.press(await openConfirmation());
+
+  await waitFor(async () => expect((await outbox.readState()).sessions).toEqual([]));
 });
 
 test('a failed deletion says why and keeps the rider signed in', async () => {

@@ -1,4 +1,6 @@
+import { queueEndedSession } from '@dev/testing/outboxFixtures';
 import { renderScreen } from '@dev/testing/renderScreen';
+import { renderSessionScreen } from '@dev/testing/renderSessionScreen';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getAuthToken } from '@/lib/auth/authSession';
 import { getSettings, restoreSettings } from '@/lib/stores/settings';
@@ -60,4 +62,15 @@ test('signing out works with no connection', async () => {
   await confirmSignOut();
 
   await waitFor(() => expect(getAuthToken()).toBeUndefined());
+});
+
+test('signing out warns of a session that has not synced', async () => {
+  await renderSessionScreen(SettingsScreen, {
+    isReachable: false,
+    prepareOutbox: (outbox) => queueEndedSession(outbox, 'session-1'),
+  });
+
+  pressRow(/Sign out/);
+
+  expect(await screen.findByText(/1 session or photo hasn’t synced yet/)).toBeOnTheScreen();
 });
