@@ -5,6 +5,7 @@ from collections.abc import Callable, Sequence
 from typing import Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
+from sqlalchemy import Integer, bindparam
 
 from rollcall.core.errors import InvalidFieldError
 from rollcall.core.schemas import RequestModel, ResponseModel
@@ -14,6 +15,10 @@ Key = TypeVar("Key")
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
+
+# The LIMIT of a prebuilt statement. It is written into the SQL at execution, because PostgreSQL
+# plans a statement with a parameter in its LIMIT anew for every request.
+ROW_COUNT = bindparam("row_count", type_=Integer, literal_execute=True)
 
 
 class PageQuery(RequestModel):

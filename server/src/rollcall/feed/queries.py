@@ -13,6 +13,7 @@ from sqlalchemy import (
     cast,
     exists,
     func,
+    literal_column,
     select,
     true,
     tuple_,
@@ -24,7 +25,7 @@ from rollcall.accounts.riders import RIDER_SUMMARY
 from rollcall.badges.catalogue import BADGES_BY_ID
 from rollcall.core.database import fetch_row, fetch_rows
 from rollcall.core.errors import NotFoundError
-from rollcall.core.pagination import CursorCodec, PageQuery
+from rollcall.core.pagination import ROW_COUNT, CursorCodec, PageQuery
 from rollcall.core.sql import build_array, build_json_object
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.feed.schemas import FeedItem, FeedPage
@@ -44,7 +45,6 @@ from rollcall.visibility import (
 
 CURSOR_CODEC = CursorCodec(tuple[datetime, UUID])
 FIRST_PAGE_KEY = (datetime.max.replace(tzinfo=UTC), UUID(int=0))
-ROW_COUNT = bindparam("row_count", type_=Integer)
 
 IS_OWN_ITEM = ActivityItem.actor_id == VIEWER_ID
 IS_ITEM_VISIBLE = User.suspended_at.is_(None) & case(
@@ -102,7 +102,7 @@ SELECT_ITEMS = (
             .join(Cheer, Cheer.user_id == _cheerer.id)
             .where(_is_item_cheer, IS_OWN_ITEM, _cheerer.suspended_at.is_(None))
             .order_by(Cheer.created_at.desc())
-            .limit(3)
+            .limit(literal_column("3"))
         ).label("cheerer_handles"),
     )
     .join_from(ActivityItem, User, User.id == ActivityItem.actor_id)
@@ -139,7 +139,7 @@ def _select_page_keys() -> Select[datetime, UUID]:
     So the cost is one index probe a friend, however many items the friends have.
     """
     actors = union_all(select(VIEWER_ID.label("id")), select_friend_ids()).subquery()
-    newest = _select_keys_before_cursor(actors.c.id).limit(1).lateral()
+    newest = _select_keys_before_cursor(actors.c.id).limit(literal_column("1")).lateral()
     leading_actors = (
         select(actors.c.id)
         .join_from(actors, newest, true())

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, Select, bindparam, case, func, select
 from rollcall.badges.service import get_showcase
 from rollcall.core.database import db, fetch_row, fetch_rows
 from rollcall.core.errors import NotFoundError
-from rollcall.core.pagination import CursorCodec, PageQuery
+from rollcall.core.pagination import ROW_COUNT, CursorCodec, PageQuery
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.friends.schemas import (
     FriendRequestQuery,
@@ -70,7 +70,7 @@ def _select_page(
     statement = (
         SELECT_RIDERS.where(condition, User.folded_handle > bindparam("after_handle"))
         .order_by(User.folded_handle)
-        .limit(bindparam("row_count"))
+        .limit(ROW_COUNT)
     )
     total_count = select(func.count()).select_from(User).where(condition).correlate(None)
     return statement.add_columns(total_count.label("total_count")) if is_counted else statement

@@ -3,11 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, bindparam, exists, select, tuple_
+from sqlalchemy import Boolean, Select, SQLColumnExpression, bindparam, exists, select, tuple_
 
 from rollcall.core.database import fetch_row, fetch_rows
 from rollcall.core.errors import NotFoundError
-from rollcall.core.pagination import CursorCodec, PageQuery
+from rollcall.core.pagination import ROW_COUNT, CursorCodec, PageQuery
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.moderation import Flag
 from rollcall.models.parks import Park, ParkStatus
@@ -45,9 +45,16 @@ SELECT_FIRST_PAGE = (
         Photo.created_at,
         (Photo.owner_id == VIEWER_ID).label("is_own"),
     )
-    .where(Photo.park_id == bindparam("park_id"), IS_ON_PARK_PAGE)
+    .where(
+        Photo.park_id == bindparam("park_id"),
+        IS_ON_PARK_PAGE,
+        exists().where(
+            Park.id == bindparam("park_id"),
+            IS_PARK_PUBLIC | bindparam("is_park_visible", type_=Boolean),
+        ),
+    )
     .order_by(Photo.created_at, Photo.id)
-    .limit(bindparam("row_count"))
+    .limit(ROW_COUNT)
 )
 SELECT_NEXT_PAGE = SELECT_FIRST_PAGE.where(
     tuple_(Photo.created_at, Photo.id) > tuple_(bindparam("after_time"), bindparam("after_id"))
@@ -69,13 +76,19 @@ def get_visible_storage_key(viewer: Viewer, photo_id: UUID) -> str:
 
 def list_park_photos(viewer: Viewer, park_id: UUID, query: PageQuery) -> ParkPhotoPage:
     parameters: dict[str, object] = {
-        "park_id": resolve_park(park_id, viewer).id,
+        "park_id": park_id,
+        "is_park_visible": False,
         "viewer_id": viewer.id,
         "row_count": query.limit + 1,
     }
     if query.cursor:
         parameters["after_time"], parameters["after_id"] = CURSOR_CODEC.decode(query.cursor)
-    rows = fetch_rows(SELECT_NEXT_PAGE if query.cursor else SELECT_FIRST_PAGE, parameters)
+    statement = SELECT_NEXT_PAGE if query.cursor else SELECT_FIRST_PAGE
+    # A public park with photos takes one query. Any other may be merged, or pending and visible.
+    rows = fetch_rows(statement, parameters) or fetch_rows(
+        statement,
+        {**parameters, "park_id": resolve_park(park_id, viewer).id, "is_park_visible": True},
+    )
     items, next_cursor = CURSOR_CODEC.split_page(
         rows, query.limit, lambda row: (row["created_at"], row["id"])
     )

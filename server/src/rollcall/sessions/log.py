@@ -21,7 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from rollcall.core.database import db, fetch_row, fetch_rows
-from rollcall.core.pagination import CursorCodec
+from rollcall.core.pagination import ROW_COUNT, CursorCodec
 from rollcall.core.sql import build_array, build_json_object
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
@@ -91,7 +91,7 @@ def _build_page_statement(filter_names: tuple[str, ...], has_cursor: bool) -> Ex
     statement = (
         SELECT_SESSIONS.where(IS_IN_LOG, *(FILTERS[name] for name in filter_names))
         .order_by(*(column.desc() for column in SORT_COLUMNS))
-        .limit(bindparam("row_count"))
+        .limit(ROW_COUNT)
     )
     if has_cursor:
         cursor = tuple_(bindparam("after_date"), bindparam("after_start"), bindparam("after_id"))
