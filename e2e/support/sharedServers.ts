@@ -3,8 +3,15 @@ import { PYTHON } from '../../dev/stack/paths';
 import { TEST_PORTS } from '../../dev/stack/ports';
 import { OIDC_ISSUER } from './settings';
 
+interface SharedServer {
+  name: string;
+  command: string;
+  port: number;
+  env?: Record<string, string>;
+}
+
 /** The servers that hold no test data, and so can stay up between runs. */
-export const SHARED_SERVERS = [
+export const SHARED_SERVERS: SharedServer[] = [
   {
     name: 'bundler',
     // Without development mode a page loads faster, and no overlay covers a screenshot.
