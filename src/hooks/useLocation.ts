@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { useDependencies } from '@/lib/dependencies';
 import type { LocationPermission, Position } from '@/lib/device/location';
 
-export const locationQueryKey = ['location'] as const;
+const locationQueryKey = ['location'] as const;
 const permissionQueryKey = [...locationQueryKey, 'permission'];
 const positionQueryKey = [...locationQueryKey, 'position'];
 
