@@ -29,6 +29,10 @@ def test_every_error_has_the_one_format(client, method, url, data, expected_code
     assert (error.keys(), error["code"]) == ({"code", "message", "params"}, expected_code)
 
 
+def test_response_is_not_stored_by_default(client):
+    assert client.get("/me").cache_control.no_store
+
+
 def test_request_log_holds_no_token_or_position(client, caplog):
     with caplog.at_level(logging.INFO):
         client.get("/parks?lat=33.987&lng=-118.4751")

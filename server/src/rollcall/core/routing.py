@@ -87,6 +87,8 @@ class Router:
                     db.commit()
                 if "max_age_seconds" in options:
                     _make_cacheable(response, options["max_age_seconds"])
+                # A phone's HTTP cache would keep the response on disk after sign-out.
+                response.headers.setdefault("Cache-Control", "no-store")
                 return response
 
             limit = options.get("rate_limit", DEFAULT_WRITE_RATE_LIMIT if is_write else None)
