@@ -6,7 +6,7 @@ from rollcall.core.database import db
 from rollcall.feed.publishing import publish_session
 from tests.concurrency import run_concurrently
 from tests.factories import NOW, RideSessionFactory, UserFactory, make_friends
-from tests.sessions.requests import get_days_ago, log_session
+from tests.sessions.requests import end_session, get_days_ago, log_session, start_session
 
 
 @pytest.fixture
@@ -53,6 +53,33 @@ def test_private_session_adds_no_badge_item(client, sign_in, friend, park):
     log_session(sign_in(friend), park, isPrivate=True)
 
     assert client.get("/feed").json["items"] == []
+
+
+def test_session_made_private_withdraws_its_badge_item(client, sign_in, friend, park):
+    friend_client = sign_in(friend)
+    session_id = log_session(friend_client, park)["session"]["id"]
+
+    friend_client.patch(f"/sessions/{session_id}", json={"isPrivate": True})
+
+    assert client.get("/feed").json["items"] == []
+
+
+def test_private_session_made_shared_adds_its_badge_item(client, sign_in, friend, park):
+    friend_client = sign_in(friend)
+    session_id = log_session(friend_client, park, isPrivate=True)["session"]["id"]
+
+    friend_client.patch(f"/sessions/{session_id}", json={"isPrivate": False})
+
+    assert {item["type"] for item in client.get("/feed").json["items"]} == {"session", "badge"}
+
+
+def test_real_end_replaces_the_time_of_an_auto_closed_sessions_items(client, park):
+    session_id = start_session(client, park, started_at=NOW - timedelta(hours=7))
+
+    summary = end_session(client, session_id, NOW - timedelta(hours=6)).json
+
+    item_times = {item["createdAt"] for item in client.get("/feed").json["items"]}
+    assert item_times == {summary["session"]["endedAt"]}
 
 
 def test_paging_merges_many_friends_newest_first(client, rider, add_item):

@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
 
 from rollcall.core.database import db
@@ -29,6 +30,25 @@ def publish_session(session: RideSession, badge_ids: Sequence[str] = ()) -> None
         *({"type": ActivityType.BADGE, "session_id": None, "badge_id": id} for id in badge_ids),
     ]
     _publish_items(session.user_id, session.ended_at, items)
+
+
+def republish_session(session: RideSession, badge_ids: Sequence[str]) -> None:
+    """Follow a change to the session's privacy or end. `badge_ids` are all that it unlocked.
+
+    The item of a private session stays, with its cheers; the feed drops it on read.
+    """
+    is_badge_item = (ActivityItem.actor_id == session.user_id) & ActivityItem.badge_id.in_(
+        badge_ids
+    )
+    if session.is_private:
+        db.execute(delete(ActivityItem).where(is_badge_item))
+        return
+    db.execute(
+        update(ActivityItem)
+        .where(is_badge_item | (ActivityItem.session_id == session.id))
+        .values(created_at=session.ended_at)
+    )
+    publish_session(session, badge_ids)
 
 
 def publish_review(review: Review) -> None:

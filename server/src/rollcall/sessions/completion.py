@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, select
 
 from rollcall.badges.service import award_badges
 from rollcall.core.database import db
-from rollcall.feed.publishing import publish_session
+from rollcall.feed.publishing import publish_session, republish_session
 from rollcall.models.accounts import User
 from rollcall.models.entitlements import build_is_pro
 from rollcall.models.sessions import RideSession
@@ -47,7 +47,8 @@ def complete_session(locked_user: User, session: RideSession, ended_at: datetime
 def amend_session(locked_user: User, session: RideSession) -> None:
     """Follow a change to a completed session's end, tricks or switches."""
     badge_ids = award_badges(locked_user, session.id)
-    if badge_ids and session.outcome is not None:
-        session.outcome = {**session.outcome, "badge_ids": session.outcome["badge_ids"] + badge_ids}
-    publish_session(session, badge_ids)
+    if session.outcome is not None:
+        badge_ids = session.outcome["badge_ids"] + badge_ids
+        session.outcome = {**session.outcome, "badge_ids": badge_ids}
+    republish_session(session, badge_ids)
     update_session_photo_publication(session)
