@@ -40,6 +40,22 @@ def test_orientation_is_applied(round_trip):
     assert round_trip(encode_camera_jpeg()).size == (200, 400)
 
 
+def test_malformed_exif_tag_does_not_affect_the_orientation(round_trip):
+    rational_latitude, ascii_latitude = b"\x00\x02\x00\x05", b"\x00\x02\x00\x02"
+    content = encode_camera_jpeg().replace(rational_latitude, ascii_latitude, 1)
+
+    assert round_trip(content).size == (200, 400)
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL.TiffImagePlugin")
+def test_malformed_orientation_is_ignored(round_trip):
+    short_orientation = b"\x01\x12\x00\x03\x00\x00\x00\x01"
+    rational_orientation = b"\x01\x12\x00\x05\x00\x00\x00\x01"
+    content = encode_camera_jpeg().replace(short_orientation, rational_orientation, 1)
+
+    assert round_trip(content).size == (400, 200)
+
+
 @pytest.mark.parametrize("size", ["full", "thumbnail"])
 def test_metadata_is_removed(round_trip, size):
     assert not round_trip(encode_camera_jpeg(), size).info.keys() & {"exif", "xmp", "comment"}

@@ -4,7 +4,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from rollcall.core.errors import ApiError
@@ -18,6 +18,15 @@ THUMBNAIL_EDGE_PIXELS = 480
 JPEG_QUALITY = 82
 # Pillow's JPEG decoder also opens the multi-picture (MPO) files that phones write.
 ACCEPTED_FORMATS = ("JPEG", "HEIF")
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -48,7 +57,7 @@ def _decode_image(upload: bytes) -> Image.Image:
             raise Image.DecompressionBombError
         image.thumbnail((FULL_EDGE_PIXELS, FULL_EDGE_PIXELS))
         image.load()
-        return ImageOps.exif_transpose(image)
+        return _rotate_upright(image)
     except Image.DecompressionBombError as error:
         message = f"The photo exceeds {MAX_PIXELS} pixels"
         raise ApiError(422, "photo_too_many_pixels", message) from error
@@ -58,6 +67,15 @@ def _decode_image(upload: bytes) -> Image.Image:
         raise ApiError(
             422, "photo_damaged", f"The photo is truncated or damaged: {error}"
         ) from error
+
+
+def _rotate_upright(image: Image.Image) -> Image.Image:
+    """`ImageOps.exif_transpose` also rewrites the other EXIF tags, and fails on a malformed one."""
+    # KeyError: upright or absent. IndexError: the tag has no value.
+    with suppress(KeyError, IndexError):
+        orientation = image.getexif()[ExifTags.Base.Orientation]
+        return image.transpose(TRANSPOSITIONS_BY_ORIENTATION[orientation])
+    return image
 
 
 def _convert_to_srgb(image: Image.Image) -> Image.Image:
