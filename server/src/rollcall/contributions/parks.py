@@ -5,10 +5,11 @@ from uuid import UUID
 
 from sqlalchemy import Select, bindparam, select
 
-from rollcall.core.database import db, fetch_row
+from rollcall.core.database import fetch_row
 from rollcall.core.errors import ApiError
 from rollcall.core.viewer import Viewer
 from rollcall.models.parks import Park, ParkStatus
+from rollcall.parks.locking import lock_park
 from rollcall.parks.service import PUBLIC_STATUSES, resolve_park
 
 
@@ -27,13 +28,6 @@ def fetch_park_row(
         row = fetch_row(statement, {"park_id": park.id, "viewer_id": viewer.id})
     assert row is not None
     return row
-
-
-def lock_park(park_id: UUID, viewer: Viewer) -> Park:
-    """Resolve the park and lock its row until the transaction ends, which excludes a merge."""
-    park = resolve_park(park_id, viewer)
-    db.refresh(park, with_for_update={"key_share": True})
-    return lock_park(park.merged_into_id, viewer) if park.merged_into_id else park
 
 
 def lock_public_park(park_id: UUID, viewer: Viewer) -> Park:

@@ -19,7 +19,7 @@ from rollcall.reviews.ratings import refresh_park_ratings
 
 
 def merge_parks(duplicate: Park, survivor: Park) -> None:
-    """The caller holds the row locks of both parks."""
+    """The caller holds the row locks of both parks and of the visitors of `duplicate`."""
     duplicate.status = ParkStatus.MERGED
     duplicate.merged_into_id = survivor.id
     db.execute(

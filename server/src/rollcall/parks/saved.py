@@ -13,6 +13,7 @@ from rollcall.core.pagination import CursorCodec, PageQuery
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.geo import City
 from rollcall.models.parks import Park, SavedPark
+from rollcall.parks.locking import lock_park
 from rollcall.parks.schemas import ParkPage
 from rollcall.parks.service import resolve_park
 from rollcall.parks.sql import build_constant
@@ -22,7 +23,7 @@ CURSOR = CursorCodec(tuple[str, UUID])
 
 
 def save_park(park_id: UUID, viewer: Viewer) -> None:
-    park = resolve_park(park_id, viewer)
+    park = lock_park(park_id, viewer, is_shared=True)
     db.execute(
         insert(SavedPark).values(user_id=viewer.id, park_id=park.id).on_conflict_do_nothing()
     )

@@ -10,7 +10,7 @@ from rollcall.core.viewer import Viewer
 from rollcall.models.parks import Park
 from rollcall.models.photos import IS_ON_PARK_PAGE, Photo
 from rollcall.models.sessions import RideSession
-from rollcall.parks.service import resolve_park
+from rollcall.parks.locking import lock_park
 from rollcall.photos.files import delete_photo_files_after_commit, write_photo_files
 from rollcall.photos.images import encode_photo
 from rollcall.photos.schemas import PhotoUpload
@@ -32,7 +32,7 @@ def add_photo(viewer: Viewer, upload: PhotoUpload) -> Photo:
         session = _get_session_with_free_slot(viewer, upload.session_id)
         park_id, is_published = session.park_id, _are_photos_published(session)
     elif upload.park_id:
-        park_id, is_published = resolve_park(upload.park_id, viewer).id, True
+        park_id, is_published = lock_park(upload.park_id, viewer, is_shared=True).id, True
     else:
         raise InvalidFieldError("parkId", "required without a sessionId")
 

@@ -13,7 +13,7 @@ from rollcall.models.accounts import User
 from rollcall.models.parks import Park
 from rollcall.models.photos import Photo
 from rollcall.models.sessions import DeletedSession, RideSession
-from rollcall.parks.service import resolve_park
+from rollcall.parks.locking import lock_park
 from rollcall.photos.service import delete_photos
 from rollcall.progress.service import lock_user, store_progress
 from rollcall.sessions import rules
@@ -97,7 +97,7 @@ def _find_session_to_sync(viewer: Viewer, session_id: UUID) -> RideSession | Non
 def _start_session(
     viewer: Viewer, locked_user: User, session_id: UUID, request: CheckInRequest
 ) -> RideSession:
-    park = resolve_park(request.park_id, viewer)
+    park = lock_park(request.park_id, viewer, is_shared=True)
     rules.require_recent_start(request.started_at)
     rules.require_open_park(park, request.started_at)
     # A queued check-in may name a park that was merged since; the app measured from its pin.
