@@ -51,6 +51,8 @@ def _reopen_park(park: Park, _request: ActionRequest) -> None:
     require_expected_state(park.status is ParkStatus.CLOSED)
     park.status = ParkStatus.APPROVED
     park.closed_at = None
+    # Without this mark, the next import of a record tagged as disused would close the park again.
+    park.edited_fields = sorted({*park.edited_fields, "status"})
 
 
 def _merge_park(park: Park, request: ActionRequest) -> None:

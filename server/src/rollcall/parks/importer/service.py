@@ -55,9 +55,7 @@ def import_parks(path: Path, report_progress: Callable[[str], object] = str) -> 
     report_progress(f"Checking {len(elements):,} records")
     records, closing_source_ids = _select_records(elements, report)
 
-    # An edit that was saved between reading and writing the parks would be overwritten.
-    db.execute(text("LOCK TABLE parks IN SHARE ROW EXCLUSIVE MODE"))
-    parks = {park.id: park for park in db.execute(SELECT_PARKS)}
+    parks = _lock_parks()
     park_ids_by_source_id = dict(db.execute(select(ParkSource.id, ParkSource.park_id)).all())
     matches = match_records(records, list(parks.values()), park_ids_by_source_id)
     groups = {uuid4(): group for group in matches.new_groups} | matches.records_by_park_id
@@ -81,6 +79,15 @@ def import_parks(path: Path, report_progress: Callable[[str], object] = str) -> 
     _insert_sources(groups, park_ids_by_source_id)
     db.execute(text("ANALYZE parks, park_words"))
     return report
+
+
+def _lock_parks() -> dict[UUID, ParkRow]:
+    """Read and lock every park, so that no edit is saved before the import writes its changes."""
+    # This mode excludes only another import. One that also excluded writes would deadlock with a
+    # transaction that holds a park's row lock and has yet to update the row.
+    db.execute(text("LOCK TABLE parks IN SHARE UPDATE EXCLUSIVE MODE"))
+    statement = SELECT_PARKS.order_by(Park.id).with_for_update(key_share=True)
+    return {park.id: park for park in db.execute(statement)}
 
 
 def _select_records(elements: list[Element], report: ImportReport) -> tuple[list[Record], set[str]]:
