@@ -100,7 +100,7 @@ def _add_moderation_records(user, target):
     db.add(
         ModerationAction(
             moderator_id=user.id,
-            type="dismiss",
+            type="reinstate",
             target_type="user",
             target_id=target.id,
             rider_id=target.id,

@@ -5,6 +5,7 @@ from sqlalchemy.sql.util import find_tables
 from rollcall.core.database import db
 from rollcall.export.account_data import RECORD_STATEMENTS
 from rollcall.models.friends import Friendship, FriendshipStatus
+from tests.contributions import flag_target, moderate_target
 from tests.deletion.rider_data import create_rider_data, list_user_columns
 from tests.factories import NOW, RideSessionFactory, UserFactory, add_block
 
@@ -66,6 +67,13 @@ def test_block_against_the_rider_is_not_revealed(client, rider):
     add_block(UserFactory(handle="blocker"), rider)
 
     assert "blocker" not in client.get(EXPORT_PATH).text
+
+
+def test_dismissed_flag_against_the_rider_is_not_revealed(client, rider, sign_in, moderator_client):
+    flag_target(sign_in(UserFactory()), "user", rider)
+    moderate_target(moderator_client, "dismiss", "user", rider)
+
+    assert client.get(EXPORT_PATH).json["records"]["moderationActions"] == []
 
 
 def test_declined_request_looks_like_a_waiting_one(client, rider):

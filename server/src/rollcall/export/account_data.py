@@ -19,7 +19,7 @@ from rollcall.models.edits import SuggestedEdit
 from rollcall.models.entitlements import EntitlementPeriod
 from rollcall.models.friends import Block, Friendship, FriendshipStatus
 from rollcall.models.leaderboards import LeaderboardEntry
-from rollcall.models.moderation import Flag, ModerationAction
+from rollcall.models.moderation import ActionType, Flag, ModerationAction
 from rollcall.models.parks import Park, SavedPark
 from rollcall.models.photos import Photo
 from rollcall.models.reviews import Review
@@ -63,7 +63,9 @@ SELECT_ACCOUNT = _select_owned_rows(User.id, "folded_handle").add_columns(User.i
 
 # Blocks and flags against the rider, and the moderator behind an action, are other people's data.
 RECORD_STATEMENTS: dict[str, Statement] = {
-    "sessions": _select_owned_rows(RideSession.user_id, "outcome").order_by(RideSession.started_at),
+    "sessions": _select_owned_rows(RideSession.user_id, "outcome", "folded_notes").order_by(
+        RideSession.started_at
+    ),
     "deletedSessions": _select_owned_rows(DeletedSession.user_id),
     "photos": _select_owned_rows(Photo.owner_id, "storage_key"),
     "badges": _select_owned_rows(UserBadge.user_id),
@@ -74,7 +76,10 @@ RECORD_STATEMENTS: dict[str, Statement] = {
     "submittedParks": _select_owned_rows(Park.submitted_by_id),
     "suggestedEdits": _select_owned_rows(SuggestedEdit.user_id),
     "flags": _select_owned_rows(Flag.reporter_id),
-    "moderationActions": _select_owned_rows(ModerationAction.rider_id, "moderator_id"),
+    # A dismissal changes nothing for the rider, and would only reveal that someone flagged them.
+    "moderationActions": _select_owned_rows(ModerationAction.rider_id, "moderator_id").where(
+        ModerationAction.type != ActionType.DISMISS
+    ),
     "friends": _sent_friendships.where(_is_accepted),
     # A decline is silent, so a declined request is listed like one that is waiting.
     "sentFriendRequests": _sent_friendships.where(~_is_accepted),
