@@ -1,19 +1,20 @@
 """The bundled GeoNames localities: cities, towns and the districts that belong to them.
 
-They are kept as the lines of their file and parsed on demand, which takes a fifth of the memory.
+They are kept as the bytes of their file and parsed on demand, to keep an API worker small.
 """
 
 import csv
 import lzma
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
-from functools import cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 
 import numpy as np
 
 from rollcall.geo.distance import KILOMETERS_PER_DEGREE, compute_distances_km
 from rollcall.geo.layers import DATA_DIRECTORY
+from rollcall.geo.states import MAX_CACHED_STATE_COUNT
 
 LOCALITIES_PATH = DATA_DIRECTORY / "localities.tsv.xz"
 MAX_LOCALITY_DISTANCE_KM = 40
@@ -72,16 +73,15 @@ class LocalityIndex:
         return Surroundings(*_parse_lines([nearest_line, city_line]))
 
 
-@cache
+@lru_cache(MAX_CACHED_STATE_COUNT)
 def get_locality_index(state_id: str) -> LocalityIndex:
-    return LocalityIndex(_read_lines_by_state_id().get(state_id, []))
+    return LocalityIndex(_read_lines(state_id))
 
 
 def iterate_cities(state_ids: Iterable[str] | None = None) -> Iterator[Locality]:
     """The localities of `state_ids` (default: all) that are not districts."""
-    lines_by_state_id = _read_lines_by_state_id()
-    for state_id in lines_by_state_id if state_ids is None else state_ids:
-        localities = _parse_lines(lines_by_state_id.get(state_id, []))
+    for state_id in _read_text_by_state_id() if state_ids is None else state_ids:
+        localities = _parse_lines(_read_lines(state_id))
         yield from (locality for locality in localities if locality.is_city)
 
 
@@ -94,12 +94,16 @@ def write_localities(localities: Iterable[Locality]) -> None:
 
 
 @cache
-def _read_lines_by_state_id() -> dict[str, list[str]]:
-    lines_by_state_id = defaultdict(list)
-    with lzma.open(LOCALITIES_PATH, "rt", encoding="utf-8") as file:
+def _read_text_by_state_id() -> dict[str, bytearray]:
+    text_by_state_id: dict[str, bytearray] = defaultdict(bytearray)
+    with lzma.open(LOCALITIES_PATH) as file:
         for line in file:
-            lines_by_state_id[line.split("\t", 3)[2]].append(line.rstrip("\n"))
-    return lines_by_state_id
+            text_by_state_id[line.split(b"\t", 3)[2].decode()] += line
+    return text_by_state_id
+
+
+def _read_lines(state_id: str) -> list[str]:
+    return _read_text_by_state_id().get(state_id, b"").decode().splitlines()
 
 
 def _parse_lines(lines: Iterable[str]) -> Iterator[Locality]:

@@ -7,6 +7,8 @@ from tzfpy import get_tz
 from rollcall.geo.localities import Locality, get_locality_index
 from rollcall.geo.states import StateShape, find_state
 
+CELL_DEGREES = 5
+
 
 @dataclass(frozen=True)
 class Address:
@@ -44,3 +46,8 @@ def reverse_geocode(lat: float, lng: float) -> Address | None:
         locality=surroundings.nearest if surroundings else None,
         time_zone=get_tz(lng, lat),
     )
+
+
+def get_map_cell(lat: float, lng: float) -> tuple[float, float]:
+    """A sort key for many lookups: in its order, successive points hit the same cached states."""
+    return lat // CELL_DEGREES, lng // CELL_DEGREES

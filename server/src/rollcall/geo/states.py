@@ -1,16 +1,18 @@
 """The bundled state polygons: point lookup and simplified outlines."""
 
-from dataclasses import dataclass
-from functools import cache
+from collections.abc import Iterator
+from dataclasses import dataclass, replace
+from functools import cache, lru_cache
 from threading import Lock
 
 import shapely
 from shapely.geometry.base import BaseGeometry
 
-from rollcall.geo.layers import read_layer
+from rollcall.geo.layers import read_packed_layer
 
 # The coastline is generalized, so beaches, piers and islets lie outside every polygon.
 MAX_OFFSHORE_DEGREES = 0.25
+MAX_CACHED_STATE_COUNT = 128
 
 # A prepared GEOS geometry builds its index on first use, which is not thread-safe.
 _prepared_geometry_lock = Lock()
@@ -34,35 +36,53 @@ def get_state_country(state_id: str) -> str:
     return state_id[:2]
 
 
+def _build_state_shape(index: int) -> StateShape:
+    layer = read_packed_layer("states")
+    [geometry] = layer.build_geometries(index, index + 1)
+    shapely.prepare(geometry)
+    return StateShape(
+        str(layer.attributes["id"][index]), str(layer.attributes["name"][index]), geometry
+    )
+
+
+_get_state_shape = lru_cache(MAX_CACHED_STATE_COUNT)(_build_state_shape)
+
+
 @cache
 def list_state_shapes() -> list[StateShape]:
-    layer = read_layer("states")
-    shapely.prepare(layer.geometries)
-    return [
-        StateShape(str(state_id), str(name), geometry)
-        for state_id, name, geometry in zip(
-            layer.attributes["id"], layer.attributes["name"], layer.geometries, strict=True
-        )
-    ]
+    """Keeps every polygon in memory, so it is for commands and not for requests."""
+    return [_build_state_shape(index) for index in range(len(_list_state_ids()))]
+
+
+def _list_state_ids() -> list[str]:
+    return list(map(str, read_packed_layer("states").attributes["id"]))
+
+
+def _find_candidates(point: shapely.Point, margin_degrees: float) -> Iterator[StateShape]:
+    indexes = read_packed_layer("states").bounds_tree.query(point, "dwithin", margin_degrees)
+    return map(_get_state_shape, sorted(indexes.tolist()))
 
 
 def find_state(lat: float, lng: float) -> StateShape | None:
     """Return the state that contains the point, else the nearest within MAX_OFFSHORE_DEGREES."""
-    states = list_state_shapes()
-    tree = read_layer("states").tree
     point = shapely.Point(lng, lat)
     with _prepared_geometry_lock:
-        for index in sorted(tree.query(point)):
-            if states[index].geometry.intersects(point):
-                return states[int(index)]
-    nearest = tree.query_nearest(point, max_distance=MAX_OFFSHORE_DEGREES)
-    return states[int(nearest.min())] if nearest.size else None
+        for state in _find_candidates(point, 0):
+            if state.geometry.intersects(point):
+                return state
+        nearby_states = [
+            state
+            for state in _find_candidates(point, MAX_OFFSHORE_DEGREES)
+            if state.geometry.dwithin(point, MAX_OFFSHORE_DEGREES)
+        ]
+        return min(nearby_states, key=lambda state: state.geometry.distance(point), default=None)
 
 
 def list_state_outlines(country: str, tolerance_degrees: float) -> list[StateShape]:
     """Return the states of `country`, simplified to `tolerance_degrees`; empty if unknown."""
-    return [
-        StateShape(state.id, state.name, state.geometry.simplify(tolerance_degrees))
-        for state in list_state_shapes()
-        if state.country == country
-    ]
+    states = (
+        _build_state_shape(index)
+        for index, state_id in enumerate(_list_state_ids())
+        if get_state_country(state_id) == country
+    )
+    return [replace(state, geometry=state.geometry.simplify(tolerance_degrees)) for state in states]
