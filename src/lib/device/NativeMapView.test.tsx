@@ -1,18 +1,29 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createRegion } from '@/lib/geo/region';
 import type { MapViewProps } from './mapView';
 import { NativeMapView } from './NativeMapView';
 
 const mockAnimateToRegion = jest.fn();
+const mockOnMount = jest.fn();
+let mockIsFocused = true;
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => mockIsFocused }));
 
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = require('react');
+  const { useEffect, useImperativeHandle } = require('react');
   const { View } = require('react-native');
   return {
     __esModule: true,
     default: function MapView({ ref, ...props }: { ref: unknown }) {
-      useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+      useImperativeHandle(ref, () => ({
+        animateToRegion: mockAnimateToRegion,
+        getMapBoundaries: async () => ({
+          northEast: { latitude: 36, longitude: -179 },
+          southWest: { latitude: 32, longitude: 177 },
+        }),
+      }));
+      useEffect(mockOnMount, []);
       return <View {...props} />;
     },
     Marker: View,
@@ -26,8 +37,58 @@ function createMap(props: Partial<MapViewProps> = {}) {
   return <NativeMapView label="Map" targetRegion={REGION} markers={[]} {...props} />;
 }
 
-test('moves to a new target region', () => {
+function createMarkers(...keys: string[]) {
+  return keys.map((key) => ({ key, label: `Pin ${key}`, lat: 34, lng: -118, content: null }));
+}
+
+const emitMapReady = () => act(async () => fireEvent(screen.getByLabelText('Map'), 'mapReady'));
+
+beforeEach(() => {
+  mockIsFocused = true;
+});
+
+test('a target region that arrives early is applied once the map is ready', async () => {
   render(createMap());
+  screen.rerender(createMap({ targetRegion: createRegion({ lat: 41, lng: 2 }, 0.5) }));
+  expect(mockAnimateToRegion).not.toHaveBeenCalled();
+
+  await emitMapReady();
+
+  expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
+});
+
+test('reports the first viewport on iOS, which sends no event for it', async () => {
+  const onRegionChange = jest.fn();
+  render(createMap({ onRegionChange }));
+
+  await emitMapReady();
+
+  expect(onRegionChange.mock.calls).toEqual(
+    Platform.select({ android: [], ios: [[{ lat: 34, lng: 179, latSpan: 4, lngSpan: 4 }]] }),
+  );
+});
+
+test('a new marker follows the mounted ones', () => {
+  render(createMap({ markers: createMarkers('a', 'b', 'c') }));
+
+  screen.rerender(createMap({ markers: createMarkers('d', 'c', 'a') }));
+
+  const labels = screen.getAllByLabelText(/^Pin/).map(({ props }) => props.accessibilityLabel);
+  expect(labels).toEqual(['Pin a', 'Pin c', 'Pin d']);
+});
+
+test('a marker change on a covered screen remounts the map on Android only', () => {
+  render(createMap({ markers: createMarkers('a') }));
+
+  mockIsFocused = false;
+  screen.rerender(createMap({ markers: createMarkers('b') }));
+
+  expect(mockOnMount).toHaveBeenCalledTimes(Platform.OS === 'android' ? 2 : 1);
+});
+
+test('moves to a new target region', async () => {
+  render(createMap());
+  await emitMapReady();
 
   screen.rerender(createMap({ targetRegion: createRegion({ lat: 41, lng: 2 }, 0.5) }));
 

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
+  type BoundingBox,
   type MapStyleElement,
   Marker,
   type Region as NativeRegion,
@@ -8,9 +9,10 @@ import MapView, {
 } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { type Colors, durations } from '@/constants';
-import type { Region } from '@/lib/geo/region';
+import { type Region, wrapLongitude } from '@/lib/geo/region';
 import { useTheme } from '@/lib/theme';
-import type { MapMarker, MapViewProps } from './mapView';
+import type { MapMarker, MapViewProps, OfflineTiles } from './mapView';
+import { useAppendOnlyOrder, useRemountKey } from './nativeMapChildren';
 
 const MARKER_DRAW_DURATION_MS = 500;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -24,6 +26,13 @@ function fromNativeRegion(region: NativeRegion): Region {
   // A viewport across the antimeridian can report east minus west, which is negative.
   const lngSpan = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
   return { lat: latitude, lng: longitude, latSpan: latitudeDelta, lngSpan };
+}
+
+function fromBoundingBox({ northEast, southWest }: BoundingBox): Region {
+  const latSpan = northEast.latitude - southWest.latitude;
+  const lngSpan = (northEast.longitude - southWest.longitude + 360) % 360 || 360;
+  const lng = wrapLongitude(southWest.longitude + lngSpan / 2);
+  return { lat: southWest.latitude + latSpan / 2, lng, latSpan, lngSpan };
 }
 
 /** Google Maps on Android takes this style; Apple Maps follows `userInterfaceStyle`. */
@@ -52,13 +61,29 @@ function NativeMarker({ marker }: { marker: MapMarker }) {
       accessibilityLabel={marker.label}
       coordinate={{ latitude: marker.lat, longitude: marker.lng }}
       anchor={CENTER_ANCHOR}
-      zIndex={marker.zIndex}
+      // React Native sorts native children by `zIndex`, which would undo `useAppendOnlyOrder`.
+      zIndex={Platform.OS === 'android' ? undefined : marker.zIndex}
       tracksViewChanges={isDrawing}
       stopPropagation
       onPress={marker.onPress}
     >
-      {marker.content}
+      {/* Android sizes the bitmap by the first native child, so this view must not be flattened. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
+  );
+}
+
+function renderTileOverlay({ directory, maxZoom }: OfflineTiles) {
+  return (
+    <UrlTile
+      // The native overlay reads `tileCachePath` only when it is created.
+      key={directory}
+      urlTemplate={`file://${directory}/{z}/{x}/{y}`}
+      tileCachePath={directory}
+      maximumNativeZ={maxZoom}
+      offlineMode
+      shouldReplaceMapContent
+    />
   );
 }
 
@@ -75,17 +100,43 @@ export function NativeMapView({
   const mapRef = useRef<MapView>(null);
   const mapStyle = useMemo(() => createMapStyle(colors), [colors]);
   const duration = useReducedMotion() ? 1 : durations.medium;
+  const [isReady, setIsReady] = useState(false);
+  const appliedTarget = useRef(targetRegion);
+  // A remounted map starts here.
+  const latestRegion = useRef(targetRegion);
+  const children = useAppendOnlyOrder([
+    ...(offlineTiles ? [renderTileOverlay(offlineTiles)] : []),
+    ...markers.map((marker) => <NativeMarker key={marker.key} marker={marker} />),
+  ]);
+  const remountKey = useRemountKey(children);
 
+  // Android ignores a move that is requested before the map is ready.
   useEffect(() => {
+    if (!isReady || appliedTarget.current === targetRegion) return;
+    appliedTarget.current = targetRegion;
+    latestRegion.current = targetRegion;
     mapRef.current?.animateToRegion(toNativeRegion(targetRegion), duration);
-  }, [targetRegion, duration]);
+  }, [isReady, targetRegion, duration]);
+
+  function reportRegion(region: Region) {
+    latestRegion.current = region;
+    onRegionChange?.(region);
+  }
+
+  async function handleReady() {
+    setIsReady(true);
+    // iOS reports no event for the first viewport, which is taller than `initialRegion`.
+    if (Platform.OS !== 'ios' || !onRegionChange || !mapRef.current) return;
+    onRegionChange(fromBoundingBox(await mapRef.current.getMapBoundaries()));
+  }
 
   return (
     <MapView
+      key={remountKey}
       ref={mapRef}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
-      initialRegion={toNativeRegion(targetRegion)}
+      initialRegion={toNativeRegion(latestRegion.current)}
       userInterfaceStyle={scheme}
       customMapStyle={mapStyle}
       mapType={offlineTiles && Platform.OS === 'android' ? 'none' : 'standard'}
@@ -96,27 +147,15 @@ export function NativeMapView({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
-      onRegionChangeComplete={(region) => onRegionChange?.(fromNativeRegion(region))}
+      onMapReady={handleReady}
+      onRegionChangeComplete={(region) => reportRegion(fromNativeRegion(region))}
       onPress={({ nativeEvent: { action, coordinate } }) => {
         if (action !== 'marker-press') {
           onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
         }
       }}
     >
-      {offlineTiles && (
-        <UrlTile
-          // The native overlay reads `tileCachePath` only when it is created.
-          key={offlineTiles.directory}
-          urlTemplate={`file://${offlineTiles.directory}/{z}/{x}/{y}`}
-          tileCachePath={offlineTiles.directory}
-          maximumNativeZ={offlineTiles.maxZoom}
-          offlineMode
-          shouldReplaceMapContent
-        />
-      )}
-      {markers.map((marker) => (
-        <NativeMarker key={marker.key} marker={marker} />
-      ))}
+      {children}
     </MapView>
   );
 }

@@ -75,7 +75,8 @@ function Explore({ filters, setFilters }: ExploreProps) {
   return (
     <View style={styles.screen}>
       {view === 'map' && (
-        <View aria-hidden={showsList} style={StyleSheet.absoluteFill}>
+        // If `aria-hidden` decided whether this view is flattened, a search would detach the map.
+        <View collapsable={false} aria-hidden={showsList} style={StyleSheet.absoluteFill}>
           <ExploreMap filters={filters} query={query} />
         </View>
       )}
