@@ -28,7 +28,11 @@ export function StatsView() {
   const proStats: Stat[] = isPro ? [{ label: t('stats.longest'), value: longestStreak }] : [];
 
   return (
-    <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    >
       <QueryContent query={stats} skeleton={skeletons.stats}>
         {({ currentStreak, totalSessions, parksVisited, reviewYears }) =>
           totalSessions === 0 ? (

@@ -33,6 +33,8 @@ export function HeroScreen({ park, controls, footer, children }: HeroScreenProps
     <View style={styles.screen}>
       {isFocused && !isPastCover && <StatusBar style="light" />}
       <ScrollView
+        // Taps in a sheet pass through this view, which by default spends one on closing the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scroll}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={({ nativeEvent }) =>

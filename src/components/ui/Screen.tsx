@@ -7,6 +7,7 @@ import { ActionBar } from './ActionBar';
 import { ScreenBanner } from './ScreenBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 export interface ScreenProps extends ScreenHeaderProps {
   /** Fixed under the header, inside the screen margins: a segmented control, search, chips. */
@@ -31,6 +32,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollProps = useScrollToFocusedInput();
   // The tab bar and the action bar each cover the bottom inset.
   const bottomInset = headerProps.header === 'large' || footer ? 0 : insets.bottom;
   return (
@@ -42,6 +44,7 @@ export function Screen({
       </View>
       {scroll ? (
         <ScrollView
+          {...scrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   PanResponder,
@@ -17,6 +18,7 @@ import { createThemedStyles } from '@/lib/theme';
 import { FillContext } from './FillContext';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -99,6 +101,13 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { panHandlers, motionStyle } = usePanelMotion(onClose);
+  const scrollProps = useScrollToFocusedInput();
+
+  // `KeyboardAvoidingView` ignores a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
       <Pressable
@@ -130,6 +139,7 @@ function SheetPanel({
             children
           ) : (
             <ScrollView
+              {...scrollProps}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
