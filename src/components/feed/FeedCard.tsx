@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { RiderRow } from '@/components/friends/RiderRow';
 import { Card } from '@/components/ui';
 import { spacing } from '@/constants';
+import { useClockValue } from '@/hooks/useClockValue';
 import { useFormat } from '@/hooks/useFormat';
 import type { FeedItem } from '@/lib/api/feed';
 import { BadgeActivity } from './BadgeActivity';
@@ -22,6 +23,7 @@ export const FeedCard = memo(({ item, isOwn, onShowCheerers }: FeedCardProps) =>
   const { t } = useTranslation('friends');
   const { formatDuration, formatRelativeTime } = useFormat();
   const { actor, park, session, badge, review } = item;
+  const age = useClockValue(() => formatRelativeTime(item.createdAt));
   const action = session?.durationSeconds
     ? t('feed.rodeFor', { duration: formatDuration(session.durationSeconds) })
     : t(`feed.${item.type}`);
@@ -31,12 +33,14 @@ export const FeedCard = memo(({ item, isOwn, onShowCheerers }: FeedCardProps) =>
       <RiderRow
         rider={actor}
         name={isOwn ? t('feed.you') : undefined}
-        subtitle={`${action} · ${formatRelativeTime(item.createdAt)}`}
+        subtitle={`${action} · ${age}`}
       >
         {/* The key keeps a pending cheer from following a recycled row. */}
         {!isOwn && <CheerButton key={item.id} item={item} />}
       </RiderRow>
-      {session && park && <SessionActivity session={session} park={park} handle={actor.handle} isOwn={isOwn} />}
+      {session && park && (
+        <SessionActivity session={session} park={park} handle={actor.handle} isOwn={isOwn} />
+      )}
       {review && park && <ReviewActivity review={review} park={park} />}
       {badge && <BadgeActivity badge={badge} />}
       {isOwn && <CheerSummary item={item} onPress={() => onShowCheerers(item.id)} />}

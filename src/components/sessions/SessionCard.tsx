@@ -11,6 +11,7 @@ import { PhotoImage } from '@/components/photos/PhotoImage';
 import { Card, Icon, Row, Stack, Tag, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useSessionPhotos } from '@/hooks/photos/useSessionPhotos';
+import { useClockValue } from '@/hooks/useClockValue';
 import { useFormat } from '@/hooks/useFormat';
 import { translateErrorCode } from '@/lib/i18n/errorMessage';
 import type { LoggedSession } from '@/lib/sessions/logRows';
@@ -21,7 +22,7 @@ const SHOWN_TRICK_COUNT = 2;
 function useDayLabel(localDate: string): string {
   const { t } = useTranslation('sessions');
   const { formatLocalDate } = useFormat();
-  const today = getToday();
+  const today = useClockValue(getToday);
   if (localDate === today) return t('log.today');
   if (localDate === addDays(today, -1)) return t('log.yesterday');
   return formatLocalDate(localDate, localDate.startsWith(today.slice(0, 4)) ? 'weekday' : 'medium');

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
+import { useClockValue } from '@/hooks/useClockValue';
 import { sessionsApi } from '@/lib/api/sessions';
 import { getLocalDate, getToday } from '@/lib/sessions/time';
 import { queuedSessionsAtom } from '@/lib/stores/outbox';
@@ -23,7 +24,7 @@ export function useStreakCalendar(): StreakCalendar {
     .map(({ startedAt, park }) => getLocalDate(startedAt, park.timeZone));
   return {
     // A cached response's `today` may be days old.
-    today: getToday(),
+    today: useClockValue(getToday),
     riddenDates: data?.riddenDates ?? [],
     frozenDates: data?.frozenDates ?? [],
     queuedDates,

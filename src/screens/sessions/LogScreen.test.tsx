@@ -41,6 +41,17 @@ test('a new rider is invited to find a park, also with no signal', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Tabs', { screen: 'Explore' });
 });
 
+test("today's session reads as yesterday's on a return to the app the next day", async () => {
+  jest.setSystemTime(Date.parse('2027-04-03T23:00:00Z'));
+  await renderSessionScreen(LogScreen, history);
+  await screen.findByText(/^Today · /);
+
+  jest.setSystemTime(Date.parse('2027-04-04T17:00:00Z'));
+  await act(async () => emitResume());
+
+  expect(await screen.findByText(/^Yesterday · /)).toBeOnTheScreen();
+});
+
 test('sessions are grouped by month with the totals', async () => {
   await renderSessionScreen(LogScreen, history);
 
