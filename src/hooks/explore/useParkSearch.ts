@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 /** The state of Explore's search box. A search lasts from focus until submission or `endSearch`. */
@@ -13,6 +14,18 @@ export function useParkSearch() {
     setText('');
     setIsSearching(false);
   }, []);
+
+  // Explore is the first screen, so Android's back gesture would otherwise close the app.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearching || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        endSearch();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSearching, endSearch]),
+  );
 
   return {
     /** The text to search for. Clearing the box takes effect without the delay. */
