@@ -21,7 +21,14 @@ test('a reminder is a timestamp trigger that opens the app', async () => {
   await nativeReminders.schedule({ ...notification, timestampMs: 1_800_000_000_000 });
 
   expect(notifee.createTriggerNotification).toHaveBeenCalledWith(
-    { ...notification, android: { channelId: 'reminders', pressAction: { id: 'default' } } },
+    {
+      ...notification,
+      android: {
+        channelId: 'reminders',
+        smallIcon: 'ic_launcher_monochrome',
+        pressAction: { id: 'default' },
+      },
+    },
     { type: TriggerType.TIMESTAMP, timestamp: 1_800_000_000_000 },
   );
 });

@@ -2,6 +2,9 @@ import notifee, { AuthorizationStatus, TriggerType } from '@notifee/react-native
 import { i18n } from '@/lib/i18n';
 import type { Reminders } from './reminders';
 
+/** Generated from `monochromeImage` in app.config.ts. The status bar draws only an icon's alpha. */
+const SMALL_ICON = 'ic_launcher_monochrome';
+
 export const nativeReminders: Reminders = {
   async requestPermission() {
     const { authorizationStatus } = await notifee.requestPermission();
@@ -14,7 +17,10 @@ export const nativeReminders: Reminders = {
     });
     // Without `alarmManager`, Android uses WorkManager, which needs no exact-alarm permission.
     await notifee.createTriggerNotification(
-      { ...notification, android: { channelId, pressAction: { id: 'default' } } },
+      {
+        ...notification,
+        android: { channelId, smallIcon: SMALL_ICON, pressAction: { id: 'default' } },
+      },
       { type: TriggerType.TIMESTAMP, timestamp: timestampMs },
     );
   },

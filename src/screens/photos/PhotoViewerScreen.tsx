@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -18,6 +19,7 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
   const { t } = useTranslation(['sessions', 'common']);
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const showToast = useToast();
   const queuedPhotos = useOutboxPhotos();
   const deletion = useDeletePhoto();
@@ -33,7 +35,7 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
 
   return (
     <View style={styles.screen}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <FlatList
         horizontal
         pagingEnabled
