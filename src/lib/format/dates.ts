@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { i18n } from '@/lib/i18n';
+import { resolveTimeZone } from './timeZone';
 
 const DATE_STYLES = {
   /** Apr 3 */
@@ -39,7 +40,8 @@ export function formatInstant(
 ): string {
   const key = `${style}/${locale}/${timeZone}`;
   const format =
-    dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone });
+    dateFormats.get(key) ??
+    new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: resolveTimeZone(timeZone) });
   dateFormats.set(key, format);
   return format.format(moment(instant).toDate());
 }

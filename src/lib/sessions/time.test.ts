@@ -8,6 +8,10 @@ test.each([
   expect(getLocalDate(instant, timeZone)).toBe(expected);
 });
 
+test("a zone that the phone lacks gives the date in the phone's own zone", () => {
+  expect(getLocalDate('2027-04-04T05:00:00Z', 'Europe/Unknown')).toBe('2027-04-03');
+});
+
 test('a week runs from Monday to Sunday across a new year', () => {
   const dates = getWeekDates('2027-01-03');
 

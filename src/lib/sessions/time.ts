@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { resolveTimeZone } from '@/lib/format/timeZone';
 import { MAX_SESSION_DURATION_MS } from './limits';
 
 export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
@@ -26,7 +27,9 @@ export function getEndTime({ startedAt }: Span): string {
 /** The calendar date of `instant` in `timeZone`, such as `2027-04-03`. */
 export function getLocalDate(instant: string, timeZone: string): string {
   // Hermes has Intl time zones, whereas moment would need the data of moment-timezone.
-  const text = new Date(instant).toLocaleDateString('en-US', { timeZone });
+  const text = new Date(instant).toLocaleDateString('en-US', {
+    timeZone: resolveTimeZone(timeZone),
+  });
   return moment.utc(text, 'M/D/YYYY').format(LOCAL_DATE_FORMAT);
 }
 
