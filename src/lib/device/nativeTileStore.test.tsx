@@ -13,6 +13,7 @@ import { nativeTileStore } from './nativeTileStore';
 // The space is percent-encoded in a URI, and must not be in the map's path.
 const mockDocumentPath = mkdtempSync(join(tmpdir(), 'rollcall documents '));
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
   return {
