@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 import { EmptyState } from '@/components/ui';
 import { i18n } from '@/lib/i18n';
@@ -8,6 +9,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch() {
+    // After an error during startup, the splash screen would cover the message.
+    SplashScreen.hide();
   }
 
   render() {
