@@ -30,12 +30,13 @@ test.each([
   expect(await nativeLocation.getPermission()).toBe(expected);
 });
 
-test('the current position is a fresh fix of high accuracy', async () => {
+test('the current position is a fresh fix of high accuracy, with no system dialog', async () => {
   jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue(fix);
 
   expect(await nativeLocation.getCurrentPosition()).toEqual(expectedPosition);
   expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
     accuracy: Location.Accuracy.High,
+    mayShowUserSettingsDialog: false,
   });
 });
 

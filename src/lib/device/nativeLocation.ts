@@ -19,6 +19,11 @@ async function getPermission(): Promise<LocationPermission> {
   return parsePermission(await Location.getForegroundPermissionsAsync());
 }
 
+/** Android's dialog asks for network location, and declining it fails even with a working GPS. */
+function requestFix(accuracy: Location.Accuracy): Promise<Location.LocationObject> {
+  return Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog: false });
+}
+
 /** expo-location has no timeout of its own, and waits indefinitely indoors. */
 async function readPosition(getFix: () => Promise<Location.LocationObject>): Promise<Position> {
   if ((await getPermission()) !== 'granted') throw new LocationError('denied');
@@ -41,15 +46,11 @@ export const nativeLocation: LocationProvider = {
   getPermission,
   requestPermission: async () =>
     parsePermission(await Location.requestForegroundPermissionsAsync()),
-  getCurrentPosition: () =>
-    readPosition(() => Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+  getCurrentPosition: () => readPosition(() => requestFix(Location.Accuracy.High)),
   getRecentPosition: () =>
     readPosition(
       async () =>
         (await Location.getLastKnownPositionAsync({ maxAge: RECENT_POSITION_MAX_AGE_MS })) ??
-        Location.getCurrentPositionAsync({
-          accuracy: Location.Accuracy.Balanced,
-          mayShowUserSettingsDialog: false,
-        }),
+        requestFix(Location.Accuracy.Balanced),
     ),
 };
