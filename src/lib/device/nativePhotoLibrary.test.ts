@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { nativePhotoLibrary } from './nativePhotoLibrary';
@@ -35,6 +36,19 @@ test('a small PNG is still saved as JPEG', async () => {
 
   expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
   expect(uri).toBe('file:///cache/result.jpg');
+});
+
+test.each([
+  ['cache', false],
+  ['document', true],
+] as const)('an original in the %s directory is kept: %s', async (directory, expected) => {
+  mockImage(400, 200);
+  const original = new File(Paths[directory], 'original.heic');
+  original.write('heic');
+
+  await nativePhotoLibrary.convertPhoto(original.uri);
+
+  expect(original.exists).toBe(expected);
 });
 
 test('a cancelled picker gives no photos', async () => {

@@ -1,8 +1,16 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { MAX_PHOTO_EDGE_PIXELS, type PhotoLibrary } from './photoLibrary';
 
 const JPEG_QUALITY = 0.85;
+
+/** The camera and the picker leave a full-size copy, which may hold the position in its EXIF. */
+function deleteCachedOriginal(uri: string): void {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
 
 async function convertPhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
@@ -18,6 +26,7 @@ async function convertPhoto(uri: string): Promise<string> {
   const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   // A decoded 48-megapixel image holds about 190 MB until it is released.
   for (const nativeObject of [original, resized, context]) nativeObject.release();
+  deleteCachedOriginal(uri);
   return result.uri;
 }
 

@@ -8,10 +8,14 @@ async function savePhotoFromCache(id: string): Promise<File> {
   return cacheFile;
 }
 
-test('a saved photo outlasts its cache file', async () => {
-  const cacheFile = await savePhotoFromCache('kept');
+test('a saved photo leaves no copy in the cache', async () => {
+  const cacheFile = await savePhotoFromCache('moved');
 
-  cacheFile.delete();
+  expect(cacheFile.exists).toBe(false);
+});
+
+test('a saved photo is uploaded from the document directory', async () => {
+  await savePhotoFromCache('kept');
 
   const uri = await nativePhotoStore.getPhotoUri('kept');
   expect(uri.startsWith(Paths.document.uri)).toBe(true);

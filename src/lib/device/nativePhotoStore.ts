@@ -7,7 +7,7 @@ const getFile = (id: string) => new File(getDirectory(), `${id}.jpg`);
 export const nativePhotoStore: PhotoStore = {
   async savePhoto(id, temporaryUri) {
     getDirectory().create({ idempotent: true });
-    await new File(temporaryUri).copy(getFile(id), { overwrite: true });
+    await new File(temporaryUri).move(getFile(id), { overwrite: true });
   },
   getPhotoUri: async (id) => getFile(id).uri,
   async createFormPart(id) {

@@ -1,5 +1,6 @@
 /** Holds the files of queued photos, by photo id, where the system does not purge them. */
 export interface PhotoStore {
+  /** Takes over the file at `temporaryUri`. */
   savePhoto(id: string, temporaryUri: string): Promise<void>;
   /** The URI may change between launches, so it is never stored. */
   getPhotoUri(id: string): Promise<string>;
