@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants';
 import { useTheme } from '@/lib/theme';
 import { useFillStyle } from './FillContext';
@@ -21,6 +22,11 @@ export function Banner({ message, tone = 'info', icon, actionLabel, onAction }: 
     warning: { backgroundColor: colors.warningSurface },
     danger: { backgroundColor: colors.dangerSurface },
   };
+  // On a phone, the alert role alone is not spoken.
+  useEffect(() => {
+    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
+
   const isInfo = tone === 'info';
   const color = isInfo ? 'text' : tone;
   return (

@@ -1,5 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { ActionSheet } from './ActionSheet';
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { MultiChoiceChips } from './ChoiceChips';
 import { SwitchRow } from './SwitchRow';
@@ -13,6 +15,12 @@ test('a loading button ignores presses', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(onAction).not.toHaveBeenCalled();
+});
+
+test('an error banner is announced to screen readers', () => {
+  render(<Banner tone="danger" message="Could not save" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Could not save');
 });
 
 test('a text field counts an emoji as one character', () => {
