@@ -28,19 +28,17 @@ commands = AppGroup()
 def prepare_services() -> None:
     """Check PostgreSQL and Redis, then create, migrate and seed the database as needed."""
     check_redis()
-    prepare_database()
+    prepare_database(os.environ.get("PARK_IMPORT_FILE"))
     # The issuer holds this computer's address, which `--lan` changes.
     db.execute(update(User).values(issuer=get_settings().oidc_issuer))
     db.commit()
-    if park_file := os.environ.get("PARK_IMPORT_FILE"):
-        run_park_import(park_file)
 
 
 @commands.command("reset")
 def reset_database() -> None:
     """Replace the database with a freshly seeded one."""
     restore_empty_database()
-    seed_database()
+    prepare_database(os.environ.get("PARK_IMPORT_FILE"))
 
 
 @commands.command("token")
@@ -80,9 +78,11 @@ def migrate_database() -> None:
     install_schema()
 
 
-def prepare_database() -> None:
+def prepare_database(park_file: str | None = None) -> None:
     require_disposable_database(get_settings().database_url)
     migrate_database()
+    if park_file:
+        run_park_import(park_file)
     if not db.scalar(select(exists().where(User.subject == "free"))):
         click.echo("Seeding the database...", err=True)
         seed_database()

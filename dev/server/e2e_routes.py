@@ -7,6 +7,7 @@ from flask import Response, current_app, request
 from pydantic import JsonValue
 
 from dev.server import records
+from dev.server.sample_parks import get_home_park
 from rollcall.accounts.tokens import create_token
 from rollcall.core.clock import get_now
 from rollcall.core.database import db
@@ -102,7 +103,7 @@ def create_sessions(body: SessionsRequest) -> SessionIds:
     sessions = [
         records.add_session(
             user,
-            db.get_one(Park, fields.park_id) if fields.park_id else records.get_home_park(),
+            db.get_one(Park, fields.park_id) if fields.park_id else get_home_park(),
             get_now() - timedelta(days=fields.days_ago) - SESSION_START_OFFSET,
             **fields.model_dump(exclude={"days_ago", "park_id"}),
         )

@@ -18,12 +18,7 @@ from rollcall.models.parks import Park
 from rollcall.models.sessions import RideSession
 
 # The park next to the preview's first position.
-HOME_PARK_NAME = "Venice Beach Skatepark"
 PRO_PERIOD_RADIUS = timedelta(days=240)
-
-
-def get_home_park() -> Park:
-    return db.scalars(select(Park).where(Park.name == HOME_PARK_NAME)).one()
 
 
 def find_rider(handle_or_subject: str) -> User | None:

@@ -4,8 +4,6 @@ from datetime import datetime, timedelta
 from random import Random
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
-
 from dev.server.records import get_or_create_rider
 from dev.server.seeds.drawings import draw_photo
 from rollcall.core.clock import get_now
@@ -17,10 +15,6 @@ from rollcall.models.reviews import Review
 from rollcall.photos.files import write_photo_files
 from rollcall.photos.images import encode_photo
 from rollcall.photos.service import refresh_park_photos
-
-
-def get_park(name: str) -> Park:
-    return db.scalars(select(Park).where(Park.name == name)).one()
 
 
 def add_review(park_id: UUID, user_id: UUID, stars: int, text: str, created_at: datetime) -> Review:

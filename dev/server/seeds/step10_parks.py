@@ -1,28 +1,25 @@
-"""Sample parks. Names and approximate positions are real; the other values are illustrative."""
+"""The sample parks, unless a directory was imported first."""
 
-import csv
-from pathlib import Path
-from uuid import NAMESPACE_URL, uuid5
+from sqlalchemy import exists, select
 
+from dev.server.sample_parks import get_sample_park_id, read_sample_rows
 from rollcall.core.database import db
 from rollcall.geo.service import require_address
 from rollcall.models.parks import Park, ParkStatus
 
-SAMPLE_FILE = Path(__file__).parents[1] / "sample_parks.tsv"
 BOOLEANS = {"yes": True, "no": False, "": None}
 
 
 def seed() -> None:
-    with SAMPLE_FILE.open(encoding="utf-8", newline="") as file:
-        db.add_all(build_park(row) for row in csv.DictReader(file, dialect="excel-tab", restval=""))
-    db.flush()
+    if not db.scalar(select(exists(select(Park)))):
+        db.add_all(build_park(row) for row in read_sample_rows().values())
 
 
 def build_park(row: dict[str, str]) -> Park:
     lat, lng = float(row["lat"]), float(row["lng"])
     address = require_address(lat, lng)
     return Park(
-        id=uuid5(NAMESPACE_URL, f"rollcall:sample-park:{row['name']}"),
+        id=get_sample_park_id(row["name"]),
         name=row["name"],
         lat=lat,
         lng=lng,

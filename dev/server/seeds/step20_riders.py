@@ -6,7 +6,8 @@ from random import Random
 
 from sqlalchemy import select
 
-from dev.server.records import get_home_park, get_or_create_rider
+from dev.server.records import get_or_create_rider
+from dev.server.sample_parks import get_home_park
 from dev.server.seeds.histories import add_history, pick_park, pick_riding_days
 from rollcall.core.clock import get_now
 from rollcall.core.database import db

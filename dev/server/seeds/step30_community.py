@@ -5,8 +5,9 @@ from random import Random
 
 from sqlalchemy import func, select
 
-from dev.server.records import HOME_PARK_NAME, get_or_create_rider
-from dev.server.seeds.contributions import add_condition, add_photos, add_review, get_park
+from dev.server.records import get_or_create_rider
+from dev.server.sample_parks import HOME_PARK_NAME, get_park
+from dev.server.seeds.contributions import add_condition, add_photos, add_review
 from rollcall.core.clock import get_now
 from rollcall.core.database import db
 from rollcall.models.accounts import User

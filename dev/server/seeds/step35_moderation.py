@@ -6,7 +6,8 @@ from typing import Any
 from uuid import UUID
 
 from dev.server.records import get_or_create_rider
-from dev.server.seeds.contributions import add_condition, add_photos, add_review, get_park
+from dev.server.sample_parks import get_park
+from dev.server.seeds.contributions import add_condition, add_photos, add_review
 from rollcall.core.clock import get_now
 from rollcall.core.database import db
 from rollcall.geo.service import require_address
@@ -57,7 +58,7 @@ def add_edits() -> None:
     )
     garvanza = get_park("Garvanza Skatepark")
     changes = {"lat": garvanza.lat + 0.0008, "lng": garvanza.lng - 0.0006}
-    add_edit(garvanza.name, "free", 5, changes | {"features": ["bowl", "rails"]})
+    add_edit("Garvanza Skatepark", "free", 5, changes | {"features": ["bowl", "rails"]})
     add_edit("Cherry Park", "free", 200, {"indoor": False}, status=EditStatus.APPROVED)
 
 

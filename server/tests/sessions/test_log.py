@@ -81,9 +81,11 @@ def test_no_route_returns_an_older_session_by_id(client, park, add_session, send
     assert send_request(client, park, add_session(45)).json["code"] == "pro_required"
 
 
-@pytest.mark.parametrize("query", ["CAFE", "lodz", "100%", "heelflip"])
+@pytest.mark.parametrize(
+    "query", ["CAFE", "lodz", "100%", "heelflip", "queens", "queen’s", "ledge lodz"]
+)
 def test_search_matches_notes_park_names_and_tricks(client, add_session, query):
-    park = ParkFactory(name="Łódź Plaza")
+    park = ParkFactory(name="Queen's Plaza Łódź")
     expected_id = add_session(1, notes="Café ledge, 100%", trick_tags=["heelflip"], park=park)
     add_session(2, notes="1000 tries")
 

@@ -71,15 +71,21 @@ SELECT_OLDER_SESSION_COUNT = select(
 ).where(User.id == VIEWER_ID)
 
 
-def _build_contains_query(folded_text: Any) -> ColumnElement[bool]:
-    return func.strpos(folded_text, func.fold_text(bindparam("query", type_=Text))) > 0
+def _build_matches_query() -> ColumnElement[bool]:
+    """Every word of the query occurs in the notes, the tricks or the park's name."""
+    names = func.concat_ws(" ", Park.name, func.array_to_string(RideSession.trick_tags, " "))
+    text = func.concat_ws(" ", RideSession.folded_notes, func.fold_text(names))
+    # `list_search_words` drops apostrophes, so the text must too.
+    text_without_apostrophes = func.replace(text, "'", "")
+    words = select(func.list_search_words(bindparam("query", type_=Text))).scalar_subquery()
+    word = func.unnest(words).column_valued("word")
+    is_missing = func.strpos(text_without_apostrophes, word) == 0
+    return ~select(word).where(is_missing).correlate(RideSession, Park).exists()
 
 
 # Keyed by the LogQuery field that supplies the parameter.
 FILTERS: dict[str, ColumnElement[bool]] = {
-    "query": _build_contains_query(RideSession.folded_notes)
-    | _build_contains_query(func.fold_text(Park.name))
-    | _build_contains_query(func.fold_text(func.array_to_string(RideSession.trick_tags, " "))),
+    "query": _build_matches_query(),
     "park_id": RideSession.park_id == bindparam("park_id"),
     "trick": bindparam("trick") == any_(RideSession.trick_tags),
     "date": RideSession.local_date == bindparam("date"),

@@ -12,6 +12,7 @@ from sqlalchemy import insert, select, text, update
 from rollcall.core.clock import get_now
 from rollcall.core.database import db
 from rollcall.geo.loading import load_places
+from rollcall.geo.reverse import get_map_cell
 from rollcall.models.parks import Park, ParkSource, ParkStatus
 from rollcall.parks.importer.matching import ParkRow, match_records
 from rollcall.parks.importer.overpass import Element, read_elements
@@ -62,7 +63,8 @@ def import_parks(path: Path, report_progress: Callable[[str], object] = str) -> 
     report.merged = len(records) - len(groups)
 
     report_progress(f"Locating {len(groups):,} parks")
-    values_by_park_id = {park_id: combine_records(group) for park_id, group in groups.items()}
+    ordered_ids = sorted(groups, key=lambda id: get_map_cell(groups[id][0].lat, groups[id][0].lng))
+    values_by_park_id = {park_id: combine_records(groups[park_id]) for park_id in ordered_ids}
     load_places({values.known["country"] for values in values_by_park_id.values()})
 
     new_rows, changed_rows = [], []
@@ -94,7 +96,7 @@ def _select_records(elements: list[Element], report: ImportReport) -> tuple[list
     """Return the usable records, and the ids of those that say that their park is gone."""
     records: dict[str, Record] = {}
     closing_source_ids = set()
-    for element in elements:
+    for element in sorted(elements, key=lambda element: get_map_cell(*element.position or (0, 0))):
         result = SkipReason.REPEATED if element.source_id in records else read_record(element)
         if isinstance(result, Record):
             records[result.source_id] = result
