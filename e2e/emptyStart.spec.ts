@@ -3,7 +3,12 @@ import { expect, test } from './support/fixtures';
 const EMPTY_STATES = [
   { path: '/log', title: 'Your first session awaits', action: 'Find a park', target: '/explore' },
   { path: '/badges', title: 'No badges yet', action: 'Find a park', target: '/explore' },
-  { path: '/friends', title: 'Better with a crew', action: 'Find friends', target: '/find-friends' },
+  {
+    path: '/friends',
+    title: 'Better with a crew',
+    action: 'Find friends',
+    target: '/find-friends',
+  },
 ];
 
 for (const { path, title, action, target } of EMPTY_STATES) {

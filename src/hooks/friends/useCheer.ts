@@ -1,4 +1,9 @@
-import { type InfiniteData, type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type QueryClient,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useToast } from '@/components/ui';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import { type CheerState, type FeedItem, type FeedPage, feedApi } from '@/lib/api/feed';
@@ -9,7 +14,8 @@ import { friendQueryKeys } from './friendQueryKeys';
 /** The other items keep their identity, so their rows do not render again. */
 function storeCheerState(queryClient: QueryClient, activityId: string, cheerState: CheerState) {
   const queryKey = friendQueryKeys.feed;
-  const updateItem = (item: FeedItem) => (item.id === activityId ? { ...item, ...cheerState } : item);
+  const updateItem = (item: FeedItem) =>
+    item.id === activityId ? { ...item, ...cheerState } : item;
   queryClient.setQueryData<InfiniteData<FeedPage>>(
     queryKey,
     (feed) =>

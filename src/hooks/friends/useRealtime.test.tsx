@@ -45,7 +45,11 @@ test('activity:new adds the item to the feed', async () => {
 
 test('cheer:new shows on the own item', async () => {
   const { items, listeners } = await renderLiveFeed();
-  items[0] = createFeedItem('remy', { actor: createUser(), cheerCount: 1, cheererHandles: ['mika'] });
+  items[0] = createFeedItem('remy', {
+    actor: createUser(),
+    cheerCount: 1,
+    cheererHandles: ['mika'],
+  });
 
   const cheer = { activityId: 'activity-remy', cheerCount: 1, handle: 'mika' };
   act(() => listeners.events['cheer:new'](cheer));

@@ -41,5 +41,7 @@ test('sharing sends the link to the own profile', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Share my profile' }));
 
-  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('rollcall://riders/remy') });
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringContaining('rollcall://riders/remy'),
+  });
 });

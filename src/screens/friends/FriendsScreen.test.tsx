@@ -25,7 +25,10 @@ test('the Requests segment counts the waiting requests', async () => {
 });
 
 test('a friend opens their profile', async () => {
-  const { onNavigate } = await renderView(/Friends/, createRider('juno', { relationship: 'friend' }));
+  const { onNavigate } = await renderView(
+    /Friends/,
+    createRider('juno', { relationship: 'friend' }),
+  );
 
   fireEvent.press(await screen.findByText('juno'));
 
