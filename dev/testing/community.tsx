@@ -25,10 +25,6 @@ export async function renderWithPark(Screen: ComponentType<any>, options: Commun
   return { ...(await renderScreen(Screen, { ...options, api, params })), park, records };
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function chooseOptions(...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) fireEvent.press(await screen.findByRole('radio', { name }));
 }

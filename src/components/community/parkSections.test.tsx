@@ -6,7 +6,8 @@ import {
   getTimeAgo,
 } from '@dev/memory-api/community';
 import { createPark } from '@dev/memory-api/parks';
-import { chooseOptions, listWrites, pressButton, renderWithPark } from '@dev/testing/community';
+import { chooseOptions, listWrites, renderWithPark } from '@dev/testing/community';
+import { pressButton } from '@dev/testing/pressButton';
 import { screen, waitFor } from '@testing-library/react-native';
 import { ConditionSummary } from './ConditionSummary';
 import { ParkConditionsSection } from './ParkConditionsSection';

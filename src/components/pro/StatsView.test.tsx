@@ -1,6 +1,7 @@
 import { createMemoryApi } from '@dev/memory-api/core';
 import { mountStats } from '@dev/memory-api/pro';
 import { createSession, mountSessions } from '@dev/memory-api/sessions';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useAtomValue } from 'jotai';
@@ -43,10 +44,6 @@ function renderStats({ isPro = true, totalSessions = 147 } = {}) {
   });
   mountSessions(api, { sessions: [createSession({ id: 'session-1', localDate: '2026-04-03' })] });
   return renderScreen(StatsWithExploreFilters, { api, me: { isPro, longestStreak: 23 } });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function tapPicture(label: RegExp, locationX: number, locationY: number) {

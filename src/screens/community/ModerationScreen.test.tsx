@@ -2,7 +2,8 @@ import { createEdit, createSubmission, getTimeAgo, OTHER_RIDER } from '@dev/memo
 import { MemoryApiError } from '@dev/memory-api/core';
 import { createFlaggedReview, mountModeration } from '@dev/memory-api/moderation';
 import { createPark, mountParks } from '@dev/memory-api/parks';
-import { listWrites, pressButton, renderWithPark } from '@dev/testing/community';
+import { listWrites, renderWithPark } from '@dev/testing/community';
+import { pressButton } from '@dev/testing/pressButton';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { ModerateParkScreen } from './ModerateParkScreen';
 import { ModerationHistoryScreen } from './ModerationHistoryScreen';

@@ -1,5 +1,6 @@
 import { createParkPhoto } from '@dev/memory-api/community';
-import { pressButton, renderWithPark } from '@dev/testing/community';
+import { renderWithPark } from '@dev/testing/community';
+import { pressButton } from '@dev/testing/pressButton';
 import { screen } from '@testing-library/react-native';
 import { ParkGalleryScreen } from './ParkGalleryScreen';
 

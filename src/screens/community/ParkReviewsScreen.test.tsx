@@ -1,5 +1,6 @@
 import { createReview } from '@dev/memory-api/community';
-import { chooseOptions, pressButton, renderWithPark } from '@dev/testing/community';
+import { chooseOptions, renderWithPark } from '@dev/testing/community';
+import { pressButton } from '@dev/testing/pressButton';
 import { screen, waitFor } from '@testing-library/react-native';
 import { ParkReviewsScreen } from './ParkReviewsScreen';
 

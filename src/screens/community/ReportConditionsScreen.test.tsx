@@ -1,6 +1,7 @@
 import { getTimeAgo } from '@dev/memory-api/community';
 import { MemoryApiError } from '@dev/memory-api/core';
-import { chooseOptions, listWrites, pressButton, renderWithPark } from '@dev/testing/community';
+import { chooseOptions, listWrites, renderWithPark } from '@dev/testing/community';
+import { pressButton } from '@dev/testing/pressButton';
 import { screen, waitFor } from '@testing-library/react-native';
 import { ReportConditionsScreen } from './ReportConditionsScreen';
 

@@ -1,4 +1,5 @@
-import { chooseOptions, listWrites, pressButton, renderWithPark } from '@dev/testing/community';
+import { chooseOptions, listWrites, renderWithPark } from '@dev/testing/community';
+import { pressButton } from '@dev/testing/pressButton';
 import { screen, waitFor } from '@testing-library/react-native';
 import { ReportProblemScreen } from './ReportProblemScreen';
 

@@ -1,11 +1,6 @@
 import { type MemoryApi, MemoryApiError } from '@dev/memory-api/core';
-import {
-  chooseOptions,
-  listWrites,
-  pressButton,
-  renderWithPark,
-  typeText,
-} from '@dev/testing/community';
+import { chooseOptions, listWrites, renderWithPark, typeText } from '@dev/testing/community';
+import { pressButton } from '@dev/testing/pressButton';
 import { screen, waitFor } from '@testing-library/react-native';
 import { SubmitParkScreen } from './SubmitParkScreen';
 

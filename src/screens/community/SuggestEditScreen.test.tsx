@@ -1,10 +1,5 @@
-import {
-  chooseOptions,
-  listWrites,
-  pressButton,
-  renderWithPark,
-  typeText,
-} from '@dev/testing/community';
+import { chooseOptions, listWrites, renderWithPark, typeText } from '@dev/testing/community';
+import { pressButton } from '@dev/testing/pressButton';
 import { screen } from '@testing-library/react-native';
 import { SuggestEditScreen } from './SuggestEditScreen';
 

@@ -1,12 +1,7 @@
 import { createReview } from '@dev/memory-api/community';
 import { MemoryApiError } from '@dev/memory-api/core';
-import {
-  chooseOptions,
-  listWrites,
-  pressButton,
-  renderWithPark,
-  typeText,
-} from '@dev/testing/community';
+import { chooseOptions, listWrites, renderWithPark, typeText } from '@dev/testing/community';
+import { pressButton } from '@dev/testing/pressButton';
 import { screen, waitFor } from '@testing-library/react-native';
 import { WriteReviewScreen } from './WriteReviewScreen';
 

@@ -2,6 +2,7 @@ import { mountCommunity } from '@dev/memory-api/community';
 import { createMemoryApi, type MemoryApi, MemoryApiError } from '@dev/memory-api/core';
 import { createPark, mountParks } from '@dev/memory-api/parks';
 import { mountSessions } from '@dev/memory-api/sessions';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
@@ -23,10 +24,6 @@ async function renderPark(overrides: Partial<ParkDetail> = {}) {
   const result = await renderScreen(ParkDetailScreen, { api, params: { parkId: park.id } });
   await screen.findByRole('heading', { name: park.name });
   return { ...result, park };
-}
-
-function press(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('shows the known facts', async () => {
@@ -53,7 +50,7 @@ test('gives the distance and the compass direction', async () => {
 test('opens the check-in', async () => {
   const { park, onNavigate } = await renderPark();
 
-  press('Check in');
+  await pressButton('Check in');
 
   expect(onNavigate).toHaveBeenCalledWith('CheckIn', { parkId: park.id });
 });
@@ -68,7 +65,7 @@ test("opens directions in the platform's maps app", async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderPark({ lat: 41.5, lng: -2.25 });
 
-  press('Directions');
+  await pressButton('Directions');
 
   expect(openURL).toHaveBeenCalledWith(
     Platform.select({
@@ -82,8 +79,8 @@ test('shares the name and a deep link as plain text', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await renderPark({ id: 'abc', name: "Paine's Park" });
 
-  press('More');
-  press('Share');
+  await pressButton('More');
+  await pressButton('Share');
 
   const message =
     "Paine's Park, Los Angeles, California. Open it in Rollcall: rollcall://parks/abc";
@@ -94,7 +91,7 @@ test('marks the park as saved before the server answers', async () => {
   await renderPark();
   api.on('put', '/saved-parks/{id}', () => new Promise(() => {}));
 
-  press('Save park');
+  await pressButton('Save park');
 
   expect(await screen.findByLabelText('Remove from saved parks')).toBeOnTheScreen();
 });
@@ -105,7 +102,7 @@ test('rolls a refused save back and says why', async () => {
     throw new MemoryApiError(403, 'forbidden');
   });
 
-  press('Save park');
+  await pressButton('Save park');
 
   expect(await screen.findByText('You don’t have access to that.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Save park')).toBeOnTheScreen();

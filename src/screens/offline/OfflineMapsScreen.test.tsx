@@ -2,6 +2,7 @@ import { createMemoryApi, MemoryApiError } from '@dev/memory-api/core';
 import { createPack, mountPacks } from '@dev/memory-api/packs';
 import { createPark } from '@dev/memory-api/parks';
 import { createMemoryTileStore } from '@dev/testing/memoryTileStore';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { meQueryKey } from '@/hooks/account/useMe';
@@ -34,10 +35,6 @@ async function renderOfflineMaps({
       hasUsPack && downloadPack({ database, tileStore }, 'US'),
   });
   return { ...rendered, server, tileStore };
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -78,7 +75,8 @@ test('cancelling a running download offers the country again', async () => {
     releasePart = resolve;
   });
   server.beforePart = () => heldPart;
-  await pressButton('Download Spain');
+  // pressButton would await the handler, which lasts as long as the download.
+  fireEvent.press(await screen.findByRole('button', { name: 'Download Spain' }));
 
   await pressButton('Cancel the download of Spain');
   releasePart();

@@ -1,7 +1,8 @@
 import { createMemoryApi, MemoryApiError } from '@dev/memory-api/core';
 import { createBadge, mountBadges } from '@dev/memory-api/pro';
+import { pressButton } from '@dev/testing/pressButton';
 import { type RenderOptions, renderScreen } from '@dev/testing/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { BadgeStatus } from '@/lib/api/badges';
 import { BadgesScreen } from './BadgesScreen';
 
@@ -24,10 +25,6 @@ function renderBadges(items: BadgeStatus[], me?: RenderOptions['me']) {
   const api = createMemoryApi();
   mountBadges(api, items);
   return renderScreen(BadgesScreen, { api, me });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a rider with no badge is sent to find a park', async () => {

@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/testing/pressButton';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { type Billing, BillingError } from '@/lib/billing/billing';
@@ -11,10 +12,6 @@ function renderPaywall(billing: Partial<Billing> = {}, params?: object) {
     params,
     dependencies: { billing: { ...serverBilling, ...billing } },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('leads with the benefit that was locked', async () => {

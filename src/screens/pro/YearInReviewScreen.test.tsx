@@ -1,17 +1,14 @@
 import { createMemoryApi } from '@dev/memory-api/core';
 import { createYearInReview, mountStats } from '@dev/memory-api/pro';
+import { pressButton } from '@dev/testing/pressButton';
 import { type RenderOptions, renderScreen } from '@dev/testing/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { YearInReviewScreen } from './YearInReviewScreen';
 
 function renderReview(reviewYears: number[], options: RenderOptions = {}) {
   const api = createMemoryApi();
   mountStats(api, { basic: { reviewYears } });
   return renderScreen(YearInReviewScreen, { api, me: { isPro: true }, ...options });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('opens the latest year', async () => {
