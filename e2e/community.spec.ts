@@ -1,11 +1,6 @@
 import type { Page } from '@playwright/test';
-import {
-  chooseOptions,
-  openPark,
-  openParkMenuItem,
-  postConditions,
-  pressButton,
-} from './support/community';
+import { pressButton } from './support/buttons';
+import { chooseOptions, openPark, openParkMenuItem, postConditions } from './support/community';
 import { expect, test } from './support/fixtures';
 import { START_TIME } from './support/settings';
 

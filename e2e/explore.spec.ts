@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { chooseOption, getButton, getParkCards, searchParks } from './support/explore';
+import { getButton } from './support/buttons';
+import { chooseOption, getParkCards, searchParks } from './support/explore';
 import { expect, test } from './support/fixtures';
 
 function getParkCard(page: Page, name: string) {

@@ -1,6 +1,7 @@
+import { getButton } from './support/buttons';
 import { test as base, expect } from './support/fixtures';
 import { PreviewApp } from './support/PreviewApp';
-import { checkInFromExplore, endSession, getButton } from './support/sessionSteps';
+import { checkInFromExplore, endSession } from './support/sessionSteps';
 
 /** `otherApp` is a second rider's phone: a browser context of its own. */
 const test = base.extend<{ otherApp: PreviewApp }>({

@@ -1,5 +1,6 @@
 import type { Schemas } from '../src/lib/api/types';
-import { chooseOption, getButton, getParkCards, searchParks } from './support/explore';
+import { getButton } from './support/buttons';
+import { chooseOption, getParkCards, searchParks } from './support/explore';
 import { expect, test } from './support/fixtures';
 import {
   downloadPack,

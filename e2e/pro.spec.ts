@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
-import { checkInFromExplore, endSession, getButton } from './support/sessionSteps';
+import { checkInFromExplore, endSession } from './support/sessionSteps';
 
 const STATS_PATH = '/log?view=stats';
 const PNG_SIGNATURE = '89504e47';

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '../src/lib/api/types';
+import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import {
   checkInFromExplore,
   endSession,
-  getButton,
   getPositionNorthOf,
   takePhoto,
 } from './support/sessionSteps';

@@ -1,9 +1,7 @@
-import type { Page } from '@playwright/test';
+import { pressButton } from '../support/buttons';
 import { defineScenes, type Scene } from '../support/defineScenes';
 import { expect } from '../support/fixtures';
 import { signInThroughProvider } from '../support/signInThroughProvider';
-
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 
 function showScreen(handle: string, path: string, expectedText: string): Scene {
   return async ({ app, page }) => {
@@ -21,7 +19,7 @@ defineScenes('account', {
   'sign-in-offline': async ({ app, page }) => {
     await app.setOffline(true);
     await page.goto('/');
-    await pressButton(page, 'Sign in to Rollcall');
+    await pressButton(page, /Sign in to Rollcall/);
     await expect(page.getByText('Can’t reach Rollcall')).toBeVisible();
   },
   'profile-setup': async ({ page }) => {
@@ -33,7 +31,7 @@ defineScenes('account', {
     await page.goto('/');
     await signInThroughProvider(page, 'New rider');
     await page.getByRole('textbox', { name: 'Handle' }).fill('rémy b');
-    await pressButton(page, 'Start riding');
+    await pressButton(page, /Start riding/);
     await expect(page.getByText('Pick what you ride.')).toBeVisible();
   },
   'start-error': async ({ app, page }) => {
@@ -52,19 +50,19 @@ defineScenes('account', {
   },
   'settings-language': async ({ app, page }) => {
     await app.signIn('free', '/settings');
-    await pressButton(page, 'Language');
+    await pressButton(page, /Language/);
     await expect(page.getByRole('radio', { name: 'English' })).toBeVisible();
   },
   'sign-out': async ({ app, page }) => {
     await app.signIn('free', '/settings');
-    await pressButton(page, 'Sign out');
+    await pressButton(page, /Sign out/);
     await expect(page.getByText('Sign out?')).toBeVisible();
   },
   about: showScreen('free', '/about', 'OpenStreetMap'),
   'delete-account': showScreen('pro', '/settings/delete-account', 'Gone for good'),
   'delete-account-confirm': async ({ app, page }) => {
     await app.signIn('free', '/settings/delete-account');
-    await pressButton(page, 'Delete my account');
+    await pressButton(page, /Delete my account/);
     await expect(page.getByText('Delete for good')).toBeVisible();
   },
 });

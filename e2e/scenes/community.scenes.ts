@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from '../support/buttons';
 import {
   chooseOptions,
   moderateTarget,
   openPark,
   openParkMenuItem,
   postConditions,
-  pressButton,
 } from '../support/community';
 import { defineScenes } from '../support/defineScenes';
 import { expect, type Fixtures } from '../support/fixtures';

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/buttons';
 import { defineScenes, type Scene } from '../support/defineScenes';
-import { chooseOption, getButton, getParkCards, searchParks } from '../support/explore';
+import { chooseOption, getParkCards, searchParks } from '../support/explore';
 import { expect } from '../support/fixtures';
 
 /** Among the longest park names in OpenStreetMap, in five scripts. */

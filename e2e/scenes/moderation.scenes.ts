@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { moderateTarget, pressButton } from '../support/community';
+import { pressButton } from '../support/buttons';
+import { moderateTarget } from '../support/community';
 import { defineScenes } from '../support/defineScenes';
 import { expect, type Fixtures } from '../support/fixtures';
 

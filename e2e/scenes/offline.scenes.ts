@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/buttons';
 import { defineScenes } from '../support/defineScenes';
-import { getButton } from '../support/explore';
 import { expect, type Fixtures } from '../support/fixtures';
 import {
   downloadPack,

@@ -1,9 +1,9 @@
+import { getButton } from '../support/buttons';
 import { defineScenes, type Scene } from '../support/defineScenes';
 import { expect } from '../support/fixtures';
 import {
   checkInFromExplore,
   endSession,
-  getButton,
   getPositionNorthOf,
   takePhoto,
 } from '../support/sessionSteps';

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from './buttons';
 import type { Fixtures } from './fixtures';
 import type { TestPark } from './TestServer';
 
@@ -7,10 +8,6 @@ export async function openPark({ app, server }: Fixtures, handle: string, query:
   const park = await server.findPark(query);
   await app.signIn(handle, `/parks/${park.id}`);
   return park;
-}
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function chooseOptions(page: Page, ...names: string[]): Promise<void> {

@@ -1,9 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export function getParkCards(page: Page): Locator {
   return page.getByTestId('park-card').filter({ visible: true });
 }

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton } from './explore';
+import { getButton } from './buttons';
 import { expect, type Fixtures } from './fixtures';
 import type { PreviewApp } from './PreviewApp';
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getButton } from './buttons';
 import { expect } from './fixtures';
 import type { TestPark } from './TestServer';
 
@@ -6,10 +7,6 @@ const METERS_PER_DEGREE_OF_LATITUDE = 111_195;
 
 export function getPositionNorthOf({ lat, lng }: TestPark, distanceMeters: number) {
   return { lat: lat + distanceMeters / METERS_PER_DEGREE_OF_LATITUDE, lng };
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** Starts on Explore, within range of one park. */
