@@ -13,7 +13,7 @@ import { SkeletonRows } from './Skeleton';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
-export interface PickerOption<Value> {
+interface PickerOption<Value> {
   key: string;
   value: Value;
   label: string;

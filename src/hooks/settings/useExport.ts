@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import moment from 'moment';
 import { accountApi } from '@/lib/api/account';
 import { useDependencies } from '@/lib/dependencies';
+import { getToday } from '@/lib/sessions/time';
 
 /** Without it, Excel reads a CSV file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -25,7 +25,7 @@ export function useExport(kind: ExportKind) {
   const { type, fetchContent } = EXPORTS[kind];
   return useMutation({
     async mutationFn() {
-      const name = `rollcall-${kind}-${moment().format('YYYY-MM-DD')}`;
+      const name = `rollcall-${kind}-${getToday()}`;
       await fileSharer.shareFile({ name, type, content: await fetchContent() });
     },
   });

@@ -6,7 +6,6 @@ export type SessionPark = Schemas['SessionPark'];
 export type SessionSummary = Schemas['SessionSummary'];
 export type SessionEdit = Schemas['EditSessionRequest'];
 export type MonthTotal = Schemas['MonthTotal'];
-export type TrickHistory = Schemas['TrickHistory'];
 export type LogQuery = QueryOf<'/sessions', 'get'>;
 
 /** What the rider records about a session, with every field present. */

@@ -6,7 +6,7 @@ export interface TileImage {
 }
 
 /** Each version of a country's tiles has its own directory, so an update never mixes two. */
-export interface TileSetId {
+interface TileSetId {
   country: string;
   tileVersion: string;
 }

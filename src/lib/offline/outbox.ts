@@ -4,7 +4,7 @@ import type { PhotoStore } from '@/lib/device/photoStore';
 import { readOutboxState } from './outboxRows';
 import type { LocalPhoto, OutboxSession, OutboxState, PhotoTarget, Refusal } from './outboxTypes';
 
-export const EMPTY_DETAILS: SessionDetails = {
+const EMPTY_DETAILS: SessionDetails = {
   notes: '',
   trickTags: [],
   isPrivate: false,

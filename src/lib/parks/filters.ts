@@ -25,7 +25,7 @@ export const FILTER_SWITCHES = [
   'friendsVisited',
 ] as const;
 
-export type FilterSwitch = (typeof FILTER_SWITCHES)[number];
+type FilterSwitch = (typeof FILTER_SWITCHES)[number];
 
 export interface ParkFilters extends Record<FilterSwitch, boolean> {
   place: Place | null;

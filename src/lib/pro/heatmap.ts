@@ -1,6 +1,6 @@
 import moment from 'moment';
+import { addDays } from '@/lib/sessions/time';
 
-const DATE_FORMAT = 'YYYY-MM-DD';
 const MAX_LEVEL = 3;
 
 export const CELL_SIZE = 14;
@@ -22,12 +22,11 @@ export function layOutDays(
   sessionCounts: number[],
   firstWeekday: number,
 ): HeatmapDay[] {
-  const start = moment.utc(startDate);
-  const firstRow = (start.day() - firstWeekday + 7) % 7;
+  const firstRow = (moment.utc(startDate).day() - firstWeekday + 7) % 7;
   // The rider's busiest days get the top level, even at one session a day.
   const levelOffset = MAX_LEVEL - Math.min(Math.max(...sessionCounts), MAX_LEVEL);
   return sessionCounts.map((sessionCount, index) => ({
-    date: start.clone().add(index, 'days').format(DATE_FORMAT),
+    date: addDays(startDate, index),
     sessionCount,
     level: sessionCount > 0 ? Math.min(sessionCount + levelOffset, MAX_LEVEL) : 0,
     x: Math.floor((firstRow + index) / 7) * CELL_STEP,

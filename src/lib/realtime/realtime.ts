@@ -2,7 +2,7 @@ import type { Schemas } from '@/lib/api/types';
 
 type RealtimeEvents = Schemas['RealtimeEvents'];
 
-export type RealtimeEventListeners = {
+type RealtimeEventListeners = {
   [Name in keyof RealtimeEvents]: (payload: RealtimeEvents[Name]) => void;
 };
 

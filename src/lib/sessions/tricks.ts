@@ -95,7 +95,7 @@ export const TRICKS_BY_DISCIPLINE: Record<Schemas['Discipline'], readonly string
 };
 
 /** The form in which the server stores a trick, so that "Kick  Flip" and "kick flip" are one. */
-export function normalizeTrick(name: string): string {
+function normalizeTrick(name: string): string {
   return name.trim().replace(/\s+/g, ' ').toLowerCase();
 }
 

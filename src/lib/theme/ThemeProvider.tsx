@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use } from 'react';
 import { type ColorScheme, type Colors, palettes } from '@/constants';
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Colors;
 }

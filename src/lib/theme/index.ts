@@ -1,5 +1,5 @@
 export { applyOpacity, mixColors } from './color';
 export { createThemedStyles } from './createThemedStyles';
 export { getNavigationTheme } from './navigationTheme';
-export { type Theme, ThemeProvider, useTheme } from './ThemeProvider';
+export { ThemeProvider, useTheme } from './ThemeProvider';
 export { useAppFonts } from './useAppFonts';

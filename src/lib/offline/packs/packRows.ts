@@ -28,7 +28,7 @@ interface PackSources extends StoredPacks {
   canOpenPacks: boolean;
 }
 
-export function getSavedBytes(pack: PartialPack): number {
+function getSavedBytes(pack: PartialPack): number {
   return pack.bytes - sumBytes(pack.missingParts);
 }
 

@@ -5,7 +5,7 @@ import { deleteUnusedParks, writeParks } from './rows';
 
 export const MAX_CACHED_PARKS = 500;
 /** Recently viewed parks stay cached however many others are listed after them. */
-export const MAX_VIEWED_PARKS = 50;
+const MAX_VIEWED_PARKS = 50;
 
 export function cacheParks(database: Database, parks: Schemas['ParkSummary'][]): Promise<void> {
   const storedParks = parks.map(({ visited, latestCondition, ...facts }) => ({ facts }));
