@@ -10,13 +10,12 @@ import {
   Text,
 } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
-import { useParkRating, useParkReviews } from '@/hooks/community/useReviews';
+import { useParkRating, useReviewPreview } from '@/hooks/community/useReviews';
 import type { ParkDetail } from '@/lib/api/parks';
 import type { OwnReview } from '@/lib/api/reviews';
 import { RatingCard } from './RatingCard';
 import { ReviewCard, ReviewSkeletons } from './ReviewCard';
 
-const PREVIEW_REVIEW_COUNT = 3;
 const PREVIEW_LINE_COUNT = 5;
 
 function OwnReviewCard({ review }: { review: OwnReview }) {
@@ -49,7 +48,7 @@ function ReviewPreview({ parkId }: { parkId: string }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const { data: rating, error, refetch } = useParkRating(parkId);
-  const reviews = useParkReviews(parkId, { limit: PREVIEW_REVIEW_COUNT });
+  const reviews = useReviewPreview(parkId);
 
   if (!rating) {
     return error ? (

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, SectionHeader } from '@/components/ui';
-import { useLog } from '@/hooks/sessions/useLog';
+import { useParkVisits } from '@/hooks/sessions/useLog';
 import { useFormat } from '@/hooks/useFormat';
 import { getDurationSeconds } from '@/lib/sessions/time';
-
-const SHOWN_VISIT_COUNT = 3;
 
 /** The rider's latest sessions at a park, for Park Detail. */
 export function ParkVisitsSection({ park }: { park: { id: string; name: string } }) {
   const { t } = useTranslation(['sessions', 'common']);
   const navigation = useNavigation();
   const { formatDuration, formatLocalDate } = useFormat();
-  const { items } = useLog({ parkId: park.id, limit: SHOWN_VISIT_COUNT });
+  const { items } = useParkVisits(park.id);
   if (items.length === 0) return null;
 
   const logParams = { parkId: park.id, parkName: park.name };

@@ -5,6 +5,8 @@ import type { Schemas } from '@/lib/api/types';
 import { communityQueryKeys } from './communityQueryKeys';
 import { useContribution } from './useContribution';
 
+const PREVIEW_REVIEW_COUNT = 3;
+
 export function useParkRating(parkId: string) {
   return useQuery({
     queryKey: communityQueryKeys.rating(parkId),
@@ -17,6 +19,11 @@ export function useParkReviews(parkId: string, query: Omit<ReviewsQuery, 'cursor
     queryKey: communityQueryKeys.reviews(parkId, query),
     fetchPage: (cursor, signal) => reviewsApi.listReviews(parkId, { ...query, cursor }, signal),
   });
+}
+
+/** The few reviews that Park Detail shows. */
+export function useReviewPreview(parkId: string) {
+  return useParkReviews(parkId, { limit: PREVIEW_REVIEW_COUNT });
 }
 
 /** Stores the result at once, so that a form reopened before the refetch shows no old review. */

@@ -3,6 +3,8 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { type LogQuery, sessionsApi } from '@/lib/api/sessions';
 import { sessionQueryKeys } from './sessionQueryKeys';
 
+const PARK_VISIT_COUNT = 3;
+
 /** Completed sessions, newest first, each with the totals of its month. */
 export function useLog(filters: LogQuery = {}, { keepPrevious = false } = {}) {
   return usePagedQuery({
@@ -18,6 +20,11 @@ export function useLog(filters: LogQuery = {}, { keepPrevious = false } = {}) {
     keepPrevious,
     meta: { persist: !filters.query },
   });
+}
+
+/** The rider's few latest sessions at a park. */
+export function useParkVisits(parkId: string) {
+  return useLog({ parkId, limit: PARK_VISIT_COUNT });
 }
 
 export function useLoggedParks({ enabled = true } = {}) {

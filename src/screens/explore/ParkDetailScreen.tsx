@@ -11,6 +11,7 @@ import { ParkAmenities, ParkFacts } from '@/components/explore/ParkFacts';
 import { ParkHeading } from '@/components/explore/ParkHeading';
 import { ParkLocationSection } from '@/components/explore/ParkLocationSection';
 import { ParkMenu } from '@/components/explore/ParkMenu';
+import { ParkSectionsPreloader } from '@/components/explore/ParkSectionsPreloader';
 import { SaveParkButton } from '@/components/explore/SaveParkButton';
 import { StoredDataNotice } from '@/components/explore/StoredDataNotice';
 import { ParkFriendsSection } from '@/components/friends/ParkFriendsSection';
@@ -73,7 +74,7 @@ function LoadingPark() {
   );
 }
 
-export function ParkDetailScreen({ route, navigation }: RootScreenProps<'ParkDetail'>) {
+function ParkDetailContent({ route, navigation }: RootScreenProps<'ParkDetail'>) {
   const { t } = useTranslation('explore');
   const openExplore = useOpenExplore();
   const { parkId } = route.params;
@@ -109,4 +110,13 @@ export function ParkDetailScreen({ route, navigation }: RootScreenProps<'ParkDet
     );
   }
   return <LoadingPark />;
+}
+
+export function ParkDetailScreen(props: RootScreenProps<'ParkDetail'>) {
+  return (
+    <>
+      <ParkDetailContent {...props} />
+      <ParkSectionsPreloader parkId={props.route.params.parkId} />
+    </>
+  );
 }
