@@ -3,8 +3,9 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal_column, select, union_all
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select, union_all
 
+from rollcall.core.sql import build_constant
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.friends import Block, Friendship, FriendshipStatus
 from rollcall.models.sessions import IS_COMPLETED, RideSession
@@ -26,7 +27,7 @@ def select_friend_ids(user_id: SQLColumnExpression[UUID] = VIEWER_ID) -> Select[
     """A block ends a friendship, so no friend is blocked."""
     return select(Friendship.from_user_id).where(
         Friendship.to_user_id == user_id,
-        Friendship.status == literal_column(f"'{FriendshipStatus.ACCEPTED}'"),
+        Friendship.status == build_constant(FriendshipStatus.ACCEPTED),
     )
 
 

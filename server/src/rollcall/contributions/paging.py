@@ -10,7 +10,7 @@ from sqlalchemy import DateTime, Select, Uuid, bindparam, tuple_
 
 from rollcall.core.database import fetch_rows
 from rollcall.core.pagination import CursorCodec, PageQuery
-from rollcall.parks.sql import STATEMENT_CACHE_SIZE, build_constant
+from rollcall.core.sql import STATEMENT_CACHE_SIZE, build_constant
 
 Order = Literal["oldest_first", "newest_first"]
 

@@ -2,15 +2,27 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, literal_column
+from sqlalchemy import (
+    ColumnClause,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    func,
+    literal_column,
+)
+
+STATEMENT_CACHE_SIZE = 512
+
+
+def build_constant(value: str | int) -> ColumnClause[Any]:
+    """Write a number or an enum value into the SQL text. Never pass it a rider's text."""
+    return literal_column(f"'{value}'" if isinstance(value, str) else str(value))
 
 
 def build_json_object(**columns: SQLColumnExpression[Any]) -> ColumnElement[Any]:
     """`json_build_object` with the keyword names as keys, for nested response fields."""
     arguments = [
-        argument
-        for key, column in columns.items()
-        for argument in (literal_column(f"'{key}'"), column)
+        argument for key, column in columns.items() for argument in (build_constant(key), column)
     ]
     return func.json_build_object(*arguments)
 

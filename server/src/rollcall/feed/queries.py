@@ -13,7 +13,6 @@ from sqlalchemy import (
     cast,
     exists,
     func,
-    literal_column,
     select,
     true,
     tuple_,
@@ -26,7 +25,7 @@ from rollcall.badges.catalogue import BADGES_BY_ID
 from rollcall.core.database import fetch_row, fetch_rows
 from rollcall.core.errors import NotFoundError
 from rollcall.core.pagination import ROW_COUNT, CursorCodec, PageQuery
-from rollcall.core.sql import build_array, build_json_object
+from rollcall.core.sql import build_array, build_constant, build_json_object
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.feed.schemas import FeedItem, FeedPage
 from rollcall.models.accounts import User
@@ -102,7 +101,7 @@ SELECT_ITEMS = (
             .join(Cheer, Cheer.user_id == _cheerer.id)
             .where(_is_item_cheer, IS_OWN_ITEM, _cheerer.suspended_at.is_(None))
             .order_by(Cheer.created_at.desc())
-            .limit(literal_column("3"))
+            .limit(build_constant(3))
         ).label("cheerer_handles"),
     )
     .join_from(ActivityItem, User, User.id == ActivityItem.actor_id)
@@ -139,7 +138,7 @@ def _select_page_keys() -> Select[datetime, UUID]:
     So the cost is one index probe a friend, however many items the friends have.
     """
     actors = union_all(select(VIEWER_ID.label("id")), select_friend_ids()).subquery()
-    newest = _select_keys_before_cursor(actors.c.id).limit(literal_column("1")).lateral()
+    newest = _select_keys_before_cursor(actors.c.id).limit(build_constant(1)).lateral()
     leading_actors = (
         select(actors.c.id)
         .join_from(actors, newest, true())

@@ -10,13 +10,12 @@ from sqlalchemy import (
     Select,
     bindparam,
     func,
-    literal_column,
     select,
     true,
     union_all,
 )
 
-from rollcall.core.sql import build_json_object
+from rollcall.core.sql import build_constant, build_json_object
 from rollcall.core.viewer import VIEWER_ID
 from rollcall.leaderboards.ranking import (
     IS_ACTIVE,
@@ -80,7 +79,7 @@ def _build_leaderboard(category: LeaderboardCategory, scope: LeaderboardScope) -
 
 def _limit_rows(statement: Select[*tuple[Any, ...]], row_count: int) -> Select[*tuple[Any, ...]]:
     """A literal LIMIT lets PostgreSQL reuse the prepared statement's plan."""
-    return statement.limit(literal_column(str(row_count)))
+    return statement.limit(build_constant(row_count))
 
 
 @cache

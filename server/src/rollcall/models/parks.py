@@ -10,7 +10,6 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     Text,
-    literal_column,
     text,
 )
 from sqlalchemy.dialects.postgresql import TSVECTOR
@@ -18,6 +17,7 @@ from sqlalchemy.dialects.postgresql.base import ischema_names
 from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.types import UserDefinedType
 
+from rollcall.core.sql import build_constant
 from rollcall.models.base import Base, CreatedAt, UserId, UuidPrimaryKey
 
 
@@ -154,8 +154,8 @@ class Park(Base):
 
 
 # Written as constants, so that prepared statements can use the partial indexes.
-IS_LISTED = Park.status == literal_column(f"'{ParkStatus.APPROVED}'")
-HAS_FEATURES = Park.features != literal_column("'{}'")
+IS_LISTED = Park.status == build_constant(ParkStatus.APPROVED)
+HAS_FEATURES = Park.features != build_constant("{}")
 
 
 class ParkWord(Base):

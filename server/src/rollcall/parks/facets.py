@@ -8,7 +8,7 @@ from sqlalchemy import Select, SQLColumnExpression, func, select, tuple_
 
 from rollcall.core.database import fetch_rows
 from rollcall.core.pagination import CursorCodec
-from rollcall.core.sql import build_json_object
+from rollcall.core.sql import STATEMENT_CACHE_SIZE, build_json_object
 from rollcall.geo.columns import CITY_COLUMNS
 from rollcall.models.geo import City, State
 from rollcall.models.parks import Park
@@ -32,7 +32,6 @@ from rollcall.parks.schemas import (
     StateFacetList,
     StateFacetsQuery,
 )
-from rollcall.parks.sql import STATEMENT_CACHE_SIZE
 from rollcall.search.terms import SEARCH_QUERY
 
 CITY_CURSOR = CursorCodec(tuple[int, int])

@@ -11,12 +11,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, bindparam, exists, false, func, or_, select, true
 
+from rollcall.core.sql import build_constant
 from rollcall.core.viewer import VIEWER_ID
 from rollcall.geo.states import get_state_country
 from rollcall.models.parks import HAS_FEATURES, IS_LISTED, Admission, Feature, Park, Surface
 from rollcall.models.sessions import IS_COMPLETED, RideSession
 from rollcall.parks.schemas import AttributeFilters
-from rollcall.parks.sql import build_constant
 from rollcall.search.terms import SEARCH_QUERY, resolve_search
 from rollcall.visibility import IS_FRIENDS_SESSION
 

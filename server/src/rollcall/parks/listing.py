@@ -10,11 +10,11 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from rollcall.core.database import fetch_rows
 from rollcall.core.pagination import CursorCodec
+from rollcall.core.sql import STATEMENT_CACHE_SIZE, build_constant
 from rollcall.models.parks import Park
 from rollcall.parks.filters import FilterShape, build_condition, resolve_criteria
 from rollcall.parks.schemas import ParkPage, ParksQuery
 from rollcall.parks.sphere import compute_unit_vector
-from rollcall.parks.sql import STATEMENT_CACHE_SIZE, build_constant
 from rollcall.parks.summaries import SUMMARY_COLUMNS
 
 DISTANCE_CURSOR: CursorCodec[Any] = CursorCodec(tuple[FiniteFloat, UUID])

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import Double, Select, bindparam, case, func, select
 
 from rollcall.core.database import db, fetch_rows
+from rollcall.core.sql import STATEMENT_CACHE_SIZE
 from rollcall.models.parks import Park
 from rollcall.parks.cache import DIRECTORY_REVISION, compute_once
 from rollcall.parks.filters import (
@@ -18,7 +19,6 @@ from rollcall.parks.filters import (
     resolve_criteria,
 )
 from rollcall.parks.schemas import ParkPin, ParkPinList, PinsQuery
-from rollcall.parks.sql import STATEMENT_CACHE_SIZE
 
 MAX_CELLS_PER_AXIS = 16
 MIN_CELL_DEGREES = 2**-14

@@ -10,13 +10,13 @@ from sqlalchemy.orm import aliased
 
 from rollcall.core.database import db, fetch_rows
 from rollcall.core.pagination import CursorCodec, PageQuery
+from rollcall.core.sql import build_constant
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.geo import City
 from rollcall.models.parks import Park, SavedPark
 from rollcall.parks.locking import lock_park
 from rollcall.parks.schemas import ParkPage
 from rollcall.parks.service import resolve_park
-from rollcall.parks.sql import build_constant
 from rollcall.parks.summaries import SUMMARY_COLUMNS
 
 CURSOR = CursorCodec(tuple[str, UUID])

@@ -1,18 +1,12 @@
 """The columns behind `ParkFacts` and `ParkSummary`. Summary statements take `viewer_id`."""
 
-from collections.abc import Collection
-from uuid import UUID
+from sqlalchemy import select
 
-from sqlalchemy import any_, bindparam, select
-
-from rollcall.core.database import fetch_rows
-from rollcall.core.sql import build_json_object
+from rollcall.core.sql import build_constant, build_json_object
 from rollcall.geo.columns import build_city_column, build_state_column
 from rollcall.models.conditions import IS_CONDITION_CURRENT, ConditionReport
 from rollcall.models.parks import Park
 from rollcall.parks.filters import IS_VISITED
-from rollcall.parks.schemas import ParkSummary
-from rollcall.parks.sql import build_constant
 
 FACT_COLUMNS = (
     Park.id,
@@ -49,11 +43,3 @@ LATEST_CONDITION = (
     .label("latest_condition")
 )
 SUMMARY_COLUMNS = (*FACT_COLUMNS, IS_VISITED.label("visited"), LATEST_CONDITION)
-
-SELECT_SUMMARIES = select(*SUMMARY_COLUMNS).where(Park.id == any_(bindparam("park_ids")))
-
-
-def load_park_summaries(park_ids: Collection[UUID], viewer_id: UUID) -> dict[UUID, ParkSummary]:
-    """Return the parks by id, whatever their status."""
-    rows = fetch_rows(SELECT_SUMMARIES, {"park_ids": list(park_ids), "viewer_id": viewer_id})
-    return {row["id"]: ParkSummary.model_validate(row) for row in rows}

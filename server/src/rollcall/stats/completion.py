@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import Float, bindparam, cast, func, literal_column, select
+from sqlalchemy import Float, bindparam, cast, func, select
 
 from rollcall.core.database import fetch_rows
 from rollcall.models.geo import State
-from rollcall.models.parks import Park, ParkStatus
+from rollcall.models.parks import IS_LISTED, Park
 from rollcall.models.sessions import RideSession
 from rollcall.stats.history import IS_VIEWERS_SESSION
 from rollcall.stats.schemas import CountryCompletion
@@ -15,7 +15,7 @@ _park_counts = (
     select(Park.state_id, func.count().label("count"))
     .where(
         Park.country == bindparam("country"),
-        Park.status == literal_column(f"'{ParkStatus.APPROVED}'"),
+        IS_LISTED,
     )
     .group_by(Park.state_id)
 )

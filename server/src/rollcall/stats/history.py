@@ -12,14 +12,13 @@ from sqlalchemy import (
     Subquery,
     bindparam,
     func,
-    literal_column,
     select,
     type_coerce,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from rollcall.core.database import fetch_rows
-from rollcall.core.sql import build_json_object
+from rollcall.core.sql import build_constant, build_json_object
 from rollcall.core.viewer import VIEWER_ID
 from rollcall.models.parks import Park
 from rollcall.models.sessions import IS_COMPLETED, RideSession
@@ -59,7 +58,7 @@ _count = func.count().label("session_count")
 
 def _select_most_frequent(key: ColumnElement[Any]) -> Subquery:
     statement = select(key, _count).group_by(key).order_by(_count.desc(), key)
-    return statement.limit(literal_column(str(TOP_COUNT))).subquery()
+    return statement.limit(build_constant(TOP_COUNT)).subquery()
 
 
 def _aggregate_ranking(item: ColumnElement[Any], ranking: Subquery) -> ColumnElement[Any]:
