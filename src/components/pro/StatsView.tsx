@@ -12,6 +12,7 @@ import { QueryContent } from './QueryContent';
 import { skeletons } from './skeletons';
 import { LockedStats } from './stats/LockedStats';
 import { ProStats } from './stats/ProStats';
+import { ProStatsPreloader } from './stats/ProStatsPreloader';
 import { YearInReviewCard } from './stats/YearInReviewCard';
 
 /** The Stats half of the Log tab. It scrolls, inside the screen margins. */
@@ -61,6 +62,7 @@ export function StatsView() {
           )
         }
       </QueryContent>
+      {isPro && <ProStatsPreloader />}
     </ScrollView>
   );
 }

@@ -2,7 +2,7 @@ import moment from 'moment';
 import { resolveTimeZone } from '@/lib/format/timeZone';
 import { MAX_SESSION_DURATION_MS } from './limits';
 
-export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
 interface Span {
   startedAt: string;

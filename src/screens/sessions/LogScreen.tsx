@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StatsView } from '@/components/pro/StatsView';
-import { ProStatsPreloader } from '@/components/pro/stats/ProStatsPreloader';
 import { SessionLog } from '@/components/sessions/SessionLog';
 import { Screen, SegmentedControl } from '@/components/ui';
-import { useMe } from '@/hooks/account/useMe';
 import type { TabScreenProps } from '@/navigation/types';
 
 const VIEWS = ['sessions', 'stats'] as const;
 
 export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
   const { t } = useTranslation(['sessions', 'common']);
-  const { isPro } = useMe();
   const { view = 'sessions', ...filters } = route.params ?? {};
 
   const controls = (
@@ -28,7 +25,6 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>) {
       ) : (
         <StatsView />
       )}
-      {view === 'stats' && isPro && <ProStatsPreloader />}
     </Screen>
   );
 }
