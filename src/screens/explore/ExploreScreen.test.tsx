@@ -1,5 +1,6 @@
 import { createMemoryApi, createPage, type MemoryApi, MemoryApiError } from '@dev/memory-api/core';
 import { createPark, mountParks } from '@dev/memory-api/parks';
+import { pressButton } from '@dev/testing/pressButton';
 import { type RenderOptions, renderScreen } from '@dev/testing/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
@@ -40,7 +41,7 @@ async function renderExplore(options: RenderOptions = {}) {
   return result;
 }
 
-async function press(name: string | RegExp, role = 'button') {
+async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -84,7 +85,7 @@ describe('list', () => {
   test('a card opens Park Detail', async () => {
     const { onNavigate } = await renderExplore();
 
-    await press(/MACBA/);
+    await pressButton(/MACBA/);
 
     expect(onNavigate).toHaveBeenCalledWith('ParkDetail', { parkId: 'macba' });
   });
@@ -97,7 +98,7 @@ describe('list', () => {
     await screen.findByText('That didn’t load');
     mountParks(api, [venice]);
 
-    await press('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Venice Skatepark')).toBeOnTheScreen();
   });
@@ -123,7 +124,7 @@ describe('without a position', () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     await renderExplore({ device: { locationPermission: 'denied' } });
 
-    await press('Settings');
+    await pressButton('Settings');
 
     expect(openSettings).toHaveBeenCalled();
   });
@@ -131,7 +132,7 @@ describe('without a position', () => {
   test('sorts by distance once location is allowed', async () => {
     await renderExplore({ device: { locationPermission: 'undetermined' } });
 
-    await press('Allow');
+    await pressButton('Allow');
 
     expect(await screen.findByText('2 parks · Nearest first')).toBeOnTheScreen();
   });
@@ -154,7 +155,7 @@ describe('search', () => {
     await renderExplore();
     search('barc');
 
-    await press(/^Barcelona/);
+    await pressButton(/^Barcelona/);
 
     await expectLastQuery('/parks', { cityId: 3128760, query: undefined });
     expect(screen.getByRole('button', { name: 'Remove filter: Barcelona' })).toBeOnTheScreen();
@@ -165,7 +166,7 @@ describe('search', () => {
     search('zzz');
     await screen.findByText('No parks found');
 
-    await press('Add a park');
+    await pressButton('Add a park');
 
     expect(onNavigate).toHaveBeenCalledWith('SubmitPark');
   });
@@ -174,25 +175,25 @@ describe('search', () => {
 describe('filters', () => {
   test('the sheet counts the matches of its draft', async () => {
     await renderExplore();
-    await press('Filters');
+    await pressButton('Filters');
 
-    await press('Country, Any');
-    await press(/Spain/, 'radio');
+    await pressButton('Country, Any');
+    await pressControl('radio', /Spain/);
 
     expect(await screen.findByRole('button', { name: 'Show 1 park' })).toBeOnTheScreen();
   });
 
   test('changing the country clears the state and the city', async () => {
     await renderExplore();
-    await press('Filters');
-    await press('Country, Any');
-    await press(/Spain/, 'radio');
-    await press('City, Any');
-    await press(/Barcelona/, 'radio');
+    await pressButton('Filters');
+    await pressButton('Country, Any');
+    await pressControl('radio', /Spain/);
+    await pressButton('City, Any');
+    await pressControl('radio', /Barcelona/);
     await screen.findByRole('button', { name: 'State, Catalonia' });
 
-    await press('Country, Spain');
-    await press(/United States/, 'radio');
+    await pressButton('Country, Spain');
+    await pressControl('radio', /United States/);
 
     expect(await screen.findByRole('button', { name: 'State, Any' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'City, Any' })).toBeOnTheScreen();
@@ -200,27 +201,27 @@ describe('filters', () => {
 
   test('the sheet applies its draft to the list', async () => {
     await renderExplore();
-    await press('Filters');
-    await press('Bowl', 'checkbox');
-    await press('Friends rode here', 'switch');
+    await pressButton('Filters');
+    await pressControl('checkbox', 'Bowl');
+    await pressControl('switch', 'Friends rode here');
 
-    await press('Show 2 parks');
+    await pressButton('Show 2 parks');
 
     await expectLastQuery('/parks', { features: ['bowl'], friendsVisited: true });
   });
 
   test('a chip removes its filter', async () => {
     await renderExplore();
-    await press('Free');
+    await pressButton('Free');
 
-    await press('Remove filter: Free');
+    await pressButton('Remove filter: Free');
 
     expect(await screen.findByRole('button', { name: 'Filters' })).toBeOnTheScreen();
   });
 
   test('survive a restart', async () => {
     await renderExplore();
-    await press('Indoor');
+    await pressButton('Indoor');
     await expectLastQuery('/parks', { indoor: true });
     screen.unmount();
 
@@ -236,10 +237,10 @@ describe('filters', () => {
       unknownCount: query.freeAdmission ? 31 : 0,
     }));
     await renderExplore();
-    await press('Free');
+    await pressButton('Free');
     await screen.findByText('31 more parks have no admission info yet');
 
-    await press('Show them');
+    await pressButton('Show them');
 
     expect(await screen.findByText('MACBA')).toBeOnTheScreen();
     expect(screen.getByText('Venice Skatepark')).toBeOnTheScreen();
@@ -251,14 +252,14 @@ describe('map', () => {
 
   async function renderMap(options?: RenderOptions) {
     await renderExplore(options);
-    await press('Map', 'tab');
+    await pressControl('tab', 'Map');
     await expectLastQuery('/parks/pins', {});
   }
 
   test('shows the card of a pressed pin', async () => {
     await renderMap();
 
-    await press('Venice Skatepark, visited');
+    await pressButton('Venice Skatepark, visited');
 
     expect(await screen.findByText('Venice Skatepark')).toBeOnTheScreen();
   });
@@ -276,7 +277,7 @@ describe('map', () => {
     await renderMap();
     const initialSpan = getMap().props.targetRegion.lngSpan;
 
-    await press('12 parks, zoom in');
+    await pressButton('12 parks, zoom in');
 
     await waitFor(() => expect(getMap().props.targetRegion).toMatchObject({ lng: -118.4 }));
     expect(getMap().props.targetRegion.lngSpan).toBeLessThan(initialSpan);
@@ -293,7 +294,7 @@ describe('map', () => {
   test('applies the filters to the pins', async () => {
     await renderMap();
 
-    await press('Kid-friendly');
+    await pressButton('Kid-friendly');
 
     await expectLastQuery('/parks/pins', { kidFriendly: true });
   });
@@ -307,7 +308,7 @@ describe('map', () => {
   test('"My location" explains a refused permission', async () => {
     await renderMap({ device: { locationPermission: 'denied' } });
 
-    await press('My location');
+    await pressButton('My location');
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });
