@@ -1,11 +1,11 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants';
 import { useTheme } from '@/lib/theme';
 import { useFillStyle } from './FillContext';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -22,10 +22,7 @@ export function Banner({ message, tone = 'info', icon, actionLabel, onAction }: 
     warning: { backgroundColor: colors.warningSurface },
     danger: { backgroundColor: colors.dangerSurface },
   };
-  // On a phone, the alert role alone is not spoken.
-  useEffect(() => {
-    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(message);
-  }, [tone, message]);
+  useAnnouncement(tone === 'danger' ? message : undefined);
 
   const isInfo = tone === 'info';
   const color = isInfo ? 'text' : tone;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -17,6 +18,7 @@ export function Field({
   counter,
   children,
 }: FieldProps & { counter?: ReactNode; children: ReactNode }) {
+  useAnnouncement(error);
   const message = error ?? hint;
   return (
     <Stack gap="sm">
