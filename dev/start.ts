@@ -56,7 +56,7 @@ async function startServices(): Promise<void> {
     name,
     // `exec` replaces the shell, so that signals reach the service.
     command: `exec ${command}`,
-    env: environment,
+    env: { ...environment, EXPO_PUBLIC_API_URL: environment.API_URL },
   }));
   await concurrently(commands, {
     cwd: ROOT_DIRECTORY,

@@ -7,7 +7,7 @@ export interface DeviceState {
   isOffline: boolean;
 }
 
-/** Set as `window.rollcallPreviewConfig` before the bundle loads; it overrides app.config.ts. */
+/** Set as `window.rollcallPreviewConfig` before the bundle loads; it overrides the defaults. */
 export interface PreviewConfig {
   apiUrl?: string;
   hideControls?: boolean;

@@ -1,5 +1,4 @@
 import axios, { type AxiosAdapter, AxiosError } from 'axios';
-import { buildConfig } from '@/lib/buildConfig';
 import type { Dependencies } from '@/lib/dependencies';
 import { openNativeDatabase } from '@/lib/device/nativeDatabase';
 import { nativePhotoLibrary } from '@/lib/device/nativePhotoLibrary';
@@ -31,7 +30,8 @@ const sendUnlessOffline: AxiosAdapter = (config) =>
 
 export const previewDependencies: Dependencies = {
   api: {
-    baseUrl: window.rollcallPreviewConfig?.apiUrl ?? buildConfig.apiUrl,
+    // Not `buildConfig.apiUrl`: in a web bundle, Metro's cache keeps that of an earlier run.
+    baseUrl: window.rollcallPreviewConfig?.apiUrl ?? String(process.env.EXPO_PUBLIC_API_URL),
     adapter: sendUnlessOffline,
   },
   location: previewDevice.location,
