@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,
-    maxWidth: '60%',
+    maxWidth: '55%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

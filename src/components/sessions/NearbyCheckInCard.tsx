@@ -70,6 +70,6 @@ export function NearbyCheckInCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md, paddingRight: spacing.md },
+  card: { marginTop: spacing.xs, paddingVertical: spacing.md, paddingRight: spacing.md },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });
