@@ -1,9 +1,11 @@
 """Bearer tokens: JWTs that name a user and an AuthSession."""
 
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import update
 
 from rollcall.core.clock import get_now
@@ -14,6 +16,7 @@ from rollcall.models.accounts import AuthSession
 
 TOKEN_LIFETIME = timedelta(days=30)
 ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 
 class UnauthorizedError(ApiError):
@@ -38,8 +41,8 @@ def refresh_token(user_id: UUID, auth_session_id: UUID) -> str:
     return encode_token(user_id, auth_session_id)
 
 
-def _get_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key.get_secret_value(), ALGORITHM)
+def _load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
 
 
 def encode_token(user_id: UUID, auth_session_id: UUID) -> str:
@@ -50,18 +53,26 @@ def encode_token(user_id: UUID, auth_session_id: UUID) -> str:
         "iat": now,
         "exp": now + TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, _get_signing_key(), ALGORITHM)
+    return jwt.encode(claims, _load_key(get_settings().secret_key), ALGORITHM)
 
 
 def decode_auth_session_id(token: str) -> UUID:
+    auth_session_id, expires_at = _verify_signature(token, get_settings().secret_key)
+    if expires_at <= get_now().timestamp():
+        raise UnauthorizedError("The token has expired")
+    return auth_session_id
+
+
+@lru_cache(VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_signature(token: str, secret_key: SecretStr) -> tuple[UUID, int]:
+    """Return the claims `sid` and `exp`. The result is cached, so no check here reads the clock."""
     try:
         claims = jwt.decode(
             token,
-            _get_signing_key(),
+            _load_key(secret_key),
             [ALGORITHM],
-            # `iat` only tells the app when to refresh; another host's clock may be ahead.
-            options={"require": ["exp", "sid"], "verify_iat": False},
+            options={"require": ["exp", "sid"], "verify_exp": False, "verify_iat": False},
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(f"Invalid token: {error}") from error
-    return UUID(claims["sid"])
+    return UUID(claims["sid"]), claims["exp"]

@@ -5,6 +5,7 @@ from collections.abc import Callable, Mapping
 from typing import Any, cast
 
 from flask import Flask, current_app, g, request
+from pydantic_core import from_json
 from sqlalchemy import Engine, Executable, create_engine, event, make_url
 from sqlalchemy.orm import Session, SessionTransaction
 from werkzeug.local import LocalProxy
@@ -26,6 +27,8 @@ def create_database_engine(database_url: str, *, is_read_only: bool = False) -> 
         isolation_level="AUTOCOMMIT" if is_read_only else "READ COMMITTED",
         pool_pre_ping=not is_read_only,
         pool_size=4,
+        # Several times faster than `json.loads` on the small objects that list rows hold.
+        json_deserializer=from_json,
         # Parameters hold positions and notes, which must stay out of logged exceptions.
         hide_parameters=True,
         connect_args={"options": options, "connect_timeout": CONNECT_TIMEOUT_SECONDS},

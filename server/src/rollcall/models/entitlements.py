@@ -1,10 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Exists, SQLColumnExpression, exists
+from sqlalchemy import Exists, SQLColumnExpression, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rollcall.core.clock import NOW
+from rollcall.core.sql import build_constant
 from rollcall.models.base import Base, UserId, UuidPrimaryKey
 
 
@@ -20,8 +21,10 @@ class EntitlementPeriod(Base):
 
 
 def build_is_pro(user_id: SQLColumnExpression[UUID]) -> Exists:
-    return exists().where(
+    current_periods = select(EntitlementPeriod.id).where(
         EntitlementPeriod.user_id == user_id,
         EntitlementPeriod.starts_at <= NOW,
         EntitlementPeriod.ends_at > NOW,
     )
+    # OFFSET 0 keeps this an index probe; PostgreSQL may otherwise hash the whole table for a page.
+    return current_periods.offset(build_constant(0)).correlate_except(EntitlementPeriod).exists()

@@ -60,13 +60,14 @@ _visits = (
     .group_by(RideSession.park_id)
     .subquery()
 )
+# A subquery, because a join may scan every park for a rider who visited many.
+_park_status = select(Park.status).where(Park.id == _visits.c.park_id).scalar_subquery()
 _park_totals = (
     select(
         func.count().label("parks_visited"),
         func.max(_visits.c.first_start).label("parks_visited_reached_at"),
     )
-    .join(Park, Park.id == _visits.c.park_id)
-    .where(Park.status.in_([ParkStatus.APPROVED, ParkStatus.CLOSED]))
+    .where(_park_status.in_([ParkStatus.APPROVED, ParkStatus.CLOSED]))
     .subquery()
 )
 
