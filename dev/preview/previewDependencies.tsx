@@ -1,7 +1,7 @@
 import axios, { type AxiosAdapter, AxiosError } from 'axios';
 import type { Dependencies } from '@/lib/dependencies';
 import { openNativeDatabase } from '@/lib/device/nativeDatabase';
-import { nativePhotoLibrary } from '@/lib/device/nativePhotoLibrary';
+import { convertToJpeg, nativePhotoLibrary } from '@/lib/device/nativePhotoLibrary';
 import type { TokenStore } from '@/lib/device/tokenStore';
 import { connectSocket } from '@/lib/realtime/connectSocket';
 import { fakeBilling } from '../fakeBilling';
@@ -38,7 +38,8 @@ export const previewDependencies: Dependencies = {
   MapView: (props) => <PreviewMapView {...props} TileLayer={PreviewTileLayer} />,
   fileSharer: previewFileSharer,
   camera: previewCamera,
-  photoLibrary: nativePhotoLibrary,
+  // A browser has no cache directory to delete the original from.
+  photoLibrary: { ...nativePhotoLibrary, convertPhoto: convertToJpeg },
   photoStore: previewPhotoStore,
   reminders: createMemoryReminders(),
   connectRealtime: connectSocket,

@@ -12,7 +12,7 @@ function deleteCachedOriginal(uri: string): void {
   if (file.exists) file.delete();
 }
 
-async function convertPhoto(uri: string): Promise<string> {
+export async function convertToJpeg(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // The decoded size has the EXIF orientation applied, which a picker's metadata may not.
   const original = await context.renderAsync();
@@ -26,7 +26,6 @@ async function convertPhoto(uri: string): Promise<string> {
   const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   // A decoded 48-megapixel image holds about 190 MB until it is released.
   for (const nativeObject of [original, resized, context]) nativeObject.release();
-  deleteCachedOriginal(uri);
   return result.uri;
 }
 
@@ -41,5 +40,9 @@ export const nativePhotoLibrary: PhotoLibrary = {
     });
     return (assets ?? []).map((asset) => asset.uri);
   },
-  convertPhoto,
+  async convertPhoto(uri) {
+    const jpegUri = await convertToJpeg(uri);
+    deleteCachedOriginal(uri);
+    return jpegUri;
+  },
 };
