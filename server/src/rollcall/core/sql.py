@@ -5,10 +5,12 @@ from typing import Any
 from sqlalchemy import (
     ColumnClause,
     ColumnElement,
+    ScalarSelect,
     Select,
     SQLColumnExpression,
     func,
     literal_column,
+    select,
 )
 
 STATEMENT_CACHE_SIZE = 512
@@ -30,3 +32,8 @@ def build_json_object(**columns: SQLColumnExpression[Any]) -> ColumnElement[Any]
 def build_array(single_column_select: Select[Any]) -> ColumnElement[Any]:
     """`ARRAY(SELECT ...)`: keeps the subquery's order, and is empty, not null, without rows."""
     return func.array(single_column_select.scalar_subquery())
+
+
+def select_once(value: ColumnElement[Any]) -> ScalarSelect[Any]:
+    """`(SELECT value)`: the planner cannot see a parameter in it, and so keeps one plan."""
+    return select(value).scalar_subquery()
