@@ -1,4 +1,5 @@
 import type { LocationPermission, Position } from '../../src/lib/device/location';
+import type { Language } from '../../src/locales';
 
 export interface DeviceState {
   /** Null means that no fix arrives. */
@@ -17,6 +18,10 @@ export interface PreviewConfig {
 declare global {
   interface Window {
     rollcallPreviewConfig?: PreviewConfig;
-    rollcallPreview: { setDevice(changes: Partial<DeviceState>): void };
+    rollcallPreview: {
+      setDevice(changes: Partial<DeviceState>): void;
+      setLanguage(language: Language): Promise<void>;
+      setTextScale(scale: number): void;
+    };
   }
 }

@@ -1,6 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
+import { updateSettings } from '@/lib/stores/settings';
 import { createSimulatedDevice } from '../simulatedDevice';
 import type { DeviceState } from './previewConfig';
+import { setTextScale } from './textScale';
 
 export const previewDevice = createSimulatedDevice(window.rollcallPreviewConfig?.device);
 
@@ -10,4 +12,8 @@ export function setDevice(changes: Partial<DeviceState>): void {
   if ('position' in changes || 'locationPermission' in changes) focusManager.onFocus();
 }
 
-window.rollcallPreview = { setDevice };
+window.rollcallPreview = {
+  setDevice,
+  setLanguage: (language) => updateSettings({ language }),
+  setTextScale,
+};

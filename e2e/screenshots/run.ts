@@ -1,11 +1,15 @@
-/** `npm run screenshots -- [PATTERN...] [--theme dark,light] [--size small,medium,large] [--sheet]` */
+/**
+ * `npm run screenshots -- [PATTERN...] [--theme dark,light] [--size small,medium,large]
+ * [--text-scale 1,2] [--language en,de] [--sheet]`
+ */
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { exitWithMessage } from '../../dev/stack/exitWithMessage';
+import { LANGUAGES } from '../../src/locales';
 import { writeContactSheets } from './contactSheets';
-import { SCREENSHOT_DIRECTORY, THEMES, VIEWPORTS } from './variants';
+import { SCREENSHOT_DIRECTORY, TEXT_SCALES, THEMES, VIEWPORTS } from './variants';
 
 function parseChoices(option: string, value: string | undefined, choices: readonly string[]) {
   const selected = value?.split(',') ?? choices;
@@ -27,11 +31,22 @@ function listScreenshotsSince(startTime: number): string[] {
 async function takeScreenshots(): Promise<void> {
   const { values, positionals: patterns } = parseArgs({
     allowPositionals: true,
-    options: { theme: { type: 'string' }, size: { type: 'string' }, sheet: { type: 'boolean' } },
+    options: {
+      theme: { type: 'string' },
+      size: { type: 'string' },
+      'text-scale': { type: 'string', default: '1' },
+      language: { type: 'string', default: 'en' },
+      sheet: { type: 'boolean' },
+    },
   });
   const themes = parseChoices('theme', values.theme, THEMES);
   const sizes = parseChoices('size', values.size, Object.keys(VIEWPORTS));
-  const variants = sizes.flatMap((size) => themes.map((theme) => ({ theme, size })));
+  const textScales = parseChoices('text-scale', values['text-scale'], TEXT_SCALES).map(Number);
+  const languages = parseChoices('language', values.language, LANGUAGES);
+  const variants = languages
+    .flatMap((language) => textScales.map((textScale) => ({ language, textScale })))
+    .flatMap((variant) => sizes.map((size) => ({ ...variant, size })))
+    .flatMap((variant) => themes.map((theme) => ({ ...variant, theme })));
 
   mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
   const startTime = Date.now();

@@ -11,9 +11,14 @@ const LAYOUT_DELAY_MS = 400;
 /** Set by `npm run screenshots`. Without it, a scene is an accessibility test. */
 const screenshotVariants: Variant[] | null = JSON.parse(process.env.SCREENSHOT_VARIANTS ?? 'null');
 
-async function applyVariant(page: Page, { theme, size }: Variant): Promise<void> {
+async function applyVariant(page: Page, variant: Variant): Promise<void> {
+  const { theme, size, textScale = 1, language = 'en' } = variant;
   await page.setViewportSize(VIEWPORTS[size]);
   await page.emulateMedia({ colorScheme: theme });
+  if (screenshotVariants) {
+    await page.evaluate((value) => window.rollcallPreview.setLanguage(value), language);
+    await page.evaluate((value) => window.rollcallPreview.setTextScale(value), textScale);
+  }
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
