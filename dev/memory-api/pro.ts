@@ -82,7 +82,8 @@ export function mountStats(api: MemoryApi, records: StatsRecords = {}): void {
     states: mapShapes,
     insets: [],
   }));
-  api.on('get', '/stats/years/{year}', ({ path }) =>
-    createYearInReview({ year: Number(path.year) }),
-  );
+  api.on('get', '/stats/year-in-review', ({ query }) => {
+    const year = query.year ?? basic?.reviewYears?.[0];
+    return createYearInReview(year ? { year: Number(year) } : { sessionCount: 0 });
+  });
 }

@@ -124,7 +124,6 @@ def build_request(operation, records):
         "id": str(records.ids[operation.id_kind]),
         "handle": records.owner.handle,
         "country": "US",
-        "year": NOW.year - 1,
         "checksum": "a" * 64,
     }
     return {

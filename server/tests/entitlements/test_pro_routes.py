@@ -44,7 +44,7 @@ def test_pro_route_admits_a_pro_rider(client, rider, method, url):
 
 @pytest.mark.parametrize(
     "url",
-    ["/stats/advanced", "/stats/countries/US", "/stats/countries/US/map", "/stats/years/2026"],
+    ["/stats/advanced", "/stats/countries/US", "/stats/countries/US/map", "/stats/year-in-review"],
 )
 def test_paid_feature_is_declared_as_pro(url):
     assert ("GET", url) in PRO_ROUTES

@@ -1,9 +1,12 @@
 from datetime import UTC, datetime, timedelta
 from itertools import permutations
+from random import Random
 from zoneinfo import ZoneInfo
 
 import pytest
 
+from rollcall.core.database import db
+from rollcall.progress.service import get_stored_progress, lock_user, recompute_progress
 from tests.factories import NOW, ParkFactory, UserFactory, grant_pro
 from tests.sessions.requests import get_days_ago, log_session
 
@@ -66,6 +69,23 @@ def test_any_order_of_arrival_gives_the_same_progress(sign_in, park):
         results.add((me["currentStreak"], me["longestStreak"], me["freezesAvailable"]))
 
     assert results == {(1, 3, 0)}
+
+
+@pytest.mark.parametrize("seed", range(3))
+def test_stored_progress_equals_a_recompute_after_each_session(client, rider, seed):
+    random = Random(seed)
+    grant_pro(rider, starts_at=get_days_ago(20))
+    time_zones = ["America/Los_Angeles", "Pacific/Auckland", "Pacific/Honolulu"] * 2
+    parks = [ParkFactory(time_zone=time_zone) for time_zone in time_zones]
+    hours_ago = sorted(random.sample(range(2, 29 * 24, 2), 25), reverse=True)
+    late_hours_ago = hours_ago.pop(10)
+
+    for hours in [*hours_ago, late_hours_ago]:
+        log_session(client, random.choice(parks), NOW - timedelta(hours=hours))
+
+        stored_progress = get_stored_progress(lock_user(rider.id))
+        assert stored_progress == get_stored_progress(recompute_progress(rider.id))
+        db.rollback()
 
 
 def test_streak_counts_dates_across_a_clock_change(sign_in, rider, clock):

@@ -53,7 +53,7 @@ def test_dates_covered_before_a_lapse_stay_covered():
 def test_longest_streak_is_reached_by_its_first_occurrence():
     streaks = compute_streaks(build_ride_days([1, 2, 10, 11]), [])
 
-    assert streaks.longest_streak_reached_at == 2 * SECONDS_PER_DAY
+    assert streaks.longest_streak_reached_at.timestamp() == 2 * SECONDS_PER_DAY
 
 
 @given(day_lists, pro_period_lists, st.randoms())
@@ -63,6 +63,16 @@ def test_order_of_arrival_changes_nothing(days, pro_periods, random):
     assert compute_streaks(build_ride_days(shuffled_days), pro_periods) == compute_streaks(
         build_ride_days(sorted(days)), pro_periods
     )
+
+
+@given(day_lists, pro_period_lists, st.integers(0, 80))
+def test_resuming_from_any_date_equals_one_pass(days, pro_periods, index):
+    ride_days = build_ride_days(sorted(days))
+    previous = compute_streaks(ride_days[: index + 1], pro_periods)
+
+    resumed = compute_streaks(ride_days[index:], pro_periods, previous)
+
+    assert resumed == compute_streaks(ride_days, pro_periods)
 
 
 @given(day_lists)

@@ -72,6 +72,7 @@ def test_no_filter_returns_an_older_session_to_a_free_rider(client, add_session,
     [
         lambda client, _park, id: client.get(f"/sessions/{id}"),
         lambda client, _park, id: client.get(f"/sessions/{id}/summary"),
+        lambda client, _park, id: client.get(f"/sessions/{id}/deletion-preview"),
         lambda client, _park, id: client.patch(f"/sessions/{id}", json={}),
         lambda client, _park, id: end_session(client, id),
         lambda client, park, id: check_in(client, park, id=id),
@@ -114,6 +115,28 @@ def test_month_total_covers_sessions_beyond_the_page(client, add_session):
     months = client.get("/sessions?limit=1").json["months"]
 
     assert months == [{"month": "2027-05", "sessionCount": 2, "durationSeconds": 7200}]
+
+
+def test_month_totals_leave_out_the_month_of_the_next_page(client, add_session):
+    for day_count in (1, 20):
+        add_session(day_count)
+
+    months = client.get("/sessions?limit=1").json["months"]
+
+    assert [total["month"] for total in months] == ["2027-05"]
+
+
+def test_month_totals_follow_the_search(client, add_session):
+    add_session(1, notes="bowl")
+    add_session(2)
+
+    assert client.get("/sessions?query=bowl").json["months"][0]["sessionCount"] == 1
+
+
+def test_empty_page_has_the_count_of_older_sessions(client, add_session):
+    add_session(45)
+
+    assert client.get("/sessions").json["olderSessionCount"] == 1
 
 
 def test_trick_history_gives_count_and_first_date(client, add_session):

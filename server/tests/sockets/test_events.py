@@ -15,7 +15,7 @@ from rollcall.sessions.tasks import close_overdue_sessions
 from rollcall.sockets.server import attach_socket_server
 from tests.factories import UserFactory, make_friends
 from tests.loopback import serve_on_loopback
-from tests.sessions.requests import log_session, start_session
+from tests.sessions.requests import end_session, log_session, start_session
 
 TIMEOUT_SECONDS = 20
 
@@ -90,12 +90,15 @@ def test_session_reaches_a_friend(connect, client, friend_client, park):
     assert socket.receive()[0] == "activity:new"
 
 
-def test_session_closed_by_the_task_reaches_a_friend(connect, client, friend_client, park, clock):
-    start_session(friend_client, park)
+def test_end_of_an_auto_closed_session_reaches_a_friend(
+    connect, client, friend_client, park, clock
+):
+    session_id = start_session(friend_client, park)
     clock.shift(timedelta(hours=7))
+    close_overdue_sessions()
     socket = connect(client.token)
 
-    close_overdue_sessions()
+    end_session(friend_client, session_id)
 
     assert socket.receive()[0] == "activity:new"
 

@@ -8,7 +8,7 @@ from tests.factories import ParkFactory
 
 
 def get_review(client):
-    return client.get("/stats/years/2026").json
+    return client.get("/stats/year-in-review?year=2026").json
 
 
 @pytest.mark.parametrize(
@@ -22,7 +22,7 @@ def test_review_opens_on_1_december_in_the_riders_time_zone(
     clock.move_to(datetime.fromisoformat(f"{local_time}-08:00").astimezone(UTC))
     client = sign_in(rider)
 
-    assert client.get("/stats/years/2027").status_code == expected_status
+    assert client.get("/stats/year-in-review?year=2027").status_code == expected_status
     assert client.get("/stats").json["reviewYears"] == expected_years
 
 
@@ -31,6 +31,19 @@ def test_earlier_years_with_a_session_stay_available(client, add_session):
         add_session(local_date)
 
     assert client.get("/stats").json["reviewYears"] == [2026, 2025, 2023]
+
+
+def test_default_year_is_the_newest_released_one_with_a_session(client, add_session):
+    for local_date in ("2024-06-01", "2025-06-01", "2027-01-01"):
+        add_session(local_date)
+
+    assert client.get("/stats/year-in-review").json["year"] == 2025
+
+
+def test_default_review_is_empty_before_the_first_one(client, add_session):
+    add_session("2027-01-01")
+
+    assert client.get("/stats/year-in-review").json["sessionCount"] == 0
 
 
 def test_totals_cover_only_that_calendar_year(client, add_session):

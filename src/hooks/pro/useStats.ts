@@ -38,7 +38,8 @@ export function useStateCompletion(country: string) {
   });
 }
 
-export function useYearInReview(year: number) {
+/** Without `year`, the server picks the newest review. */
+export function useYearInReview(year: number | undefined) {
   return useQuery({
     queryKey: [...statsQueryKey, 'year', year],
     queryFn: ({ signal }) => statsApi.getYearInReview(year, signal),

@@ -15,6 +15,6 @@ export const statsApi = {
     api.get('/stats/countries/{country}', { path: { country }, signal }),
   getStateMap: (country: string, signal?: AbortSignal) =>
     api.get('/stats/countries/{country}/map', { path: { country }, signal }),
-  getYearInReview: (year: number, signal?: AbortSignal) =>
-    api.get('/stats/years/{year}', { path: { year }, signal }),
+  getYearInReview: (year: number | undefined, signal?: AbortSignal) =>
+    api.get('/stats/year-in-review', { query: { year }, signal }),
 };

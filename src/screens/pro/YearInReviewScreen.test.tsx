@@ -18,6 +18,16 @@ test('opens the latest year', async () => {
   expect(screen.getByText('June was your biggest month.')).toBeOnTheScreen();
 });
 
+test('the latest year does not wait for the list of years', async () => {
+  const api = createMemoryApi();
+  mountStats(api, { basic: { reviewYears: [2026] } });
+  api.on('get', '/stats', () => new Promise(() => {}));
+
+  await renderScreen(YearInReviewScreen, { api, me: { isPro: true } });
+
+  expect(await screen.findByText('2026 in Review')).toBeOnTheScreen();
+});
+
 test('an earlier year can be chosen', async () => {
   await renderReview([2026, 2025]);
 
@@ -70,7 +80,7 @@ test('no card that can be shared names the home city or a park', async () => {
 test('leaves out the cards that would be empty', async () => {
   const api = createMemoryApi();
   mountStats(api);
-  api.on('get', '/stats/years/{year}', () => createYearInReview({ topTricks: [], badges: [] }));
+  api.on('get', '/stats/year-in-review', () => createYearInReview({ topTricks: [], badges: [] }));
 
   await renderScreen(YearInReviewScreen, { api, me: { isPro: true }, params: { year: 2026 } });
 

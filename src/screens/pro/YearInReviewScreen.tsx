@@ -30,17 +30,18 @@ function NoReview({ title, message }: { title: string; message: string }) {
   );
 }
 
-function Review({ year }: { year: number }) {
+function Review({ year }: { year: number | undefined }) {
   const { t } = useTranslation('pro');
   return (
     <QueryContent query={useYearInReview(year)} skeleton={skeletons.review}>
-      {(review) =>
-        review.sessionCount > 0 ? (
-          <Story key={year} review={review} />
-        ) : (
+      {(review) => {
+        if (review.sessionCount > 0) return <Story key={review.year} review={review} />;
+        return year ? (
           <NoReview title={t('review.emptyTitle', { year })} message={t('review.emptyMessage')} />
-        )
-      }
+        ) : (
+          <NoReview title={t('review.notReadyTitle')} message={t('review.notReadyMessage')} />
+        );
+      }}
     </QueryContent>
   );
 }
@@ -51,7 +52,8 @@ export function YearInReviewScreen({ navigation, route }: RootScreenProps<'YearI
   const stats = useBasicStats();
   const [isPickingYear, setIsPickingYear] = useState(false);
   const years = stats.data?.reviewYears ?? [];
-  const year = route.params?.year || years[0];
+  const requestedYear = route.params?.year || undefined;
+  const year = requestedYear ?? years[0];
 
   function renderContent() {
     if (!isPro) {
@@ -67,12 +69,7 @@ export function YearInReviewScreen({ navigation, route }: RootScreenProps<'YearI
         />
       );
     }
-    if (year) return <Review year={year} />;
-    return (
-      <QueryContent query={stats} skeleton={skeletons.review}>
-        {() => <NoReview title={t('review.notReadyTitle')} message={t('review.notReadyMessage')} />}
-      </QueryContent>
-    );
+    return <Review year={requestedYear} />;
   }
 
   return (

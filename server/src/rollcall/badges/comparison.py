@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, select
 
 from rollcall.accounts.riders import RIDER_SUMMARY
 from rollcall.badges.catalogue import BADGES_BY_ID
 from rollcall.badges.schemas import BadgeComparison, BadgeComparisonRow
 from rollcall.core.database import fetch_row
 from rollcall.core.errors import NotFoundError
+from rollcall.core.sql import build_array
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
 from rollcall.models.badges import UserBadge
@@ -15,7 +16,7 @@ from rollcall.visibility import build_is_friend
 
 def _select_badge_ids(user_id: SQLColumnExpression[UUID]) -> ColumnElement[list[str]]:
     badge_ids = select(UserBadge.badge_id).where(UserBadge.user_id == user_id).correlate(User)
-    return func.array(badge_ids.scalar_subquery())
+    return build_array(badge_ids)
 
 
 SELECT_COMPARISON = select(

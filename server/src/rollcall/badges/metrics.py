@@ -1,22 +1,16 @@
 """The SQL of each badge metric."""
 
-from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import lru_cache
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    Executable,
     Integer,
     Select,
     SQLColumnExpression,
-    bindparam,
-    case,
+    any_,
     cast,
-    exists,
     func,
     select,
     true,
@@ -24,10 +18,10 @@ from sqlalchemy import (
 from sqlalchemy.orm import aliased
 
 from rollcall.badges.schemas import BadgeMetric
-from rollcall.core.database import fetch_rows
+from rollcall.core.sql import build_constant
 from rollcall.models.accounts import User
 from rollcall.models.parks import Park, ParkStatus
-from rollcall.models.sessions import IS_COMPLETED, RideSession
+from rollcall.models.sessions import IS_COMPLETED, IS_FIRST_VISIT, RideSession
 
 DAWN_HOURS = (4, 6)
 NIGHT_HOURS = (21, 23)
@@ -45,14 +39,6 @@ class MetricSql:
 IS_USERS_SESSION = (RideSession.user_id == User.id) & IS_COMPLETED
 DURATION = RideSession.ended_at - RideSession.started_at
 START_HOUR = func.date_part("hour", func.timezone(Park.time_zone, RideSession.started_at))
-
-_other_session = aliased(RideSession)
-IS_FIRST_VISIT = ~exists().where(
-    _other_session.user_id == RideSession.user_id,
-    _other_session.park_id == RideSession.park_id,
-    _other_session.ended_at.is_not(None),
-    _other_session.id != RideSession.id,
-)
 
 
 def _select_from_history(*columns: SQLColumnExpression[Any]) -> Select[Any]:
@@ -85,9 +71,23 @@ def _build_ride_hours() -> MetricSql:
 
 
 def _build_tricks() -> MetricSql:
-    tags = func.unnest(RideSession.trick_tags).table_valued("tag").render_derived()
-    count = _select_from_history(func.count(tags.c.tag.distinct())).join(tags, true())
-    return MetricSql(count.scalar_subquery(), func.cardinality(RideSession.trick_tags) > 0)
+    tags = _select_from_history(func.unnest(RideSession.trick_tags)).distinct().subquery()
+    count = select(func.count()).select_from(tags).scalar_subquery()
+
+    tag = func.unnest(RideSession.trick_tags).column_valued("tag")
+    other = aliased(RideSession)
+    # Newest first, because riders repeat their recent tricks.
+    earlier_use = (
+        select(other.id)
+        .where(other.user_id == User.id, other.ended_at.is_not(None))
+        .where(other.id != RideSession.id, tag == any_(other.trick_tags))
+        .order_by(other.local_date.desc())
+        .limit(build_constant(1))
+        .correlate_except(other)
+        .scalar_subquery()
+    )
+    has_new_trick = select(tag).where(earlier_use.is_(None)).correlate(RideSession, User).exists()
+    return MetricSql(count, has_new_trick)
 
 
 METRICS = {
@@ -106,33 +106,3 @@ METRICS = {
         (DURATION >= LONG_SESSION_DURATION) & ~RideSession.is_auto_closed
     ),
 }
-
-
-@lru_cache(maxsize=256)
-def _select_values(metrics: frozenset[BadgeMetric]) -> Executable:
-    columns: list[ColumnElement[int]] = [METRICS[metric].value.label(metric) for metric in metrics]
-    return select(*columns).select_from(User).where(User.id == bindparam("user_id"))
-
-
-@lru_cache(maxsize=256)
-def _select_raised_values(metrics: frozenset[BadgeMetric]) -> Executable:
-    columns = [
-        case((METRICS[metric].is_raised_by_session, METRICS[metric].value), else_=0).label(metric)
-        for metric in metrics
-    ]
-    return (
-        select(*columns)
-        .select_from(User)
-        .join(RideSession, RideSession.id == bindparam("session_id"))
-        .join(Park, Park.id == RideSession.park_id)
-        .where(User.id == bindparam("user_id"))
-    )
-
-
-def compute_metrics(
-    user_id: UUID, metrics: Iterable[BadgeMetric], session_id: UUID | None = None
-) -> dict[str, int]:
-    """With `session_id`, a metric that this session cannot raise is skipped and reported as 0."""
-    build_statement = _select_values if session_id is None else _select_raised_values
-    parameters = {"user_id": user_id, "session_id": session_id}
-    return fetch_rows(build_statement(frozenset(metrics)), parameters)[0]

@@ -1,15 +1,14 @@
-"""Awards badges, and reads a rider's collection and showcase."""
+"""A rider's collection, showcase and pinned badges."""
 
 from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, insert, select
+from sqlalchemy import bindparam, select
 
 from rollcall.badges.catalogue import BADGES_BY_ID, list_badges, list_rarest_first
-from rollcall.badges.metrics import compute_metrics
 from rollcall.badges.schemas import BadgeCollection, BadgeDef, BadgeStatus
-from rollcall.core.clock import get_now
+from rollcall.badges.unlocks import select_unlocks_and_metrics
 from rollcall.core.database import db, fetch_rows
 from rollcall.core.errors import ApiError
 from rollcall.core.viewer import Viewer
@@ -19,45 +18,15 @@ from rollcall.models.badges import UserBadge
 SELECT_UNLOCKS = select(UserBadge.badge_id, UserBadge.unlocked_at).where(
     UserBadge.user_id == bindparam("user_id")
 )
-SELECT_PINNED_IDS = select(User.pinned_badge_ids).where(User.id == bindparam("user_id"))
+# A locked badge with a threshold of 1 has no progress to measure.
+SELECT_COLLECTION = select_unlocks_and_metrics(
+    badge for badge in BADGES_BY_ID.values() if badge.criteria.threshold > 1
+).add_columns(User.pinned_badge_ids)
 
 
 def get_unlock_times(user_id: UUID) -> dict[str, datetime]:
     rows = fetch_rows(SELECT_UNLOCKS, {"user_id": user_id})
     return {row["badge_id"]: row["unlocked_at"] for row in rows}
-
-
-def _compute_locked_progress(
-    user_id: UUID, unlocked_ids: Collection[str], session_id: UUID | None = None
-) -> dict[str, int]:
-    """The metric's value for each locked badge, by badge id."""
-    metrics = {
-        badge.id: badge.criteria.metric
-        for badge in BADGES_BY_ID.values()
-        if badge.id not in unlocked_ids
-    }
-    values = compute_metrics(user_id, metrics.values(), session_id) if metrics else {}
-    return {badge_id: values[metric] for badge_id, metric in metrics.items()}
-
-
-def award_badges(user: User, session_id: UUID | None = None) -> list[str]:
-    """Store the badges that `user` has earned and does not hold, and return their ids.
-
-    The user's row must be locked and its progress stored. Pass `session_id` when completing or
-    editing that session is the only change: the history is then scanned only for the metrics
-    that the session can raise.
-    """
-    db.flush()
-    progress = _compute_locked_progress(user.id, get_unlock_times(user.id), session_id)
-    new_ids = [
-        badge_id
-        for badge_id, value in progress.items()
-        if value >= BADGES_BY_ID[badge_id].criteria.threshold
-    ]
-    if new_ids:
-        statement = insert(UserBadge).values(user_id=user.id, unlocked_at=get_now())
-        db.execute(statement, [{"badge_id": badge_id} for badge_id in new_ids])
-    return new_ids
 
 
 def _build_showcase(
@@ -75,21 +44,17 @@ def get_showcase(user_id: UUID, pinned_badge_ids: Sequence[str], is_pro: bool) -
 
 
 def get_collection(viewer: Viewer) -> BadgeCollection:
-    unlock_times = get_unlock_times(viewer.id)
-    progress = _compute_locked_progress(viewer.id, unlock_times)
-    pinned_ids = db.scalars(SELECT_PINNED_IDS, {"user_id": viewer.id}).one()
+    [row] = fetch_rows(SELECT_COLLECTION, {"user_id": viewer.id})
+    unlock_times = row["unlock_times"]
 
     def build_status(badge: BadgeDef) -> BadgeStatus:
-        threshold = badge.criteria.threshold
-        return BadgeStatus(
-            badge=badge,
-            unlocked_at=unlock_times.get(badge.id),
-            progress=min(progress.get(badge.id, threshold), threshold),
-        )
+        threshold, unlocked_at = badge.criteria.threshold, unlock_times.get(badge.id)
+        progress = threshold if unlocked_at else min(row.get(badge.criteria.metric, 0), threshold)
+        return BadgeStatus(badge=badge, unlocked_at=unlocked_at, progress=progress)
 
     return BadgeCollection(
         items=[build_status(badge) for badge in BADGES_BY_ID.values()],
-        showcase=_build_showcase(unlock_times, pinned_ids, viewer.is_pro),
+        showcase=_build_showcase(unlock_times, row["pinned_badge_ids"], viewer.is_pro),
     )
 
 

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Executable, Select, inspect, select
+from sqlalchemy import Select, inspect, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from rollcall.core.clock import get_now
@@ -32,14 +32,14 @@ def _select_owned_rows(owner: InstrumentedAttribute[Any], *omitted_names: str) -
     """The rows whose `owner` column is the viewer, with the name of the park they refer to."""
     mapper = inspect(owner.class_)
     columns = [
-        attribute.class_attribute
+        attribute.class_attribute.label(to_camel(attribute.key))
         for attribute in mapper.column_attrs
         if not attribute.deferred and attribute.key not in (owner.key, *omitted_names)
     ]
     statement = select(*columns).where(owner == VIEWER_ID)
     if "park_id" not in mapper.columns:
         return statement
-    return statement.add_columns(Park.name.label("park_name")).outerjoin(
+    return statement.add_columns(Park.name.label("parkName")).outerjoin(
         Park, Park.id == mapper.columns.park_id
     )
 
@@ -49,7 +49,7 @@ def _select_riders(
 ) -> Statement:
     """The handles of the riders that rows owned by the viewer refer to."""
     return (
-        select(User.handle, owner.class_.created_at)
+        select(User.handle, owner.class_.created_at.label("createdAt"))
         .join_from(owner.class_, User, User.id == other_user)
         .where(owner == VIEWER_ID)
     )
@@ -93,16 +93,11 @@ RECORD_STATEMENTS: dict[str, Statement] = {
 
 
 def build_account_export(user_id: UUID) -> AccountExport:
+    parameters = {"viewer_id": user_id}
     return AccountExport(
         exported_at=get_now(),
-        account=_fetch_records(SELECT_ACCOUNT, user_id)[0],
+        account=fetch_rows(SELECT_ACCOUNT, parameters)[0],
         records={
-            name: _fetch_records(statement, user_id)
-            for name, statement in RECORD_STATEMENTS.items()
+            name: fetch_rows(statement, parameters) for name, statement in RECORD_STATEMENTS.items()
         },
     )
-
-
-def _fetch_records(statement: Executable, user_id: UUID) -> list[dict[str, Any]]:
-    rows = fetch_rows(statement, {"viewer_id": user_id})
-    return [{to_camel(name): value for name, value in row.items()} for row in rows]

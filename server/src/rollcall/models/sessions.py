@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Uuid, bindparam, exists, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -27,7 +27,7 @@ class RideSession(Base):
             "local_date",
             "started_at",
             "id",
-            postgresql_include=["ended_at"],
+            postgresql_include=["ended_at", "is_auto_closed"],
             postgresql_where=text("ended_at IS NOT NULL"),
         ),
         Index(
@@ -57,12 +57,24 @@ class RideSession(Base):
     folded_notes: Mapped[str | None] = mapped_column(Computed("fold_text(notes)", persisted=True))
     trick_tags: Mapped[list[str]] = mapped_column(server_default="{}")
     is_private: Mapped[bool] = mapped_column(server_default="false")
+    # True while the session is private only because it closed before the app sent its end.
+    is_auto_private: Mapped[bool] = mapped_column(server_default="false")
     shares_photos_with_park: Mapped[bool] = mapped_column(server_default="false")
     # What completing the session changed, kept so that a retried request gets the same summary.
     outcome: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
 
 
+SESSION_ID = bindparam("session_id", type_=Uuid())
 IS_COMPLETED = RideSession.ended_at.is_not(None)
+
+_other = RideSession.__table__.alias("other_sessions")
+# True when the rider has no other completed session at the session's park.
+IS_FIRST_VISIT = ~exists().where(
+    _other.c.user_id == RideSession.user_id,
+    _other.c.park_id == RideSession.park_id,
+    _other.c.ended_at.is_not(None),
+    _other.c.id != RideSession.id,
+)
 
 
 class DeletedSession(Base):

@@ -1,88 +1,17 @@
-"""Stores a rider's counts and streaks, recomputed from all their completed sessions."""
+"""Stores a rider's counts and streaks, under the lock on their row."""
 
-from datetime import UTC, date, datetime
-from typing import Any
+from dataclasses import fields
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Float,
-    Integer,
-    SQLColumnExpression,
-    bindparam,
-    cast,
-    func,
-    select,
-    true,
-)
+from sqlalchemy import select
 
-from rollcall.core.database import db
+from rollcall.core.database import db, fetch_rows
 from rollcall.core.errors import NotFoundError
 from rollcall.models.accounts import User
-from rollcall.models.entitlements import EntitlementPeriod
-from rollcall.models.parks import Park, ParkStatus
-from rollcall.models.sessions import IS_COMPLETED, RideSession
-from rollcall.progress.streaks import compute_streaks
+from rollcall.models.sessions import RideSession
+from rollcall.progress.computation import Progress, compute_progress
+from rollcall.progress.history import SELECT_HISTORY, SELECT_HISTORY_OF_SESSION, USER_ID
 
-USER_ID = bindparam("user_id", type_=User.id.type)
-IS_COUNTED = (
-    (RideSession.user_id == USER_ID)
-    & IS_COMPLETED
-    & RideSession.id.is_distinct_from(bindparam("excluded_session_id"))
-)
-
-
-def _build_timestamp(column: SQLColumnExpression[datetime]) -> ColumnElement[float]:
-    return func.date_part("epoch", column, type_=Float)
-
-
-_days = (
-    select(
-        RideSession.local_date,
-        func.min(RideSession.started_at).label("first_start"),
-        func.max(RideSession.started_at).label("last_start"),
-        func.count().label("session_count"),
-    )
-    .where(IS_COUNTED)
-    .group_by(RideSession.local_date)
-    .subquery()
-)
-_day_totals = select(
-    func.array_agg(cast(_days.c.local_date - date.min, Integer) + 1).label("ordinals"),
-    func.array_agg(_build_timestamp(_days.c.first_start)).label("first_starts"),
-    cast(func.coalesce(func.sum(_days.c.session_count), 0), Integer).label("total_sessions"),
-    func.max(_days.c.last_start).label("total_sessions_reached_at"),
-).subquery()
-
-_visits = (
-    select(RideSession.park_id, func.min(RideSession.started_at).label("first_start"))
-    .where(IS_COUNTED)
-    .group_by(RideSession.park_id)
-    .subquery()
-)
-# A subquery, because a join may scan every park for a rider who visited many.
-_park_status = select(Park.status).where(Park.id == _visits.c.park_id).scalar_subquery()
-_park_totals = (
-    select(
-        func.count().label("parks_visited"),
-        func.max(_visits.c.first_start).label("parks_visited_reached_at"),
-    )
-    .where(_park_status.in_([ParkStatus.APPROVED, ParkStatus.CLOSED]))
-    .subquery()
-)
-
-_pro_periods = (
-    select(
-        func.array_agg(_build_timestamp(EntitlementPeriod.starts_at)).label("pro_starts"),
-        func.array_agg(_build_timestamp(EntitlementPeriod.ends_at)).label("pro_ends"),
-    )
-    .where(EntitlementPeriod.user_id == USER_ID)
-    .subquery()
-)
-
-SELECT_HISTORY = select(_day_totals, _park_totals, _pro_periods).select_from(
-    _day_totals.join(_park_totals, true()).join(_pro_periods, true())
-)
 LOCK_USER = (
     select(User)
     .where(User.id == USER_ID)
@@ -107,29 +36,40 @@ def recompute_progress(user_id: UUID) -> User:
 
 
 def store_progress(locked_user: User) -> None:
-    for column_name, value in compute_progress(locked_user.id).items():
+    db.flush()
+    [history] = fetch_rows(SELECT_HISTORY, {"user_id": locked_user.id})
+    _write_progress(locked_user, compute_progress(history))
+
+
+def add_session_to_progress(locked_user: User, session: RideSession) -> None:
+    """Store the progress after `session` completed.
+
+    For the rider's latest session the computation resumes from the stored result, so that its cost
+    does not grow with the history.
+    """
+    previous = get_stored_progress(locked_user)
+    if not _is_latest_session(session, previous):
+        store_progress(locked_user)
+        return
+    db.flush()
+    parameters = {"user_id": locked_user.id, "session_id": session.id}
+    [history] = fetch_rows(SELECT_HISTORY_OF_SESSION, parameters)
+    _write_progress(locked_user, compute_progress(history, previous))
+
+
+def get_stored_progress(user: User) -> Progress:
+    return Progress(**{field.name: getattr(user, field.name) for field in fields(Progress)})
+
+
+def _is_latest_session(session: RideSession, progress: Progress) -> bool:
+    """Across time zones, the order of starts and the order of dates can differ."""
+    last_start, last_date = progress.total_sessions_reached_at, progress.last_session_date
+    if last_start is None or last_date is None:
+        return False
+    return session.started_at >= last_start and session.local_date >= last_date
+
+
+def _write_progress(locked_user: User, progress: Progress) -> None:
+    for column_name, value in vars(progress).items():
         setattr(locked_user, column_name, value)
     db.flush()
-
-
-def compute_progress(user_id: UUID, excluded_session_id: UUID | None = None) -> dict[str, Any]:
-    """Return the values of User's progress columns, by column name."""
-    parameters = {"user_id": user_id, "excluded_session_id": excluded_session_id}
-    history = db.execute(SELECT_HISTORY, parameters).one()
-    streaks = compute_streaks(
-        zip(history.ordinals or [], history.first_starts or [], strict=True),
-        list(zip(history.pro_starts or [], history.pro_ends or [], strict=True)),
-    )
-    reached_at = streaks.longest_streak_reached_at
-    return {
-        "total_sessions": history.total_sessions,
-        "total_sessions_reached_at": history.total_sessions_reached_at,
-        "parks_visited": history.parks_visited,
-        "parks_visited_reached_at": history.parks_visited_reached_at,
-        "longest_streak": streaks.longest_streak,
-        "longest_streak_reached_at": reached_at and datetime.fromtimestamp(reached_at, UTC),
-        "latest_streak": streaks.latest_streak,
-        "last_session_date": streaks.last_session_date,
-        "frozen_dates": streaks.frozen_dates,
-        "freezes_spent_by_month": streaks.freezes_spent_by_month,
-    }

@@ -19,7 +19,10 @@ ENDING_ENDPOINTS = {"sessions_check_in", "sessions_end_session", "sessions_delet
 
 
 def auto_close_session(locked_user: User, session: RideSession) -> None:
+    """The app may hold an end that marks the session private, so it is private until that syncs."""
     session.is_auto_closed = True
+    session.is_auto_private = not session.is_private
+    session.is_private = True
     complete_session(locked_user, session, session.started_at + MAX_DURATION)
 
 

@@ -4,14 +4,14 @@ from datetime import datetime
 
 from sqlalchemy import bindparam, select
 
-from rollcall.badges.service import award_badges
+from rollcall.badges.awards import award_badges
 from rollcall.core.database import db
 from rollcall.feed.publishing import publish_session, republish_session
 from rollcall.models.accounts import User
 from rollcall.models.entitlements import build_is_pro
 from rollcall.models.sessions import RideSession
 from rollcall.photos.service import update_session_photo_publication
-from rollcall.progress.service import store_progress
+from rollcall.progress.service import add_session_to_progress
 from rollcall.progress.status import get_user_streak_status
 from rollcall.sessions.schemas import SessionOutcome
 
@@ -25,8 +25,8 @@ def complete_session(locked_user: User, session: RideSession, ended_at: datetime
     previous_parks_visited = locked_user.parks_visited
 
     session.ended_at = ended_at
-    store_progress(locked_user)
-    badge_ids = award_badges(locked_user, session.id)
+    add_session_to_progress(locked_user, session)
+    badge_ids = award_badges(session)
     status = get_user_streak_status(locked_user, is_pro)
     session.outcome = SessionOutcome(
         previous_streak=previous_status.current_streak,
@@ -44,9 +44,9 @@ def complete_session(locked_user: User, session: RideSession, ended_at: datetime
         update_session_photo_publication(session)
 
 
-def amend_session(locked_user: User, session: RideSession) -> None:
-    """Follow a change to a completed session's end, tricks or switches."""
-    badge_ids = award_badges(locked_user, session.id)
+def amend_session(session: RideSession) -> None:
+    """Follow a change to a completed session's end, tricks or switches, under the rider's lock."""
+    badge_ids = award_badges(session)
     if session.outcome is not None:
         badge_ids = session.outcome["badge_ids"] + badge_ids
         session.outcome = {**session.outcome, "badge_ids": badge_ids}

@@ -1,25 +1,23 @@
-"""Aggregates of a rider's own sessions: the streak calendar, tricks, parks and deletion preview."""
+"""Aggregates of a rider's own sessions: the streak calendar, tricks and parks."""
 
-from collections.abc import Mapping
 from datetime import timedelta
-from typing import Any
 
 from sqlalchemy import bindparam, func, select, true
 
 from rollcall.core.database import fetch_rows
-from rollcall.core.sql import build_array
+from rollcall.core.sql import build_array, build_constant
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
 from rollcall.models.parks import Park
 from rollcall.models.sessions import IS_COMPLETED, RideSession
-from rollcall.progress.service import compute_progress
 from rollcall.progress.status import STREAK_STATUS_COLUMNS, get_streak_status
 from rollcall.sessions import schemas
-from rollcall.sessions.log import IS_IN_LOG, IS_OWN
+from rollcall.sessions.detail import IS_OWN
+from rollcall.sessions.log import IS_IN_LOG
 from rollcall.visibility import get_history_start
 
 CALENDAR_DAYS = 14
-MAX_LISTED_COUNT = 200
+MAX_LISTED_COUNT = build_constant(200)
 
 SELECT_CALENDAR = select(
     *STREAK_STATUS_COLUMNS,
@@ -30,10 +28,6 @@ SELECT_CALENDAR = select(
         .where(IS_OWN, IS_COMPLETED, RideSession.local_date >= bindparam("calendar_start"))
         .order_by(RideSession.local_date)
     ).label("ridden_dates"),
-).where(User.id == VIEWER_ID)
-
-SELECT_PROGRESS = select(
-    *STREAK_STATUS_COLUMNS, User.total_sessions, User.parks_visited, User.longest_streak
 ).where(User.id == VIEWER_ID)
 
 _trick = func.unnest(RideSession.trick_tags).table_valued("name").render_derived().lateral()
@@ -85,16 +79,3 @@ def list_tricks(viewer: Viewer) -> schemas.TrickHistories:
 def list_logged_parks(viewer: Viewer) -> schemas.LoggedParks:
     parameters = {"viewer_id": viewer.id, "history_start": get_history_start(viewer)}
     return schemas.LoggedParks(items=fetch_rows(SELECT_LOGGED_PARKS, parameters))
-
-
-def preview_deletion(viewer: Viewer, session: RideSession) -> schemas.DeletionPreview:
-    [before] = fetch_rows(SELECT_PROGRESS, {"viewer_id": viewer.id})
-    after = {**before, **compute_progress(viewer.id, excluded_session_id=session.id)}
-    return schemas.DeletionPreview(
-        before=_describe_counts(viewer, before), after=_describe_counts(viewer, after)
-    )
-
-
-def _describe_counts(viewer: Viewer, progress: Mapping[str, Any]) -> schemas.ProgressCounts:
-    status = get_streak_status({**progress, "is_pro": viewer.is_pro})
-    return schemas.ProgressCounts(**progress, current_streak=status.current_streak)

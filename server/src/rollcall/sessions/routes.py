@@ -1,43 +1,26 @@
-from rollcall.badges.catalogue import list_badges
-from rollcall.core.errors import NotFoundError
 from rollcall.core.routing import Router
 from rollcall.core.schemas import IdPath
 from rollcall.core.viewer import get_viewer
-from rollcall.models.sessions import RideSession
-from rollcall.sessions import log, overview, schemas, service
+from rollcall.sessions import deletion_preview, detail, log, overview, schemas, service
 
 router = Router("sessions")
-
-
-def _build_summary(session: RideSession) -> schemas.SessionSummary:
-    if session.outcome is None:
-        raise NotFoundError("summary", session.id)
-    return schemas.SessionSummary(
-        **session.outcome,
-        session=log.describe_session(session),
-        badges=list_badges(session.outcome["badge_ids"]),
-    )
 
 
 @router.put("/sessions/<id>")
 def check_in(path: IdPath, body: schemas.CheckInRequest) -> schemas.CheckInResult:
     """Start the session with this client-chosen id. The position is checked, then discarded."""
-    session = service.check_in(get_viewer(), path.id, body)
-    if session.outcome is None:
-        return schemas.CheckInResult(session=log.describe_session(session), summary=None)
-    summary = _build_summary(session)
-    return schemas.CheckInResult(session=summary.session, summary=summary)
+    return detail.describe_check_in(service.check_in(get_viewer(), path.id, body))
 
 
 @router.post("/sessions/<id>/end")
 def end_session(path: IdPath, body: schemas.EndSessionRequest) -> schemas.SessionSummary:
     """End the session, or replace its automatic end. A retry returns the same summary."""
-    return _build_summary(service.end_session(get_viewer(), path.id, body))
+    return detail.describe_end(service.end_session(get_viewer(), path.id, body))
 
 
 @router.patch("/sessions/<id>")
 def edit_session(path: IdPath, body: schemas.EditSessionRequest) -> schemas.RideSession:
-    return log.describe_session(service.edit_session(get_viewer(), path.id, body))
+    return detail.describe_session(service.edit_session(get_viewer(), path.id, body))
 
 
 @router.delete("/sessions/<id>")
@@ -54,7 +37,7 @@ def list_sessions(query: schemas.LogQuery) -> schemas.LogPage:
 
 @router.get("/sessions/active")
 def get_active_session() -> schemas.ActiveSession:
-    return log.get_active_session(get_viewer())
+    return detail.get_active_session(get_viewer())
 
 
 @router.get("/sessions/parks")
@@ -76,15 +59,15 @@ def get_streak_calendar() -> schemas.StreakCalendar:
 
 @router.get("/sessions/<id>")
 def get_session(path: IdPath) -> schemas.RideSession:
-    return log.describe_session(service.get_own_session(get_viewer(), path.id))
+    return detail.get_session(get_viewer(), path.id)
 
 
 @router.get("/sessions/<id>/summary")
 def get_session_summary(path: IdPath) -> schemas.SessionSummary:
-    return _build_summary(service.get_own_session(get_viewer(), path.id))
+    return detail.get_summary(get_viewer(), path.id)
 
 
 @router.get("/sessions/<id>/deletion-preview")
 def preview_deletion(path: IdPath) -> schemas.DeletionPreview:
     """The viewer's counts and streaks with and without this session."""
-    return overview.preview_deletion(get_viewer(), service.get_own_session(get_viewer(), path.id))
+    return deletion_preview.preview_deletion(get_viewer(), path.id)

@@ -50,13 +50,16 @@ def end_session(viewer: Viewer, session_id: UUID, request: EndSessionRequest) ->
 
 
 def edit_session(viewer: Viewer, session_id: UUID, request: EditSessionRequest) -> RideSession:
-    user = lock_user(viewer.id)
-    session = get_own_session(viewer, session_id)
+    lock_user(viewer.id)
+    session = db.get(RideSession, session_id)
+    if session is None or session.user_id != viewer.id:
+        raise NotFoundError("session", session_id)
+    require_in_history(viewer, session.local_date)
     _apply_details(session, request)
     if request.ended_at is not None:
         _correct_end(session, request.ended_at)
     if session.ended_at is not None:
-        amend_session(user, session)
+        amend_session(session)
     return session
 
 
@@ -71,14 +74,6 @@ def delete_session(viewer: Viewer, session_id: UUID) -> None:
         delete_photos(Photo.session_id == session_id)
         db.delete(session)
         store_progress(user)
-
-
-def get_own_session(viewer: Viewer, session_id: UUID) -> RideSession:
-    session = db.get(RideSession, session_id)
-    if session is None or session.user_id != viewer.id:
-        raise NotFoundError("session", session_id)
-    require_in_history(viewer, session.local_date)
-    return session
 
 
 def _find_session_to_sync(viewer: Viewer, session_id: UUID) -> RideSession | None:
@@ -116,6 +111,7 @@ def _start_session(
         is_auto_closed=False,
         is_end_received=False,
         is_private=False,
+        is_auto_private=False,
         shares_photos_with_park=False,
     )
     _apply_details(session, request)
@@ -132,12 +128,14 @@ def _apply_end(
     ended_at = max(session.started_at, min(requested_end, rules.get_latest_end(session.started_at)))
     session.is_end_received = True
     session.is_auto_closed = requested_end > session.started_at + rules.MAX_DURATION
+    if session.is_auto_private:
+        session.is_private = session.is_auto_private = False
     _apply_details(session, details)
     if session.ended_at is None:
         complete_session(locked_user, session, ended_at)
     else:
         session.ended_at = ended_at
-        amend_session(locked_user, session)
+        amend_session(session)
 
 
 def _correct_end(session: RideSession, ended_at: datetime) -> None:
@@ -157,5 +155,6 @@ def _apply_details(session: RideSession, details: SessionDetails) -> None:
         session.trick_tags = details.trick_tags
     if details.is_private is not None:
         session.is_private = details.is_private
+        session.is_auto_private = False
     if details.shares_photos_with_park is not None:
         session.shares_photos_with_park = details.shares_photos_with_park

@@ -9,7 +9,7 @@ from rollcall.stats.schemas import (
     FreezeStatus,
     StateMap,
     YearInReview,
-    YearPath,
+    YearQuery,
 )
 
 STATE_MAP_MAX_AGE_SECONDS = 7 * 24 * 60 * 60
@@ -46,7 +46,10 @@ def get_state_map(path: CountryPath) -> StateMap:
     return state_map.build_state_map(path.country)
 
 
-@router.get("/stats/years/<year>", access=Access.PRO)
-def get_year_in_review(path: YearPath) -> YearInReview:
-    """Answers 409 `review_not_ready` before 1 December of that year, in the viewer's time zone."""
-    return year_in_review.get_year_in_review(get_viewer(), path.year)
+@router.get("/stats/year-in-review", access=Access.PRO)
+def get_year_in_review(query: YearQuery) -> YearInReview:
+    """Answers 409 `review_not_ready` before 1 December of `year`, in the viewer's time zone.
+
+    Without `year`, it is the newest review that has a session, or else the newest, which is empty.
+    """
+    return year_in_review.get_year_in_review(get_viewer(), query.year)

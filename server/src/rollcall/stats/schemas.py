@@ -12,8 +12,8 @@ class CountryPath(RequestModel):
     country: CountryCode
 
 
-class YearPath(RequestModel):
-    year: int = Field(ge=1970, le=3000)
+class YearQuery(RequestModel):
+    year: int | None = Field(default=None, ge=1970, le=3000)
 
 
 class BasicStats(ResponseModel):

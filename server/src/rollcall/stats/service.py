@@ -7,24 +7,30 @@ from sqlalchemy import func, select
 
 from rollcall.core.clock import get_local_date
 from rollcall.core.database import fetch_rows
+from rollcall.core.sql import build_array
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
 from rollcall.models.entitlements import EntitlementPeriod
-from rollcall.models.sessions import RideSession
 from rollcall.progress.status import STREAK_STATUS_COLUMNS, StreakStatus, get_streak_status
 from rollcall.progress.streaks import FREEZES_PER_MONTH
-from rollcall.stats.history import IS_VIEWERS_SESSION, get_history_totals
+from rollcall.stats.history import get_history_totals
 from rollcall.stats.schemas import AdvancedStats, BasicStats, FreezeStatus
-from rollcall.stats.year_in_review import list_review_years
+from rollcall.stats.year_in_review import (
+    FIRST_SESSION_DATE,
+    SELECT_REVIEW_YEARS,
+    get_last_review_year,
+)
 
 HISTORY_DAYS = 365
 
-SELECT_PROGRESS = select(
+SELECT_BASIC_STATS = select(
     User.total_sessions,
     User.parks_visited,
-    User.longest_streak,
-    select(func.min(RideSession.local_date)).where(IS_VIEWERS_SESSION).label("first_session_date"),
+    build_array(SELECT_REVIEW_YEARS).label("review_years"),
     *STREAK_STATUS_COLUMNS,
+).where(User.id == VIEWER_ID)
+SELECT_HISTORY_SPAN = select(
+    User.longest_streak, FIRST_SESSION_DATE.label("first_session_date"), User.last_session_date
 ).where(User.id == VIEWER_ID)
 SELECT_FREEZES = select(
     User.frozen_dates,
@@ -38,17 +44,13 @@ def _get_streak_status(viewer: Viewer, row: dict[str, Any]) -> StreakStatus:
 
 
 def get_basic_stats(viewer: Viewer) -> BasicStats:
-    [row] = fetch_rows(SELECT_PROGRESS, {"viewer_id": viewer.id})
-    return BasicStats(
-        current_streak=_get_streak_status(viewer, row).current_streak,
-        total_sessions=row["total_sessions"],
-        parks_visited=row["parks_visited"],
-        review_years=list_review_years(viewer, row["first_session_date"]),
-    )
+    parameters = {"viewer_id": viewer.id, "last_year": get_last_review_year(viewer.today)}
+    [row] = fetch_rows(SELECT_BASIC_STATS, parameters)
+    return BasicStats(**row, current_streak=_get_streak_status(viewer, row).current_streak)
 
 
 def get_advanced_stats(viewer: Viewer) -> AdvancedStats:
-    [row] = fetch_rows(SELECT_PROGRESS, {"viewer_id": viewer.id})
+    [row] = fetch_rows(SELECT_HISTORY_SPAN, {"viewer_id": viewer.id})
     # A park in a later time zone can date a session after the viewer's today.
     end_date = max(viewer.today, row["last_session_date"] or date.min)
     start_date = end_date - timedelta(days=HISTORY_DAYS - 1)

@@ -1,12 +1,12 @@
 from collections.abc import Collection
 from datetime import date, timedelta
 
-from sqlalchemy import Integer, bindparam, exists, func, select
+from sqlalchemy import Integer, bindparam, cast, exists, extract, func, select
 
 from rollcall.badges.catalogue import list_rarest_first
 from rollcall.badges.service import get_unlock_times
 from rollcall.core.clock import get_local_date
-from rollcall.core.database import fetch_rows
+from rollcall.core.database import fetch_row, fetch_rows
 from rollcall.core.errors import ApiError
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
@@ -16,24 +16,21 @@ from rollcall.stats.schemas import YearInReview
 
 RELEASE_MONTH = 12
 
-_year = func.generate_series(
-    bindparam("first_year", type_=Integer()), bindparam("last_year", type_=Integer())
-).column_valued("year")
-SELECT_RIDDEN_YEARS = (
-    select(_year)
-    .where(
-        select(RideSession.id)
-        .where(
-            IS_VIEWERS_SESSION,
-            RideSession.local_date.between(
-                func.make_date(_year, 1, 1), func.make_date(_year, 12, 31)
-            ),
-        )
-        .correlate_except(RideSession)
-        .exists()
-    )
-    .order_by(_year.desc())
+FIRST_SESSION_DATE = (
+    select(func.min(RideSession.local_date)).where(IS_VIEWERS_SESSION).scalar_subquery()
 )
+
+_year = func.generate_series(
+    cast(extract("year", FIRST_SESSION_DATE), Integer), bindparam("last_year", type_=Integer())
+).column_valued("year")
+_first_day, _last_day = func.make_date(_year, 1, 1), func.make_date(_year, 12, 31)
+_is_ridden = (
+    exists()
+    .where(IS_VIEWERS_SESSION, RideSession.local_date.between(_first_day, _last_day))
+    .correlate_except(RideSession)
+)
+# The years with a session, up to the parameter `last_year`, newest first.
+SELECT_REVIEW_YEARS = select(_year).where(_is_ridden).order_by(_year.desc())
 
 _parks = select(RideSession.park_id).where(IS_IN_RANGE).distinct().subquery()
 _is_new_park = ~exists().where(
@@ -46,19 +43,19 @@ SELECT_YEAR_DETAILS = select(
 ).select_from(_parks)
 
 
-def _get_latest_review_year(today: date) -> int:
+def get_last_review_year(today: date) -> int:
     return today.year if today.month >= RELEASE_MONTH else today.year - 1
 
 
-def list_review_years(viewer: Viewer, first_session_date: date | None) -> list[int]:
-    if first_session_date is None:
-        return []
-    parameters = {
-        "viewer_id": viewer.id,
-        "first_year": first_session_date.year,
-        "last_year": _get_latest_review_year(viewer.today),
-    }
-    return [row["year"] for row in fetch_rows(SELECT_RIDDEN_YEARS, parameters)]
+def _choose_year(viewer: Viewer, requested_year: int | None) -> int:
+    last_year = get_last_review_year(viewer.today)
+    if requested_year is None:
+        row = fetch_row(SELECT_REVIEW_YEARS, {"viewer_id": viewer.id, "last_year": last_year})
+        return row["year"] if row else last_year
+    if requested_year > last_year:
+        message = f"The review of {requested_year} is available from 1 December {requested_year}"
+        raise ApiError(409, "review_not_ready", message, year=requested_year)
+    return requested_year
 
 
 def _compute_longest_streak(ride_dates: Collection[date], frozen_dates: Collection[date]) -> int:
@@ -74,11 +71,8 @@ def _compute_longest_streak(ride_dates: Collection[date], frozen_dates: Collecti
     return longest_streak
 
 
-def get_year_in_review(viewer: Viewer, year: int) -> YearInReview:
-    if year > _get_latest_review_year(viewer.today):
-        message = f"The review of {year} is available from 1 December {year}"
-        raise ApiError(409, "review_not_ready", message, year=year)
-
+def get_year_in_review(viewer: Viewer, requested_year: int | None) -> YearInReview:
+    year = _choose_year(viewer, requested_year)
     start_date, end_date = date(year, 1, 1), date(year, 12, 31)
     totals = get_history_totals(viewer.id, start_date, end_date)
     parameters = {"viewer_id": viewer.id, "start_date": start_date, "end_date": end_date}

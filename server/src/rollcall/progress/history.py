@@ -1,0 +1,88 @@
+"""The SQL that reads a rider's completed sessions and Pro periods for `compute_progress`."""
+
+from datetime import date, datetime
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    Float,
+    Integer,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    bindparam,
+    cast,
+    func,
+    select,
+    true,
+)
+
+from rollcall.models.entitlements import EntitlementPeriod
+from rollcall.models.parks import Park, ParkStatus
+from rollcall.models.sessions import IS_COMPLETED, IS_FIRST_VISIT, SESSION_ID, RideSession
+
+USER_ID = bindparam("user_id", type_=Uuid())
+
+
+def _aggregate_timestamps(column: SQLColumnExpression[datetime]) -> ColumnElement[Any]:
+    return func.array_agg(func.date_part("epoch", column, type_=Float))
+
+
+def _select_history(
+    is_counted: ColumnElement[bool], is_park_counted: ColumnElement[bool]
+) -> Select[*tuple[Any, ...]]:
+    """One row. Both arguments are conditions on sessions."""
+    days = (
+        select(
+            RideSession.local_date,
+            func.min(RideSession.started_at).label("first_start"),
+            func.max(RideSession.started_at).label("last_start"),
+            func.count().label("session_count"),
+        )
+        .where(is_counted)
+        .group_by(RideSession.local_date)
+        .subquery()
+    )
+    day_totals = select(
+        func.array_agg(cast(days.c.local_date - date.min, Integer) + 1).label("ordinals"),
+        _aggregate_timestamps(days.c.first_start).label("first_starts"),
+        cast(func.coalesce(func.sum(days.c.session_count), 0), Integer).label("session_count"),
+        func.max(days.c.last_start).label("last_start"),
+    ).subquery()
+
+    visits = (
+        select(RideSession.park_id, func.min(RideSession.started_at).label("first_start"))
+        .where(is_park_counted)
+        .group_by(RideSession.park_id)
+        .subquery()
+    )
+    # A subquery, because a join may scan every park for a rider who visited many.
+    park_status = select(Park.status).where(Park.id == visits.c.park_id).scalar_subquery()
+    park_totals = (
+        select(
+            func.count().label("park_count"),
+            func.max(visits.c.first_start).label("last_first_visit"),
+        )
+        .where(park_status.in_([ParkStatus.APPROVED, ParkStatus.CLOSED]))
+        .subquery()
+    )
+
+    pro_periods = (
+        select(
+            _aggregate_timestamps(EntitlementPeriod.starts_at).label("pro_starts"),
+            _aggregate_timestamps(EntitlementPeriod.ends_at).label("pro_ends"),
+        )
+        .where(EntitlementPeriod.user_id == USER_ID)
+        .subquery()
+    )
+    return select(day_totals, park_totals, pro_periods).select_from(
+        day_totals.join(park_totals, true()).join(pro_periods, true())
+    )
+
+
+_is_users = (RideSession.user_id == USER_ID) & IS_COMPLETED
+_is_session = RideSession.id == SESSION_ID
+
+SELECT_HISTORY = _select_history(_is_users, _is_users)
+SELECT_HISTORY_WITHOUT_SESSION = _select_history(_is_users & ~_is_session, _is_users & ~_is_session)
+SELECT_HISTORY_OF_SESSION = _select_history(_is_session, _is_session & IS_FIRST_VISIT)
