@@ -3,10 +3,12 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select, union_all
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, select, union_all
+from sqlalchemy.orm import aliased
 
 from rollcall.core.sql import build_constant
 from rollcall.core.viewer import VIEWER_ID, Viewer
+from rollcall.models.accounts import User
 from rollcall.models.friends import Block, Friendship, FriendshipStatus
 from rollcall.models.sessions import IS_COMPLETED, RideSession
 
@@ -24,10 +26,12 @@ def require_in_history(viewer: Viewer, local_date: date) -> None:
 
 
 def select_friend_ids(user_id: SQLColumnExpression[UUID] = VIEWER_ID) -> Select[UUID]:
-    """A block ends a friendship, so no friend is blocked."""
+    """The friends who are not suspended. A block ends a friendship, so none is blocked."""
+    friend = aliased(User)
     return select(Friendship.from_user_id).where(
         Friendship.to_user_id == user_id,
         Friendship.status == build_constant(FriendshipStatus.ACCEPTED),
+        ~exists().where(friend.id == Friendship.from_user_id, friend.suspended_at.is_not(None)),
     )
 
 

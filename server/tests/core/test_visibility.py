@@ -5,6 +5,7 @@ from types import SimpleNamespace
 
 import pytest
 
+from rollcall.core.database import db
 from tests.factories import NOW, ParkFactory, UserFactory, make_friends
 from tests.photos.uploads import upload_photo
 from tests.sessions.requests import get_days_ago, log_session, start_session
@@ -126,3 +127,12 @@ CASES = {
 @pytest.mark.parametrize(("expected_viewers", "can_see"), CASES.values(), ids=CASES.keys())
 def test_data_is_visible_to_exactly_these_viewers(clients, data, expected_viewers, can_see):
     assert {name for name, client in clients.items() if can_see(client, data)} == expected_viewers
+
+
+@pytest.mark.parametrize("case", ["shared session", "shared visit", "shared session's photo"])
+def test_suspension_hides_data_from_a_friend(rider, clients, data, case):
+    _, can_see = CASES[case]
+    rider.suspended_at = NOW
+    db.commit()
+
+    assert not can_see(clients["friend"], data)
