@@ -51,6 +51,12 @@ def test_home_city_implies_its_state(client):
     assert (me["homeCity"]["id"], me["homeState"]["id"]) == (city.id, city.state_id)
 
 
+def test_unassigned_country_code_is_refused(client):
+    response = client.post("/profile", json={**PROFILE, "homeCountry": "ZZ"})
+
+    assert (response.status_code, response.json["params"]) == (422, {"field": "homeCountry"})
+
+
 def test_home_city_in_another_country_is_refused(client):
     response = client.post("/profile", json={**PROFILE, "homeCityId": CityFactory(country="FR").id})
 

@@ -6,7 +6,8 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
-from rollcall.core.schemas import CityId, CountryCode, RequestModel, ResponseModel, StateId
+from rollcall.core.countries import AssignedCountryCode
+from rollcall.core.schemas import CityId, RequestModel, ResponseModel, StateId
 from rollcall.geo.schemas import CityName, StateName
 from rollcall.models.accounts import Discipline
 
@@ -41,7 +42,7 @@ class ProfileRequest(RequestModel):
 
     handle: Handle
     discipline: Discipline
-    home_country: CountryCode
+    home_country: AssignedCountryCode
     home_state_id: StateId | None = None
     home_city_id: CityId | None = None
 

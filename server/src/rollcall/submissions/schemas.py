@@ -4,10 +4,10 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from rollcall.contributions.schemas import FeatureList, ParkName, ParkNote, ParkReference
+from rollcall.core.countries import AssignedCountryCode
 from rollcall.core.pagination import Page
 from rollcall.core.schemas import (
     CityId,
-    CountryCode,
     Latitude,
     Longitude,
     RequestModel,
@@ -24,7 +24,7 @@ class SubmissionRequest(RequestModel):
     name: ParkName
     lat: Latitude
     lng: Longitude
-    country: CountryCode | None = None
+    country: AssignedCountryCode | None = None
     state_id: StateId | None = None
     city_id: CityId | None = None
     surface: Surface | None = None
