@@ -13,7 +13,7 @@ from rollcall.core.json_provider import DepthLimitedJsonProvider
 from rollcall.core.mail import init_mail
 from rollcall.core.rate_limits import init_rate_limits
 from rollcall.core.request_log import init_request_log
-from rollcall.core.routing import apply_route_body_limit, register_routers
+from rollcall.core.routing import apply_route_options, register_routers
 from rollcall.core.settings import Settings
 from rollcall.core.storage import init_storage
 from rollcall.features import import_feature_modules
@@ -41,6 +41,8 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
         COMPRESS_LEVEL=1,
         COMPRESS_MIN_SIZE=1400,
         COMPRESS_STREAMS=False,
+        # Router answers conditional requests before compression.
+        COMPRESS_EVALUATE_CONDITIONAL_REQUEST=False,
     )
     if settings.proxy_count:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.proxy_count)  # type: ignore[method-assign]
@@ -53,7 +55,7 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
     init_mail(app, settings)
     init_provider(app, settings)
     init_event_publisher(app, settings.redis_url)
-    app.before_request(apply_route_body_limit)
+    app.before_request(apply_route_options)
     app.before_request(authenticate_request)
     app.before_request(close_overdue_session_of_viewer)
     init_rate_limits(app, settings)

@@ -9,8 +9,9 @@ from typing import Any, TypedDict, TypeVar, Unpack, get_type_hints
 from flask import Response, current_app, request
 from flask_openapi import OpenAPI
 from pydantic import BaseModel
+from pydantic_core import to_json
 
-from rollcall.core.database import db
+from rollcall.core.database import db, use_read_only_engine
 from rollcall.core.errors import ErrorBody
 from rollcall.core.rate_limits import DEFAULT_WRITE_RATE_LIMIT, limiter
 
@@ -134,8 +135,10 @@ def get_route_access(endpoint: str) -> Access:
     return route.access if route else Access.RIDER
 
 
-def apply_route_body_limit() -> None:
+def apply_route_options() -> None:
     route = _find_route(request.endpoint)
+    if route and route.method == "GET":
+        use_read_only_engine()
     if route and route.max_body_bytes:
         request.max_content_length = route.max_body_bytes
 
@@ -146,7 +149,7 @@ def _build_response(result: BaseModel | Response | None) -> Response:
         del response.headers["Content-Type"]
         return response
     if isinstance(result, BaseModel):
-        return Response(result.model_dump_json(by_alias=True), mimetype="application/json")
+        return Response(to_json(result, by_alias=True), content_type="application/json")
     return result
 
 

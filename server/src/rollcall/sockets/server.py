@@ -4,7 +4,7 @@ import logging
 from typing import Literal
 from uuid import UUID
 
-from flask import Flask, g, request
+from flask import Flask, request
 from flask_socketio import SocketIO, disconnect, join_room
 from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
 from sqlalchemy import any_, bindparam, select
@@ -12,7 +12,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from rollcall.accounts.authentication import load_viewer
 from rollcall.core.clock import NOW
-from rollcall.core.database import db
+from rollcall.core.database import db, use_read_only_engine
 from rollcall.core.errors import ApiError
 from rollcall.models.accounts import AuthSession
 from rollcall.realtime.events import get_channel
@@ -73,7 +73,7 @@ class SocketServer:
         if not sockets:
             return
         with self._app.app_context():
-            g.is_read_only = True
+            use_read_only_engine()
             parameters = {"ids": list(sockets.values())}
             valid_ids = set(db.scalars(SELECT_VALID_AUTH_SESSION_IDS, parameters))
             for socket_id, auth_session_id in sockets.items():
