@@ -4,7 +4,7 @@ import {
   type QueryKey,
   useInfiniteQuery,
 } from '@tanstack/react-query';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { Page } from '@/lib/api/types';
 
 interface PagedQueryOptions<P> {
@@ -26,10 +26,8 @@ export interface PagedQuery<P extends Page<unknown>> {
   isPending: boolean;
   isPlaceholderData: boolean;
   isFetchingNextPage: boolean;
-  /** True during `refresh` only, so that a background refetch shows no spinner. */
-  isRefreshing: boolean;
   loadMore: () => void;
-  refresh: () => Promise<void>;
+  refresh: () => Promise<unknown>;
 }
 
 /** Reads a keyset-paginated list. */
@@ -45,9 +43,7 @@ export function usePagedQuery<P extends Page<unknown>>({
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
-  const { data, hasNextPage, fetchNextPage, refetch } = query;
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
+  const { data, hasNextPage, fetchNextPage } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   const loadMore = useCallback(async () => {
     if (!hasNextPage) return;
@@ -58,11 +54,6 @@ export function usePagedQuery<P extends Page<unknown>>({
       await fetchNextPage({ cancelRefetch: false });
     }
   }, [data, hasNextPage, fetchNextPage]);
-  const refresh = useCallback(async () => {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }, [refetch]);
 
   return {
     items,
@@ -72,8 +63,7 @@ export function usePagedQuery<P extends Page<unknown>>({
     isPending: query.isPending,
     isPlaceholderData: query.isPlaceholderData,
     isFetchingNextPage: query.isFetchingNextPage,
-    isRefreshing,
     loadMore,
-    refresh,
+    refresh: query.refetch,
   };
 }

@@ -5,9 +5,9 @@ import { SignInScreen } from '@/screens/account/SignInScreen';
 import { accountScreens } from './accountScreens';
 import { communityScreens, publicCommunityScreens } from './communityScreens';
 import { exploreScreens } from './exploreScreens';
+import { friendsScreens } from './friendsScreens';
 import { offlineScreens } from './offlineScreens';
 import { proScreens } from './proScreens';
-import { ranksScreens } from './ranksScreens';
 import { Stack } from './Stack';
 import { sessionsScreens } from './sessionsScreens';
 import { TabNavigator } from './TabNavigator';
@@ -24,7 +24,7 @@ const SCREENS_BY_STAGE = {
       {exploreScreens}
       {offlineScreens}
       {proScreens}
-      {ranksScreens}
+      {friendsScreens}
       {sessionsScreens}
     </>
   ),

@@ -16,9 +16,10 @@ import { fonts, spacing } from '@/constants';
 import { useFriendRequestCount } from '@/hooks/friends/useRiders';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
-import { ExploreScreen } from './exploreScreens';
-import { FriendsScreen, RanksScreen } from './ranksScreens';
-import { LogScreen } from './sessionsScreens';
+import { ExploreScreen } from '@/screens/explore/ExploreScreen';
+import { FriendsScreen } from '@/screens/friends/FriendsScreen';
+import { RanksScreen } from '@/screens/ranks/RanksScreen';
+import { LogScreen } from '@/screens/sessions/LogScreen';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 56;

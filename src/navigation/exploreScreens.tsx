@@ -3,10 +3,6 @@ import { ParkDetailScreen } from '@/screens/explore/ParkDetailScreen';
 import { SavedParksScreen } from '@/screens/explore/SavedParksScreen';
 import { Stack } from './Stack';
 
-export { ExploreScreen } from '@/screens/explore/ExploreScreen';
-
-export type ExploreTabParamList = { Explore: undefined };
-
 export type ExploreParamList = {
   ParkDetail: { parkId: string };
   SavedParks: undefined;

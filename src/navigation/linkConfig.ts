@@ -2,9 +2,9 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { accountLinks } from './accountScreens';
 import { communityLinks } from './communityScreens';
 import { exploreLinks } from './exploreScreens';
+import { friendsLinks } from './friendsScreens';
 import { offlineLinks } from './offlineScreens';
 import { proLinks } from './proScreens';
-import { ranksLinks } from './ranksScreens';
 import { sessionsLinks } from './sessionsScreens';
 import type { RootStackParamList } from './types';
 
@@ -26,7 +26,7 @@ export const linkConfig: LinkingOptions<RootStackParamList>['config'] = {
     ...exploreLinks,
     ...offlineLinks,
     ...proLinks,
-    ...ranksLinks,
+    ...friendsLinks,
     ...sessionsLinks,
   },
 };

@@ -1,5 +1,4 @@
 import type { PathConfigMap } from '@react-navigation/native';
-import type { LogFilters } from '@/components/sessions/LogFilterBar';
 import { PhotoViewerScreen } from '@/screens/photos/PhotoViewerScreen';
 import { ActiveSessionScreen } from '@/screens/sessions/ActiveSessionScreen';
 import { CheckInScreen } from '@/screens/sessions/CheckInScreen';
@@ -8,12 +7,6 @@ import { EndSessionScreen } from '@/screens/sessions/EndSessionScreen';
 import { SessionDetailScreen } from '@/screens/sessions/SessionDetailScreen';
 import { SessionSummaryScreen } from '@/screens/sessions/SessionSummaryScreen';
 import { Stack } from './Stack';
-
-export { LogScreen } from '@/screens/sessions/LogScreen';
-
-export type SessionsTabParamList = {
-  Log: ({ view?: 'sessions' | 'stats' } & LogFilters) | undefined;
-};
 
 export type SessionsParamList = {
   CheckIn: { parkId: string };

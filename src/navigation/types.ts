@@ -1,17 +1,22 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LogFilters } from '@/components/sessions/LogFilterBar';
 import type { AccountParamList } from './accountScreens';
 import type { CommunityParamList } from './communityScreens';
-import type { ExploreParamList, ExploreTabParamList } from './exploreScreens';
+import type { ExploreParamList } from './exploreScreens';
+import type { FriendsParamList } from './friendsScreens';
 import type { OfflineParamList } from './offlineScreens';
 import type { ProParamList } from './proScreens';
-import type { RanksParamList, RanksTabParamList } from './ranksScreens';
-import type { SessionsParamList, SessionsTabParamList } from './sessionsScreens';
+import type { SessionsParamList } from './sessionsScreens';
 
-export type TabParamList = ExploreTabParamList &
-  SessionsTabParamList &
-  RanksTabParamList & { Profile: undefined };
+export type TabParamList = {
+  Explore: undefined;
+  Log: ({ view?: 'sessions' | 'stats' } & LogFilters) | undefined;
+  Ranks: undefined;
+  Friends: undefined;
+  Profile: undefined;
+};
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -20,7 +25,7 @@ export type RootStackParamList = {
   ExploreParamList &
   OfflineParamList &
   ProParamList &
-  RanksParamList &
+  FriendsParamList &
   SessionsParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

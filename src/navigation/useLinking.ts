@@ -2,10 +2,9 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { Linking } from 'react-native';
 import { REDIRECT_PATH } from '@/lib/auth/signIn';
+import { LINK_PREFIX } from '@/lib/links';
 import { linkConfig } from './linkConfig';
 import type { RootStackParamList } from './types';
-
-const LINK_PREFIX = 'rollcall://';
 
 export type AppLinking = LinkingOptions<RootStackParamList>;
 

@@ -1,26 +1,22 @@
 import { type UseFormReturn, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips, TextField } from '@/components/ui';
+import { ChoiceChips, FormTextField } from '@/components/ui';
 import { DISCIPLINES, HANDLE_MAX_LENGTH, type ProfileValues } from '@/lib/auth/profileSchema';
 import { HomeFields } from './HomeFields';
 
 export function ProfileFields({ form }: { form: UseFormReturn<ProfileValues> }) {
   const { t } = useTranslation(['account', 'common']);
-  const handle = useController({ control: form.control, name: 'handle' });
   const discipline = useController({ control: form.control, name: 'discipline' });
 
   return (
     <>
-      <TextField
-        ref={handle.field.ref}
+      <FormTextField
+        control={form.control}
+        name="handle"
         label={t('form.handle')}
         hint={t('form.handleHint')}
         placeholder={t('form.handlePlaceholder')}
-        error={handle.fieldState.error?.message}
         characterLimit={HANDLE_MAX_LENGTH}
-        value={handle.field.value}
-        onChangeText={handle.field.onChange}
-        onBlur={handle.field.onBlur}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

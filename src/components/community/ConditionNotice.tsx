@@ -14,7 +14,7 @@ export function ConditionNotice({ park }: { park: ParkDetail }) {
   const { t } = useTranslation(['community', 'common']);
   const { formatTime } = useFormat();
   const { permission, position, openSettings } = useLocation();
-  const { nextReportAt } = useParkConditions(park.id);
+  const nextReportAt = useParkConditions(park.id).data?.nextReportAt;
 
   if (nextReportAt) {
     const message = t('conditions.nextReport', { time: formatTime(nextReportAt) });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
-import { useCurrentTimeMs } from '@/hooks/community/useCurrentTimeMs';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import type { Park } from '@/lib/api/parks';
 import { getConditionColor, isConditionCurrent } from '@/lib/community/conditions';
 

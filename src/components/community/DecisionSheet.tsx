@@ -1,11 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipGroup, ConfirmSheet } from '@/components/ui';
+import { Chip, ChipGroup, ConfirmSheet, FormTextField } from '@/components/ui';
 import type { ActionRequest } from '@/lib/api/moderation';
 import { createReasonSchema, textLimits } from '@/lib/community/forms';
-import { getErrorMessage } from '@/lib/i18n/errorMessage';
-import { FormTextField } from './FormTextField';
 
 /** The kinds of decision that ask first, each with the reasons that one tap fills in. */
 const PRESET_REASONS = {
@@ -27,12 +25,12 @@ export interface Confirmation {
 interface DecisionSheetProps {
   confirmation: Confirmation;
   loading: boolean;
-  error: unknown;
+  error: Error | null;
   onConfirm: (request: ActionRequest) => void;
   onClose: () => void;
 }
 
-export function DecisionSheet({ confirmation, error, onConfirm, ...sheet }: DecisionSheetProps) {
+export function DecisionSheet({ confirmation, onConfirm, ...sheet }: DecisionSheetProps) {
   const { t } = useTranslation('community');
   const { kind, request, name } = confirmation;
   const isReasonRequired = request.type === 'reject';
@@ -50,7 +48,6 @@ export function DecisionSheet({ confirmation, error, onConfirm, ...sheet }: Deci
       title={t(`moderation.confirm.${kind}.title`, { name })}
       message={t(`moderation.confirm.${kind}.message`, { name })}
       confirmLabel={t(`moderation.actions.${request.type}`)}
-      error={error ? getErrorMessage(error) : undefined}
       onConfirm={handleSubmit((values) => onConfirm({ ...request, ...values }))}
     >
       {presetReasons.length > 0 && (

@@ -7,8 +7,8 @@ import {
   Banner,
   Card,
   DividedList,
-  ErrorState,
   Icon,
+  QueryContent,
   Row,
   SectionHeader,
   Skeleton,
@@ -25,6 +25,12 @@ import type { ParkDetail } from '@/lib/api/parks';
 import { getConditionColor } from '@/lib/community/conditions';
 import { CONDITION_ICONS } from './conditionIcons';
 import { ReportButton } from './ReportButton';
+
+const skeleton = (
+  <SkeletonGroup>
+    <Skeleton height={52} borderRadius={radius.card} />
+  </SkeletonGroup>
+);
 
 function ConditionRow({ report }: { report: ParkCondition }) {
   const { t } = useTranslation('community');
@@ -63,20 +69,10 @@ function ConditionRow({ report }: { report: ParkCondition }) {
   );
 }
 
-function ConditionList({ parkId }: { parkId: string }) {
+function ConditionList({ reports }: { reports: ParkCondition[] }) {
   const { t } = useTranslation('community');
-  const { reports, error, refetch } = useParkConditions(parkId);
   const [isExpanded, setIsExpanded] = useState(false);
 
-  if (!reports) {
-    return error ? (
-      <ErrorState compact error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonGroup>
-        <Skeleton height={52} borderRadius={radius.card} />
-      </SkeletonGroup>
-    );
-  }
   if (reports.length === 0) return <Banner icon={Radio} message={t('conditions.empty')} />;
   return (
     <Card style={styles.card}>
@@ -104,6 +100,7 @@ function ConditionList({ parkId }: { parkId: string }) {
 export function ParkConditionsSection({ park }: { park: ParkDetail }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
+  const query = useParkConditions(park.id);
   if (park.status !== 'approved') return null;
   return (
     <>
@@ -112,7 +109,9 @@ export function ParkConditionsSection({ park }: { park: ParkDetail }) {
         actionLabel={t('conditions.title')}
         onAction={() => navigation.navigate('ReportConditions', { parkId: park.id })}
       />
-      <ConditionList parkId={park.id} />
+      <QueryContent compact query={query} skeleton={skeleton}>
+        {({ reports }) => <ConditionList reports={reports} />}
+      </QueryContent>
     </>
   );
 }

@@ -5,6 +5,7 @@ import {
   type Choice,
   ChoiceChips,
   Field,
+  FormTextField,
   ListGroup,
   ListRow,
   MultiChoiceChips,
@@ -12,7 +13,6 @@ import {
 } from '@/components/ui';
 import { type ParkValues, textLimits } from '@/lib/community/forms';
 import type { SingleChoiceFact } from '@/lib/community/parkValues';
-import { FormTextField } from './FormTextField';
 import { useFactChoices } from './useFactChoices';
 
 const YES_OR_NO_FACTS = ['kidFriendly', 'indoor', 'lit'] as const;

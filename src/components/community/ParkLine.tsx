@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ParkCover } from '@/components/explore/ParkCover';
-import { RemotePhoto } from '@/components/photos/RemotePhoto';
+import { ParkPicture } from '@/components/explore/ParkPicture';
 import { Row, Stack, Text, Touchable } from '@/components/ui';
 import { radius } from '@/constants';
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
@@ -23,10 +22,7 @@ export function ParkLine({ park, caption, children }: ParkLineProps) {
   return (
     <Row gap="md">
       <View style={styles.thumbnail}>
-        <ParkCover park={park} style={StyleSheet.absoluteFill} />
-        {park.coverPhotoId && (
-          <RemotePhoto photoId={park.coverPhotoId} style={StyleSheet.absoluteFill} />
-        )}
+        <ParkPicture park={park} />
       </View>
       <Stack flex gap="xxs">
         <Text variant="subheading" numberOfLines={2}>

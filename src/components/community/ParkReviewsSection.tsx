@@ -4,6 +4,7 @@ import {
   Button,
   Card,
   ErrorState,
+  QueryContent,
   SectionHeader,
   Stack,
   StarRatingInput,
@@ -12,7 +13,7 @@ import {
 import { useMe } from '@/hooks/account/useMe';
 import { useParkRating, useReviewPreview } from '@/hooks/community/useReviews';
 import type { ParkDetail } from '@/lib/api/parks';
-import type { OwnReview } from '@/lib/api/reviews';
+import type { OwnReview, ParkRating } from '@/lib/api/reviews';
 import { RatingCard } from './RatingCard';
 import { ReviewCard, ReviewSkeletons } from './ReviewCard';
 
@@ -20,7 +21,7 @@ const PREVIEW_LINE_COUNT = 5;
 
 function OwnReviewCard({ review }: { review: OwnReview }) {
   const { id, handle, discipline, isPro } = useMe();
-  if (!handle || !discipline) return null;
+
   const author = { id, handle, discipline, isPro };
   return <ReviewCard review={{ ...review, author }} maxLineCount={PREVIEW_LINE_COUNT} />;
 }
@@ -44,19 +45,11 @@ function RatingPrompt({ parkId, isFirst }: { parkId: string; isFirst: boolean })
   );
 }
 
-function ReviewPreview({ parkId }: { parkId: string }) {
+function ReviewPreview({ parkId, rating }: { parkId: string; rating: ParkRating }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
-  const { data: rating, error, refetch } = useParkRating(parkId);
   const reviews = useReviewPreview(parkId);
 
-  if (!rating) {
-    return error ? (
-      <ErrorState compact error={error} onRetry={refetch} />
-    ) : (
-      <ReviewSkeletons count={2} />
-    );
-  }
   const { ownReview, reviewCount } = rating;
   return (
     <>
@@ -83,25 +76,25 @@ function ReviewPreview({ parkId }: { parkId: string }) {
   );
 }
 
-function ReviewsHeader({ parkId }: { parkId: string }) {
+function Reviews({ parkId }: { parkId: string }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
-  const hasOwnReview = Boolean(useParkRating(parkId).data?.ownReview);
+  const query = useParkRating(parkId);
   return (
-    <SectionHeader
-      title={t('reviews.title')}
-      actionLabel={t(hasOwnReview ? 'reviews.edit' : 'reviews.write')}
-      onAction={() => navigation.navigate('WriteReview', { parkId })}
-    />
+    <>
+      <SectionHeader
+        title={t('reviews.title')}
+        actionLabel={t(query.data?.ownReview ? 'reviews.edit' : 'reviews.write')}
+        onAction={() => navigation.navigate('WriteReview', { parkId })}
+      />
+      <QueryContent compact query={query} skeleton={<ReviewSkeletons count={2} />}>
+        {(rating) => <ReviewPreview parkId={parkId} rating={rating} />}
+      </QueryContent>
+    </>
   );
 }
 
 export function ParkReviewsSection({ park }: { park: ParkDetail }) {
   if (park.status !== 'approved' && park.status !== 'closed') return null;
-  return (
-    <>
-      <ReviewsHeader parkId={park.id} />
-      <ReviewPreview parkId={park.id} />
-    </>
-  );
+  return <Reviews parkId={park.id} />;
 }

@@ -1,6 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { RiderRow } from '@/components/friends/RiderRow';
 import {
   Banner,
   Card,
@@ -15,8 +16,8 @@ import { radius, spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import { useFormat } from '@/hooks/useFormat';
 import type { ParkReview } from '@/lib/api/reviews';
+import { createRange } from '@/lib/createRange';
 import { ReportButton } from './ReportButton';
-import { RiderLine } from './RiderLine';
 
 interface ReviewCardProps {
   review: ParkReview & { hidden?: boolean };
@@ -35,10 +36,9 @@ export function ReviewCard({ review, maxLineCount }: ReviewCardProps) {
   ];
   return (
     <Card testID="review-card" style={styles.card}>
-      <Row>
-        <RiderLine rider={review.author} caption={caption.filter(Boolean).join(' · ')} />
+      <RiderRow rider={review.author} subtitle={caption.filter(Boolean).join(' · ')}>
         <StarRating stars={review.stars} />
-      </Row>
+      </RiderRow>
       <Row align="flex-end">
         <Text numberOfLines={maxLineCount} style={styles.text}>
           {review.text}
@@ -59,7 +59,7 @@ export function ReviewCard({ review, maxLineCount }: ReviewCardProps) {
 export function ReviewSkeletons({ count }: { count: number }) {
   return (
     <SkeletonGroup>
-      {[...Array(count).keys()].map((key) => (
+      {createRange(count).map((key) => (
         <Card key={key} style={styles.card}>
           <Row gap="md">
             <Skeleton width={40} height={40} borderRadius={radius.pill} />

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { RiderRow } from '@/components/friends/RiderRow';
 import { RemotePhoto } from '@/components/photos/RemotePhoto';
-import { Row, StarRating, Text, Touchable } from '@/components/ui';
+import { StarRating, Text, Touchable } from '@/components/ui';
 import { radius } from '@/constants';
 import type { ActionRecord, FlaggedTarget } from '@/lib/api/moderation';
 import { createThemedStyles } from '@/lib/theme';
 import { ParkLink } from './ParkLine';
-import { RiderLine } from './RiderLine';
 
 interface TargetPreviewProps {
   type: ActionRecord['targetType'];
@@ -17,20 +17,16 @@ interface TargetPreviewProps {
 
 /** What a flag or an action is about, with its author and its park. */
 export function TargetPreview({ type, id, content }: TargetPreviewProps) {
-  const { t } = useTranslation(['community', 'common']);
+  const { t } = useTranslation('community');
   const styles = useStyles();
   const navigation = useNavigation();
   const { author, park, stars, text } = content;
   if (!author) return park && <ParkLink park={park} />;
   return (
     <>
-      <Row>
-        <RiderLine
-          rider={author}
-          caption={park?.name ?? t(`common:disciplines.${author.discipline}`)}
-        />
+      <RiderRow rider={author} subtitle={park?.name}>
         {stars !== null && <StarRating stars={stars} />}
-      </Row>
+      </RiderRow>
       {text && <Text>{text}</Text>}
       {type === 'photo' && (
         <Touchable

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PositionDot } from '@/components/map/MapPin';
 import { MyLocationButton } from '@/components/map/MyLocationButton';
-import { Banner, ErrorState, FillContext, SkeletonCards } from '@/components/ui';
+import { Banner, ErrorState, FillContext, QueryContent, SkeletonCards } from '@/components/ui';
 import { spacing } from '@/constants';
 import { usePark } from '@/hooks/explore/usePark';
 import { useParkPins } from '@/hooks/explore/useParkPins';
@@ -22,15 +22,11 @@ import { StoredDataNotice } from './StoredDataNotice';
 const CLUSTER_ZOOM_FACTOR = 4;
 
 function SelectedPark({ parkId }: { parkId: string }) {
-  const { data: park, error, refetch } = usePark(parkId);
   const { position } = useLocation();
-  if (park) {
-    return <ParkCard park={park} origin={position} />;
-  }
-  return error ? (
-    <ErrorState compact error={error} onRetry={refetch} />
-  ) : (
-    <SkeletonCards count={1} />
+  return (
+    <QueryContent compact query={usePark(parkId)} skeleton={<SkeletonCards count={1} />}>
+      {(park) => <ParkCard park={park} origin={position} />}
+    </QueryContent>
   );
 }
 

@@ -7,7 +7,7 @@ import { Linking } from 'react-native';
 import { ActionBar, Button, IconButton, Row, useToast } from '@/components/ui';
 import { useActiveSession } from '@/hooks/sessions/useOutbox';
 import type { ParkDetail } from '@/lib/api/parks';
-import { getDirectionsUrl } from '@/lib/parks/links';
+import { getDirectionsUrl } from '@/lib/links';
 
 export function ParkActionBar({ park }: { park: ParkDetail }) {
   const { t } = useTranslation('explore');

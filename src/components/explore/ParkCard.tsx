@@ -4,9 +4,8 @@ import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ConditionSummary } from '@/components/community/ConditionSummary';
-import { RemotePhoto } from '@/components/photos/RemotePhoto';
 import { Card, Icon, Row, Stack, Tag, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
@@ -14,7 +13,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Park } from '@/lib/api/parks';
 import { type Coordinates, getDistanceMeters } from '@/lib/geo/distance';
 import { createThemedStyles } from '@/lib/theme';
-import { ParkCover } from './ParkCover';
+import { ParkPicture } from './ParkPicture';
 import { RatingSummary } from './RatingSummary';
 
 const MAX_TAG_COUNT = 3;
@@ -39,10 +38,7 @@ function Thumbnail({ park }: { park: Park }) {
   const size = Math.min(useWindowDimensions().width * THUMBNAIL_WIDTH_RATIO, MAX_THUMBNAIL_SIZE);
   return (
     <View style={[styles.thumbnail, { width: size, height: size }]}>
-      <ParkCover park={park} style={styles.cover} />
-      {park.coverPhotoId && (
-        <RemotePhoto photoId={park.coverPhotoId} size="thumbnail" style={StyleSheet.absoluteFill} />
-      )}
+      <ParkPicture park={park} />
       {park.visited && (
         <View role="img" aria-label={t('card.visited')} style={styles.visitedMark}>
           <Icon icon={Check} size={14} color="accent" />
@@ -117,7 +113,6 @@ export const ParkCard = memo(function ParkCard({ park, origin }: ParkCardProps) 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: spacing.md },
   thumbnail: { alignSelf: 'flex-start', overflow: 'hidden', borderRadius: radius.thumbnail },
-  cover: { flex: 1 },
   visitedMark: {
     position: 'absolute',
     top: 6,

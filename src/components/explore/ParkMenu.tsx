@@ -12,7 +12,7 @@ import { Share } from 'react-native';
 import { ActionSheet, IconButton, type SheetAction, useToast } from '@/components/ui';
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
 import type { ParkDetail } from '@/lib/api/parks';
-import { getParkUrl } from '@/lib/parks/links';
+import { getParkUrl } from '@/lib/links';
 import type { BarButtonVariant } from './ParkDetailLayout';
 
 export function ParkMenu({ park, variant }: { park: ParkDetail; variant: BarButtonVariant }) {

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, EmptyState, PagedList, Text } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
+import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
 import { useFeed } from '@/hooks/friends/useFeed';
 import { useFriends } from '@/hooks/friends/useRiders';
 import { CheerersSheet } from './CheerersSheet';
@@ -14,6 +15,7 @@ import { FeedSkeleton } from './FeedSkeleton';
 export function Feed() {
   const { t } = useTranslation('friends');
   const navigation = useNavigation();
+  const openExplore = useOpenExplore();
   const me = useMe();
   const feed = useFeed();
   const friendCount = useFriends().firstPage?.totalCount;
@@ -30,7 +32,7 @@ export function Feed() {
         title: t('empty.quietTitle'),
         message: t('empty.quietMessage'),
         actionLabel: t('empty.findPark'),
-        onAction: () => navigation.navigate('Tabs', { screen: 'Explore' }),
+        onAction: () => openExplore(),
       }
     : { title: t('empty.activityTitle'), message: t('empty.activityMessage'), ...findFriends };
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { ParkPicture } from '@/components/explore/ParkPicture';
 import { Row, Stack, StarRating, Text, Touchable } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import type { FeedPark } from '@/lib/api/feed';
 import type { Schemas } from '@/lib/api/types';
 import { NewParkTag } from './NewParkTag';
-import { ParkPicture } from './ParkPicture';
 
 interface ReviewActivityProps {
   review: Schemas['FeedReview'];

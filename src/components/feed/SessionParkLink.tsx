@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ParkPicture } from '@/components/explore/ParkPicture';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants';
 import type { FeedPark } from '@/lib/api/feed';
 import { createThemedStyles } from '@/lib/theme';
-import { ParkPicture } from './ParkPicture';
 
 interface SessionParkLinkProps {
   park: FeedPark;

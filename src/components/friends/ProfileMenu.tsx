@@ -11,7 +11,6 @@ import { useBlockRider } from '@/hooks/friends/useBlocking';
 import type { RelationshipControl } from '@/hooks/friends/useRelationship';
 import { useShareProfile } from '@/hooks/friends/useShareProfile';
 import type { RiderSummary } from '@/lib/api/friends';
-import { getErrorMessage } from '@/lib/i18n/errorMessage';
 
 interface ProfileMenuProps extends RelationshipControl {
   rider: RiderSummary;
@@ -93,7 +92,7 @@ export function ProfileMenu({ rider, relationship, changeRelationship }: Profile
         confirmLabel={t('block.action')}
         destructive
         loading={block.isPending}
-        error={block.error ? getErrorMessage(block.error) : undefined}
+        error={block.error}
         onConfirm={confirmBlock}
       />
     </>

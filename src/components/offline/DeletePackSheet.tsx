@@ -4,7 +4,6 @@ import { ConfirmSheet } from '@/components/ui';
 import { usePackDownloads } from '@/hooks/offline/usePackDownloads';
 import type { LabelledPackRow } from '@/hooks/offline/usePackRows';
 import { useFormat } from '@/hooks/useFormat';
-import { getErrorMessage } from '@/lib/i18n/errorMessage';
 
 export function DeletePackSheet({ row, onClose }: { row: LabelledPackRow; onClose: () => void }) {
   const { t } = useTranslation('offline');
@@ -19,7 +18,7 @@ export function DeletePackSheet({ row, onClose }: { row: LabelledPackRow; onClos
       message={t('delete.message', { size: formatBytes(row.bytes) })}
       confirmLabel={t('delete.confirm')}
       loading={deletion.isPending}
-      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+      error={deletion.error}
       onConfirm={deletion.mutate}
       onClose={onClose}
     />

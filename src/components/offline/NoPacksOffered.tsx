@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
 import { radius } from '@/constants';
+import { createRange } from '@/lib/createRange';
 
 interface NoPacksOfferedProps {
   query: UseQueryResult;
@@ -12,13 +13,11 @@ interface NoPacksOfferedProps {
   onClearSearch: () => void;
 }
 
-const SKELETON_KEYS = ['first', 'second', 'third', 'fourth'];
-
 function PackSkeletons() {
   return (
     <SkeletonGroup>
       <Stack gap="md">
-        {SKELETON_KEYS.map((key) => (
+        {createRange(4).map((key) => (
           <Skeleton key={key} height={76} borderRadius={radius.card} />
         ))}
       </Stack>

@@ -9,7 +9,6 @@ import type { LabelledPackRow } from '@/hooks/offline/usePackRows';
 import { useFormat } from '@/hooks/useFormat';
 import { isNetworkError } from '@/lib/api/ApiError';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
-import { PackError } from '@/lib/offline/packs/PackError';
 import { CountryThumbnail } from './CountryThumbnail';
 import { PackActions, type PackHandlers } from './PackActions';
 
@@ -58,15 +57,10 @@ function PackProgress({ row: { status, progress, label } }: { row: LabelledPackR
 
 function PackFailure({ row: { error, status } }: { row: LabelledPackRow }) {
   const { t } = useTranslation('offline');
-  const { formatBytes } = useFormat();
   if (status === 'paused' && isNetworkError(error)) {
     return <Banner tone="warning" message={t('waitingForSignal')} />;
   }
-  const message =
-    error instanceof PackError
-      ? t(`errors.${error.code}`, { size: formatBytes(error.missingBytes) })
-      : getErrorMessage(error);
-  return <Banner tone="danger" message={message} />;
+  return <Banner tone="danger" message={getErrorMessage(error)} />;
 }
 
 export function PackCard({ row, ...handlers }: PackHandlers & { row: LabelledPackRow }) {

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Award from 'lucide-react-native/icons/award';
 import Pin from 'lucide-react-native/icons/pin';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow, SectionHeader } from '@/components/ui';
+import { ListGroup, ListRow, QueryContent, SectionHeader } from '@/components/ui';
 import { useBadgeCollection } from '@/hooks/pro/useBadges';
 import { MAX_PINNED_BADGES } from '@/lib/api/badges';
 import { BadgeShelf } from './BadgeShelf';
-import { QueryContent } from './QueryContent';
 import { skeletons } from './skeletons';
 
 /** The signed-in rider's showcase, as others see it, with a way to the Badges screen. */

@@ -6,6 +6,7 @@ import { radius, spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import { useFormat } from '@/hooks/useFormat';
 import type { FreezeStatus } from '@/lib/api/stats';
+import { createRange } from '@/lib/createRange';
 import { createThemedStyles } from '@/lib/theme';
 
 /** The freezes held and when more arrive, or for a free rider what Pro would give. */
@@ -26,7 +27,7 @@ export function FreezeBalance({ status }: { status: FreezeStatus }) {
   return (
     <Card style={styles.card}>
       <Row gap="lg" style={styles.slots}>
-        {[...Array(total).keys()].map((slot) => (
+        {createRange(total).map((slot) => (
           <View key={slot} style={[styles.slot, slot < available ? styles.held : styles.empty]}>
             <Icon icon={Snowflake} size={40} color={slot < available ? 'onStatus' : 'freeze'} />
           </View>

@@ -1,7 +1,8 @@
-import { Card, Row, Skeleton, Stack } from '@/components/ui';
+import { Card, Row, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
 import { radius, spacing } from '@/constants';
+import { createRange } from '@/lib/createRange';
 
-const THREE_COLUMNS = ['left', 'center', 'right'];
+const THREE_COLUMNS = createRange(3);
 
 function Figures({ size, borderRadius }: { size: number; borderRadius: number }) {
   return (
@@ -53,38 +54,48 @@ const proStats = (
 );
 
 export const skeletons = {
-  showcase: emblems,
+  showcase: <SkeletonGroup>{emblems}</SkeletonGroup>,
   badges: (
-    <>
+    <SkeletonGroup>
       <Panel height={28} />
       <TileRow />
       <TileRow />
       <TileRow />
-    </>
+    </SkeletonGroup>
   ),
   stats: (
-    <>
+    <SkeletonGroup>
       {numerals}
       {proStats}
-    </>
+    </SkeletonGroup>
   ),
-  proStats,
+  proStats: <SkeletonGroup>{proStats}</SkeletonGroup>,
   summaryAndList: (
-    <>
+    <SkeletonGroup>
       <Panel height={120} />
       <Panel height={180} />
-    </>
+    </SkeletonGroup>
   ),
-  stateMap: <Skeleton height={300} borderRadius={radius.thumbnail} />,
+  stateMap: (
+    <SkeletonGroup>
+      <Skeleton height={300} borderRadius={radius.thumbnail} />
+    </SkeletonGroup>
+  ),
   plans: (
-    <Row gap="md">
-      <Stack flex>
-        <Panel height={42} />
-      </Stack>
-      <Stack flex>
-        <Panel height={42} />
-      </Stack>
-    </Row>
+    <SkeletonGroup>
+      <Row gap="md">
+        <Stack flex>
+          <Panel height={42} />
+        </Stack>
+        <Stack flex>
+          <Panel height={42} />
+        </Stack>
+      </Row>
+    </SkeletonGroup>
   ),
-  review: <Panel height={340} />,
+  review: (
+    <SkeletonGroup>
+      <Panel height={340} />
+    </SkeletonGroup>
+  ),
 };

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui';
+import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
 
 interface EmptyLeaderboardProps {
   isFriendsScope: boolean;
@@ -12,6 +13,7 @@ interface EmptyLeaderboardProps {
 export function EmptyLeaderboard({ isFriendsScope, isAwaitingRank }: EmptyLeaderboardProps) {
   const { t } = useTranslation('ranks');
   const navigation = useNavigation();
+  const openExplore = useOpenExplore();
   const art = { sky: 'sunset', terrain: 'vert', icon: Trophy } as const;
   if (isFriendsScope) {
     return (
@@ -30,7 +32,7 @@ export function EmptyLeaderboard({ isFriendsScope, isAwaitingRank }: EmptyLeader
       title={t('empty.title')}
       message={t(isAwaitingRank ? 'empty.awaitingMessage' : 'empty.message')}
       actionLabel={t('findPark')}
-      onAction={() => navigation.navigate('Tabs', { screen: 'Explore' })}
+      onAction={() => openExplore()}
     />
   );
 }

@@ -6,6 +6,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, PagedList, Row } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
+import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
 import { LEADERBOARD_PAGE_SIZE, useLeaderboard } from '@/hooks/ranks/useLeaderboard';
 import type { LeaderboardItem, LeaderboardSelection } from '@/lib/api/leaderboards';
 import { getItemKey, splitPodium } from '@/lib/ranks/leaderboardItems';
@@ -25,6 +26,7 @@ export function Leaderboard({ selection }: { selection: LeaderboardSelection }) 
   const { category, scope } = selection;
   const { t } = useTranslation('ranks');
   const navigation = useNavigation();
+  const openExplore = useOpenExplore();
   const me = useMe();
   const listRef = useRef<FlashListRef<LeaderboardItem>>(null);
   const [fromRank, setFromRank] = useState(1);
@@ -42,7 +44,7 @@ export function Leaderboard({ selection }: { selection: LeaderboardSelection }) 
     const rank = standing?.position?.rank;
     const isOwn = (item: LeaderboardItem) => item.rider?.id === me.id;
     if (rank === undefined) {
-      navigation.navigate('Tabs', { screen: 'Explore' });
+      openExplore();
     } else if (podiumItems.some(isOwn)) {
       listRef.current?.scrollToTop({ animated: true });
     } else if (rowItems.some(isOwn)) {

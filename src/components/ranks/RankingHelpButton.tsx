@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, DividedList, Icon, ListRow, Sheet, Text, Touchable } from '@/components/ui';
 import { MIN_TOUCH_TARGET } from '@/constants';
-import { useCurrentTimeMs } from '@/hooks/community/useCurrentTimeMs';
 import { useStanding } from '@/hooks/ranks/useLeaderboard';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormat } from '@/hooks/useFormat';
 import type { LeaderboardSelection } from '@/lib/api/leaderboards';
 

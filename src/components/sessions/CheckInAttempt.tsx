@@ -18,7 +18,7 @@ import type { ButtonProps } from '@/components/ui/Button';
 import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
 import { useCheckIn } from '@/hooks/sessions/useCheckIn';
 import type { CheckInPark } from '@/hooks/sessions/useCheckInPark';
-import { getDirectionsUrl } from '@/lib/parks/links';
+import { getDirectionsUrl } from '@/lib/links';
 import type { CheckInProblem } from '@/lib/sessions/checkIn';
 import { CHECK_IN_RADIUS_METERS } from '@/lib/sessions/limits';
 import { CheckInStatus } from './CheckInStatus';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,11 +8,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Icon, type IconComponent, Stack, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { createThemedStyles } from '@/lib/theme';
 
 const PULSE_DURATION_MS = 1400;
-/** Below this window height, the emblem would push the message under the buttons. */
-const COMPACT_HEIGHT = 700;
 
 function PulseRing() {
   const styles = useStyles();
@@ -37,7 +36,8 @@ interface CheckInStatusProps {
 
 export function CheckInStatus({ icon, parkName, title, message, isLocating }: CheckInStatusProps) {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT && !isLocating;
+  // On a small phone, the emblem would push the message under the buttons.
+  const isCompact = !useIsTallWindow() && !isLocating;
   return (
     <Stack aria-live="polite" gap="sm" align="center" justify="center" style={styles.container}>
       {!isCompact && (

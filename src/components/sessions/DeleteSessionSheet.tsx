@@ -2,39 +2,32 @@ import { useTranslation } from 'react-i18next';
 import {
   ConfirmSheet,
   DividedList,
-  ErrorState,
   ListRow,
+  QueryContent,
   SkeletonRows,
   Text,
 } from '@/components/ui';
 import { useDeleteSession, useDeletionPreview } from '@/hooks/sessions/useSession';
 import { useFormat } from '@/hooks/useFormat';
-import { getErrorMessage } from '@/lib/i18n/errorMessage';
+import type { Schemas } from '@/lib/api/types';
 
 const COUNT_NAMES = ['totalSessions', 'parksVisited', 'currentStreak', 'longestStreak'] as const;
 
-function DeletionEffects({ sessionId }: { sessionId: string }) {
+function DeletionEffects({ before, after }: Schemas['DeletionPreview']) {
   const { t } = useTranslation('sessions');
   const { formatNumber } = useFormat();
-  const { data, error, refetch } = useDeletionPreview(sessionId);
-  if (!data)
-    return error ? (
-      <ErrorState compact error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonRows count={2} />
-    );
 
   return (
     <DividedList>
-      {COUNT_NAMES.filter((name) => data.before[name] !== data.after[name]).map((name) => (
+      {COUNT_NAMES.filter((name) => before[name] !== after[name]).map((name) => (
         <ListRow
           key={name}
           title={t(`deletion.counts.${name}`)}
           trailing={
             <Text variant="bodyStrong" color="danger">
               {t('deletion.change', {
-                before: formatNumber(data.before[name]),
-                after: formatNumber(data.after[name]),
+                before: formatNumber(before[name]),
+                after: formatNumber(after[name]),
               })}
             </Text>
           }
@@ -53,6 +46,7 @@ interface DeleteSessionSheetProps {
 /** Confirms deleting a synced session, and says which counts and streaks will change. */
 export function DeleteSessionSheet({ sessionId, onDeleted, onClose }: DeleteSessionSheetProps) {
   const { t } = useTranslation('sessions');
+  const preview = useDeletionPreview(sessionId);
   const deletion = useDeleteSession(sessionId);
   return (
     <ConfirmSheet
@@ -62,11 +56,13 @@ export function DeleteSessionSheet({ sessionId, onDeleted, onClose }: DeleteSess
       message={t('deletion.message')}
       confirmLabel={t('deletion.confirm')}
       loading={deletion.isPending}
-      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+      error={deletion.error}
       onConfirm={() => deletion.mutate(undefined, { onSuccess: onDeleted })}
       onClose={onClose}
     >
-      <DeletionEffects sessionId={sessionId} />
+      <QueryContent compact query={preview} skeleton={<SkeletonRows count={2} />}>
+        {(counts) => <DeletionEffects {...counts} />}
+      </QueryContent>
     </ConfirmSheet>
   );
 }

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui';
 import { useOutbox, useOutboxSession } from '@/hooks/sessions/useOutbox';
-import { getErrorMessage } from '@/lib/i18n/errorMessage';
 
 interface DiscardSessionSheetProps {
   sessionId: string;
@@ -29,7 +28,7 @@ export function DiscardSessionSheet({ sessionId, onDiscarded, onClose }: Discard
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
       loading={discard.isPending}
-      error={discard.error ? getErrorMessage(discard.error) : undefined}
+      error={discard.error}
       onConfirm={discard.mutate}
       onClose={onClose}
     />

@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, SwitchRow, TextField } from '@/components/ui';
+import { FormTextField, ListGroup, SwitchRow } from '@/components/ui';
 import type { SessionFormValues } from '@/hooks/sessions/useSessionForm';
 import type { RideSession } from '@/lib/api/sessions';
 import { MAX_NOTES_LENGTH } from '@/lib/sessions/limits';
@@ -21,7 +21,6 @@ interface SessionFieldsProps {
 export function SessionFields({ control, session, hasPhotos, photosField }: SessionFieldsProps) {
   const { t } = useTranslation('sessions');
   const { field: endedAt } = useController({ control, name: 'endedAt' });
-  const { field: notes, fieldState: notesState } = useController({ control, name: 'notes' });
   const { field: trickTags } = useController({ control, name: 'trickTags' });
   const { field: isPrivate } = useController({ control, name: 'isPrivate' });
   const { field: sharesPhotos } = useController({ control, name: 'sharesPhotosWithPark' });
@@ -35,16 +34,14 @@ export function SessionFields({ control, session, hasPhotos, photosField }: Sess
         originalEndedAt={session.endedAt}
         onChange={endedAt.onChange}
       />
-      <TextField
+      <FormTextField
+        control={control}
+        name="notes"
         multiline
-        ref={notes.ref}
         label={t('form.notes')}
         placeholder={t('form.notesPlaceholder')}
         hint={t('form.notesHint')}
         characterLimit={MAX_NOTES_LENGTH}
-        error={notesState.error?.message}
-        value={notes.value}
-        onChangeText={notes.onChange}
       />
       <TrickPicker
         label={t('tricks.title')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '@/lib/i18n/errorMessage';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
@@ -11,7 +12,7 @@ interface ConfirmSheetProps extends Pick<SheetProps, 'visible' | 'onClose' | 'ti
   destructive?: boolean;
   loading?: boolean;
   /** Why the confirmed action failed. */
-  error?: string;
+  error?: Error | null;
   /** The caller closes the sheet, so it can stay open while the action runs. */
   onConfirm: () => void;
 }
@@ -45,7 +46,7 @@ export function ConfirmSheet({
     >
       <Text color="textSecondary">{message}</Text>
       {children}
-      {error && <Banner tone="danger" message={error} />}
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
     </Sheet>
   );
 }

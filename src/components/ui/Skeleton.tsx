@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { radius, spacing } from '@/constants';
+import { createRange } from '@/lib/createRange';
 import { useTheme } from '@/lib/theme';
 import { Card } from './Card';
 import { Row, Stack } from './Stack';
@@ -50,15 +51,11 @@ export function SkeletonGroup({ children }: { children: ReactNode }) {
   );
 }
 
-function createKeys(count: number): number[] {
-  return [...Array(count).keys()];
-}
-
 /** Cards with a thumbnail beside three lines. */
 export function SkeletonCards({ count = 5 }: { count?: number }) {
   return (
     <SkeletonGroup>
-      {createKeys(count).map((key) => (
+      {createRange(count).map((key) => (
         <Card key={key} style={styles.card}>
           <Skeleton width={88} height={88} borderRadius={radius.thumbnail} />
           <Stack flex gap="md">
@@ -76,7 +73,7 @@ export function SkeletonCards({ count = 5 }: { count?: number }) {
 export function SkeletonRows({ count = 7 }: { count?: number }) {
   return (
     <SkeletonGroup>
-      {createKeys(count).map((key) => (
+      {createRange(count).map((key) => (
         <Row key={key} gap="md" style={styles.row}>
           <Skeleton width={40} height={40} borderRadius={radius.pill} />
           <Stack flex gap="sm">

@@ -2,6 +2,7 @@ import { type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { fonts, radius, spacing } from '@/constants';
 import { createThemedStyles, useTheme } from '@/lib/theme';
+import { countCharacters } from '@/lib/validation';
 import { Field, type FieldProps } from './Field';
 import { useFillStyle } from './FillContext';
 import { Text } from './Text';
@@ -17,7 +18,7 @@ export function TextField({ label, hint, error, characterLimit, ...input }: Text
   const { scheme, colors } = useTheme();
   const fillStyle = useFillStyle();
   const [isFocused, setIsFocused] = useState(false);
-  const characterCount = [...(input.value ?? '')].length;
+  const characterCount = countCharacters(input.value ?? '');
   const counter = characterLimit !== undefined && (
     <Text variant="caption" color={characterCount > characterLimit ? 'danger' : 'textSecondary'}>
       {characterCount}/{characterLimit}

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useLocation } from '@/hooks/useLocation';
 import { conditionsApi } from '@/lib/api/conditions';
 import { isConditionCurrent } from '@/lib/community/conditions';
@@ -7,23 +8,18 @@ import { useDependencies } from '@/lib/dependencies';
 import { LocationError } from '@/lib/device/location';
 import { communityQueryKeys } from './communityQueryKeys';
 import { useContribution } from './useContribution';
-import { useCurrentTimeMs } from './useCurrentTimeMs';
 
+/** The reports that are current, and the time of the rider's next one, which is null once it is due. */
 export function useParkConditions(parkId: string) {
   const nowMs = useCurrentTimeMs();
-  const { data, error, refetch } = useQuery({
+  return useQuery({
     queryKey: communityQueryKeys.conditions(parkId),
     queryFn: ({ signal }) => conditionsApi.listConditions(parkId, signal),
+    select: ({ items, nextReportAt }) => ({
+      reports: items.filter((report) => isConditionCurrent(report, nowMs)),
+      nextReportAt: nextReportAt && Date.parse(nextReportAt) > nowMs ? nextReportAt : null,
+    }),
   });
-  const nextReportMs = data?.nextReportAt ? Date.parse(data.nextReportAt) : 0;
-  return {
-    /** Undefined until the first response. */
-    reports: data?.items.filter((report) => isConditionCurrent(report, nowMs)),
-    /** Null when the rider may report now. */
-    nextReportAt: nextReportMs > nowMs ? (data?.nextReportAt ?? null) : null,
-    error,
-    refetch,
-  };
 }
 
 export function useReportConditions(parkId: string) {

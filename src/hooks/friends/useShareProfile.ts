@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 import { useToast } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
+import { getRiderUrl } from '@/lib/links';
 
 /** Returns a function that opens the system share sheet with the link to `handle`'s profile. */
 export function useShareProfile(handle: string): () => void {
@@ -10,7 +11,7 @@ export function useShareProfile(handle: string): () => void {
   const isOwn = useMe().handle === handle;
 
   return () => {
-    const url = `rollcall://riders/${handle}`;
+    const url = getRiderUrl(handle);
     const message = t(isOwn ? 'share.ownMessage' : 'share.otherMessage', { handle, url });
     Share.share({ message }).catch(() => showToast(t('share.failed'), 'error'));
   };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/ui';
-import { getBillingErrorMessage } from '@/lib/billing/billing';
+import { getErrorMessage } from '@/lib/i18n/errorMessage';
 import { useRestore } from './useBilling';
 
 /** Restores purchases and reports the result in a toast. */
@@ -9,6 +9,6 @@ export function useRestorePurchases() {
   const showToast = useToast();
   return useRestore({
     onSuccess: () => showToast(t('paywall.restored')),
-    onError: (error) => showToast(getBillingErrorMessage(error), 'error'),
+    onError: (error) => showToast(getErrorMessage(error), 'error'),
   });
 }

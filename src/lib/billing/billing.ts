@@ -1,5 +1,4 @@
 import type { User } from '@/lib/api/account';
-import { getErrorMessage, translateErrorCode } from '@/lib/i18n/errorMessage';
 
 export interface Plan {
   id: string;
@@ -31,8 +30,4 @@ export class BillingError extends Error {
     this.name = 'BillingError';
     this.code = code;
   }
-}
-
-export function getBillingErrorMessage(error: unknown): string {
-  return error instanceof BillingError ? translateErrorCode(error.code) : getErrorMessage(error);
 }

@@ -4,7 +4,7 @@ import { DecisionButton } from '@/components/community/DecisionButton';
 import { ModeratorScreen } from '@/components/community/ModeratorScreen';
 import { ParkInspection } from '@/components/community/ParkInspection';
 import { type Decisions, useDecisions } from '@/components/community/useDecisions';
-import { ErrorState, IconButton, Row, SkeletonCards } from '@/components/ui';
+import { IconButton, QueryContent, Row, SkeletonCards } from '@/components/ui';
 import { usePark } from '@/hooks/explore/usePark';
 import type { ParkDetail } from '@/lib/api/parks';
 import type { RootScreenProps } from '@/navigation/types';
@@ -49,7 +49,7 @@ function ParkDecisions({ park: { id, name, status }, flagId, decisions }: ParkDe
 export function ModerateParkScreen({ route, navigation }: RootScreenProps<'ModeratePark'>) {
   const { t } = useTranslation('community');
   const { parkId, flagId } = route.params;
-  const { data: park, error, refetch } = usePark(parkId);
+  const query = usePark(parkId);
   const { decisions, sheet } = useDecisions(navigation.goBack);
   return (
     <ModeratorScreen
@@ -64,10 +64,13 @@ export function ModerateParkScreen({ route, navigation }: RootScreenProps<'Moder
           />
         )
       }
-      footer={park && <ParkDecisions park={park} flagId={flagId} decisions={decisions} />}
+      footer={
+        query.data && <ParkDecisions park={query.data} flagId={flagId} decisions={decisions} />
+      }
     >
-      {park && <ParkInspection park={park} flagId={flagId} decisions={decisions} />}
-      {!park && (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards />)}
+      <QueryContent query={query} skeleton={<SkeletonCards />}>
+        {(park) => <ParkInspection park={park} flagId={flagId} decisions={decisions} />}
+      </QueryContent>
       {sheet}
     </ModeratorScreen>
   );

@@ -22,12 +22,13 @@ import { radius, spacing } from '@/constants';
 import { type GalleryPhoto, useParkPhotos } from '@/hooks/community/useParkPhotos';
 import { usePark } from '@/hooks/explore/usePark';
 import { useDeletePhoto } from '@/hooks/photos/useDeletePhoto';
+import { createRange } from '@/lib/createRange';
 import { translateErrorCode } from '@/lib/i18n/errorMessage';
 import { createThemedStyles } from '@/lib/theme';
 import type { RootScreenProps } from '@/navigation/types';
 
 const COLUMN_COUNT = 3;
-const SKELETON_KEYS = [...Array(4 * COLUMN_COUNT).keys()];
+const SKELETON_KEYS = createRange(4 * COLUMN_COUNT);
 
 interface PhotoTileProps {
   photo: GalleryPhoto;

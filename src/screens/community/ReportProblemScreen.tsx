@@ -6,8 +6,15 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContributionForm } from '@/components/community/ContributionForm';
-import { FormTextField } from '@/components/community/FormTextField';
-import { Banner, Field, Icon, ListGroup, ListRow, TextButton } from '@/components/ui';
+import {
+  Banner,
+  Field,
+  FormTextField,
+  Icon,
+  ListGroup,
+  ListRow,
+  TextButton,
+} from '@/components/ui';
 import { useCreateFlag } from '@/hooks/community/useSubmissions';
 import { FLAG_REASONS } from '@/lib/community/flags';
 import { flagSchema, textLimits } from '@/lib/community/forms';

@@ -6,13 +6,13 @@ import { type Control, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ContributionForm } from '@/components/community/ContributionForm';
 import { FormPlaceholder } from '@/components/community/FormPlaceholder';
-import { FormTextField } from '@/components/community/FormTextField';
 import { ParkLine } from '@/components/community/ParkLine';
 import {
   Banner,
   Card,
   ConfirmSheet,
   Field,
+  FormTextField,
   IconButton,
   Stack,
   StarRatingInput,
@@ -23,7 +23,6 @@ import { usePark } from '@/hooks/explore/usePark';
 import type { ParkDetail } from '@/lib/api/parks';
 import type { OwnReview } from '@/lib/api/reviews';
 import { reviewSchema, textLimits } from '@/lib/community/forms';
-import { getErrorMessage } from '@/lib/i18n/errorMessage';
 import type { RootScreenProps } from '@/navigation/types';
 
 const VERDICTS = ['none', 'one', 'two', 'three', 'four', 'five'] as const;
@@ -103,7 +102,7 @@ function ReviewForm({ park, ownReview, initialStars = 0 }: ReviewFormProps) {
         message={t('reviews.deleteMessage', { name: park.name })}
         confirmLabel={t('common:delete')}
         loading={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+        error={deletion.error}
         onConfirm={() => deletion.mutate()}
         onClose={() => setIsConfirmingDeletion(false)}
       />

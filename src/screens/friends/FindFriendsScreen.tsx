@@ -9,13 +9,12 @@ import { useMe } from '@/hooks/account/useMe';
 import { useRiderSearch } from '@/hooks/friends/useRiders';
 import { useShareProfile } from '@/hooks/friends/useShareProfile';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-
-const MAX_HANDLE_LENGTH = 20;
+import { HANDLE_MAX_LENGTH } from '@/lib/auth/profileSchema';
 
 /** Accepts a handle with or without "@", or a pasted profile link. */
 function extractHandle(text: string): string {
   const linkedHandle = /riders\/(\w+)/.exec(text)?.[1];
-  return (linkedHandle ?? text).trim().replace(/^@/, '').slice(0, MAX_HANDLE_LENGTH);
+  return (linkedHandle ?? text).trim().replace(/^@/, '').slice(0, HANDLE_MAX_LENGTH);
 }
 
 function SearchResults({ handle, onShare }: { handle: string; onShare: () => void }) {

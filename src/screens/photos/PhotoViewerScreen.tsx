@@ -11,7 +11,6 @@ import { BackButton, ConfirmSheet, IconButton, Row, Text, useToast } from '@/com
 import { palettes, radius, spacing } from '@/constants';
 import { useDeletePhoto } from '@/hooks/photos/useDeletePhoto';
 import { useOutboxPhotos } from '@/hooks/sessions/useOutbox';
-import { getErrorMessage } from '@/lib/i18n/errorMessage';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoViewer'>) {
@@ -91,7 +90,7 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
         message={t('photos.deleteMessage')}
         confirmLabel={t('common:delete')}
         loading={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+        error={deletion.error}
         onClose={() => setIsConfirming(false)}
         onConfirm={() => deletion.mutate(photoId, { onSuccess: handleDeleted })}
       />

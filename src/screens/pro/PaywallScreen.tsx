@@ -7,14 +7,21 @@ import { DarkScheme } from '@/components/pro/DarkScheme';
 import { BenefitList } from '@/components/pro/paywall/BenefitList';
 import { PlanPicker } from '@/components/pro/paywall/PlanPicker';
 import { PurchaseActions } from '@/components/pro/paywall/PurchaseActions';
-import { QueryContent } from '@/components/pro/QueryContent';
 import { skeletons } from '@/components/pro/skeletons';
-import { ActionBar, BackButton, Banner, Button, CoverArt, Text } from '@/components/ui';
+import {
+  ActionBar,
+  BackButton,
+  Banner,
+  Button,
+  CoverArt,
+  QueryContent,
+  Text,
+} from '@/components/ui';
 import { palettes, spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import { usePlans } from '@/hooks/pro/useBilling';
-import { useIsTallWindow } from '@/hooks/pro/useIsTallWindow';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>) {

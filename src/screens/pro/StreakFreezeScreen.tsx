@@ -5,9 +5,17 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { FreezeBalance } from '@/components/pro/FreezeBalance';
-import { QueryContent } from '@/components/pro/QueryContent';
 import { skeletons } from '@/components/pro/skeletons';
-import { Banner, Button, Icon, ListGroup, ListRow, Screen, SectionHeader } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Icon,
+  ListGroup,
+  ListRow,
+  QueryContent,
+  Screen,
+  SectionHeader,
+} from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
 import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
 import { useFreezeStatus } from '@/hooks/pro/useStats';

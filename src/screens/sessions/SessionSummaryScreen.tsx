@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueuedSummary } from '@/components/sessions/QueuedSummary';
 import { SessionSkeleton } from '@/components/sessions/SessionLoadingScreen';
 import { SyncedSummary } from '@/components/sessions/SyncedSummary';
-import { ActionBar, Button, ErrorState, Row, ScreenBanner } from '@/components/ui';
+import { ActionBar, Button, QueryContent, Row, ScreenBanner } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useOutboxSession } from '@/hooks/sessions/useOutbox';
 import { useSessionSummary } from '@/hooks/sessions/useSession';
@@ -17,23 +17,20 @@ export function SessionSummaryScreen({ navigation, route }: RootScreenProps<'Ses
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const queuedSession = useOutboxSession(sessionId);
-  const {
-    data: summary,
-    error,
-    refetch,
-  } = useSessionSummary(sessionId, { enabled: !queuedSession });
-
-  function renderContent() {
-    if (summary) return <SyncedSummary summary={summary} />;
-    if (queuedSession) return <QueuedSummary session={queuedSession} />;
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <SessionSkeleton />;
-  }
+  const query = useSessionSummary(sessionId, { enabled: !queuedSession });
+  const summary = query.data;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={styles.content}>
         <ScreenBanner />
-        {renderContent()}
+        {queuedSession && !summary ? (
+          <QueuedSummary session={queuedSession} />
+        ) : (
+          <QueryContent query={query} skeleton={<SessionSkeleton />}>
+            {(data) => <SyncedSummary summary={data} />}
+          </QueryContent>
+        )}
       </ScrollView>
       <ActionBar>
         <Row gap="md" align="stretch">

@@ -18,7 +18,6 @@ import {
 } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
 import { useDeleteAccount } from '@/hooks/settings/useDeleteAccount';
-import { getErrorMessage } from '@/lib/i18n/errorMessage';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation('settings');
@@ -77,7 +76,7 @@ export function DeleteAccountScreen() {
         message={t('deletion.confirmMessage', { handle })}
         confirmLabel={t('deletion.confirm')}
         loading={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+        error={deletion.error}
         onConfirm={deletion.mutate}
         onClose={() => setIsConfirming(false)}
       />

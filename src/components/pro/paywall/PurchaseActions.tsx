@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, useToast } from '@/components/ui';
 import { usePurchase, useRestore } from '@/hooks/pro/useBilling';
 import { useFormat } from '@/hooks/useFormat';
-import { getBillingErrorMessage, type Plan } from '@/lib/billing/billing';
+import type { Plan } from '@/lib/billing/billing';
 import { formatPrice } from '@/lib/billing/prices';
 import { triggerHaptic } from '@/lib/haptics';
+import { getErrorMessage } from '@/lib/i18n/errorMessage';
 
 /** Buys `plan` or restores a purchase, then returns to the screen that was locked. */
 export function PurchaseActions({ plan }: { plan: Plan | undefined }) {
@@ -34,7 +35,7 @@ export function PurchaseActions({ plan }: { plan: Plan | undefined }) {
 
   return (
     <>
-      {error && <Banner tone="danger" icon={CircleAlert} message={getBillingErrorMessage(error)} />}
+      {error && <Banner tone="danger" icon={CircleAlert} message={getErrorMessage(error)} />}
       {plan && (
         <Button
           label={t('paywall.continue', {

@@ -9,6 +9,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button, IconButton, Row, Stack, Text, useToast } from '@/components/ui';
 import { durations, radius, spacing } from '@/constants';
 import type { YearInReview } from '@/lib/api/stats';
+import { createRange } from '@/lib/createRange';
 import { useDependencies } from '@/lib/dependencies';
 import { useTheme } from '@/lib/theme';
 import { listStoryCards } from './storyCards';
@@ -23,7 +24,7 @@ function StoryProgress({ position, total }: { position: number; total: number })
       aria-label={t('review.position', { position, total })}
       gap="xs"
     >
-      {[...Array(total).keys()].map((step) => (
+      {createRange(total).map((step) => (
         <View
           key={step}
           style={[

@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
-import { useIsTallWindow } from '@/hooks/pro/useIsTallWindow';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import type { YearInReview } from '@/lib/api/stats';
 import { StoryFrame } from './StoryFrame';
 import { BadgeRow, BigNumber, FigureGrid, MonthBars, Ranking } from './StoryParts';

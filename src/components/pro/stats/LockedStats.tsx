@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 import { pickBySeed } from '@/components/ui';
+import { createRange } from '@/lib/createRange';
 import { useTheme } from '@/lib/theme';
 import { UpgradeCard } from '../UpgradeCard';
 
@@ -26,10 +27,6 @@ const MAP_ROWS = [
 const MAP_DOTS = MAP_ROWS.flatMap((text, row) =>
   [...text].map((digit, column) => ({ cx: 46 + column * 12, cy: 5 + row * 12, digit })),
 ).filter(({ digit }) => digit !== '.');
-
-function createRange(length: number): number[] {
-  return [...Array(length).keys()];
-}
 
 function Illustration({ height, children }: { height: number; children: ReactNode }) {
   const { colors } = useTheme();

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StatRow } from '@/components/ui';
+import { QueryContent, StatRow } from '@/components/ui';
 import { useAdvancedStats } from '@/hooks/pro/useStats';
 import { useFormat } from '@/hooks/useFormat';
-import { QueryContent } from '../QueryContent';
 import { skeletons } from '../skeletons';
 import { HeatmapCard } from './HeatmapCard';
 import { StateMapCard } from './StateMapCard';

@@ -4,24 +4,19 @@ import { FindFriendsScreen } from '@/screens/friends/FindFriendsScreen';
 import { PublicProfileScreen } from '@/screens/friends/PublicProfileScreen';
 import { Stack } from './Stack';
 
-export { FriendsScreen } from '@/screens/friends/FriendsScreen';
-export { RanksScreen } from '@/screens/ranks/RanksScreen';
-
-export type RanksTabParamList = { Ranks: undefined; Friends: undefined };
-
-export type RanksParamList = {
+export type FriendsParamList = {
   PublicProfile: { handle: string };
   FindFriends: undefined;
   BlockedRiders: undefined;
 };
 
-export const ranksLinks: PathConfigMap<RanksParamList> = {
+export const friendsLinks: PathConfigMap<FriendsParamList> = {
   PublicProfile: 'riders/:handle',
   FindFriends: 'find-friends',
   BlockedRiders: 'blocked-riders',
 };
 
-export const ranksScreens = (
+export const friendsScreens = (
   <Stack.Group>
     <Stack.Screen name="PublicProfile" component={PublicProfileScreen} />
     <Stack.Screen name="FindFriends" component={FindFriendsScreen} />

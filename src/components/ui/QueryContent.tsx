@@ -1,9 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ErrorState, SkeletonGroup } from '@/components/ui';
+import { ErrorState } from './ErrorState';
 
 interface QueryContentProps<Data> {
-  query: UseQueryResult<Data>;
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   skeleton: ReactNode;
   /** Shows an error as a banner, for a section of a screen. */
   compact?: boolean;
@@ -20,5 +19,5 @@ export function QueryContent<Data>({
   if (query.data !== undefined) return children(query.data);
   if (query.error)
     return <ErrorState compact={compact} error={query.error} onRetry={query.refetch} />;
-  return <SkeletonGroup>{skeleton}</SkeletonGroup>;
+  return skeleton;
 }

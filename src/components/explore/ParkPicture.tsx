@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { ParkCover } from '@/components/explore/ParkCover';
 import { RemotePhoto } from '@/components/photos/RemotePhoto';
-import type { FeedPark } from '@/lib/api/feed';
+import type { Park } from '@/lib/api/parks';
+import { ParkCover } from './ParkCover';
 
 /** Fills its parent with the park's cover photo, over its cover art. */
-export function ParkPicture({ park }: { park: FeedPark }) {
+export function ParkPicture({ park }: { park: Pick<Park, 'id' | 'features' | 'coverPhotoId'> }) {
   return (
     <>
       <ParkCover park={park} style={StyleSheet.absoluteFill} />

@@ -4,7 +4,7 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
-import { TextField, type TextFieldProps } from '@/components/ui';
+import { TextField, type TextFieldProps } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;

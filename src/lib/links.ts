@@ -1,8 +1,14 @@
 import { Platform } from 'react-native';
 import type { Coordinates } from '@/lib/geo/distance';
 
+export const LINK_PREFIX = 'rollcall://';
+
 export function getParkUrl(parkId: string): string {
-  return `rollcall://parks/${parkId}`;
+  return `${LINK_PREFIX}parks/${parkId}`;
+}
+
+export function getRiderUrl(handle: string): string {
+  return `${LINK_PREFIX}riders/${handle}`;
 }
 
 /** A URL that opens the route to `destination` in the platform's maps app. */

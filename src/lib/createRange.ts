@@ -1,0 +1,4 @@
+/** The integers from 0 to `length` - 1. */
+export function createRange(length: number): number[] {
+  return [...Array(length).keys()];
+}
