@@ -29,7 +29,7 @@ def get_unlock_times(user_id: UUID) -> dict[str, datetime]:
     return {row["badge_id"]: row["unlocked_at"] for row in rows}
 
 
-def _build_showcase(
+def build_showcase(
     unlocked_ids: Collection[str], pinned_ids: Sequence[str], is_pro: bool
 ) -> list[BadgeDef]:
     pinned_badges = list_badges(pinned_ids)
@@ -40,7 +40,7 @@ def _build_showcase(
 
 def get_showcase(user_id: UUID, pinned_badge_ids: Sequence[str], is_pro: bool) -> list[BadgeDef]:
     """The badges on a profile: the pinned ones, then for a Pro rider the rest, rarest first."""
-    return _build_showcase(get_unlock_times(user_id) if is_pro else (), pinned_badge_ids, is_pro)
+    return build_showcase(get_unlock_times(user_id) if is_pro else (), pinned_badge_ids, is_pro)
 
 
 def get_collection(viewer: Viewer) -> BadgeCollection:
@@ -54,7 +54,7 @@ def get_collection(viewer: Viewer) -> BadgeCollection:
 
     return BadgeCollection(
         items=[build_status(badge) for badge in BADGES_BY_ID.values()],
-        showcase=_build_showcase(unlock_times, row["pinned_badge_ids"], viewer.is_pro),
+        showcase=build_showcase(unlock_times, row["pinned_badge_ids"], viewer.is_pro),
     )
 
 

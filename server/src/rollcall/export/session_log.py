@@ -4,10 +4,10 @@ import csv
 from datetime import datetime
 from io import StringIO
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, select
 
+from rollcall.core.clock import load_time_zone
 from rollcall.core.database import fetch_rows
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.geo import City, State
@@ -90,7 +90,7 @@ def _list_cells(session: dict[str, Any]) -> list[str]:
 
 
 def _format_time(instant: datetime, time_zone: str) -> str:
-    return instant.astimezone(ZoneInfo(time_zone)).strftime("%H:%M")
+    return instant.astimezone(load_time_zone(time_zone)).strftime("%H:%M")
 
 
 def _escape_formula(cell: str) -> str:
