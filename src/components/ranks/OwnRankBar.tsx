@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Stack, Text, Touchable } from '@/components/ui';
+import { Avatar, FixedBarText, Stack, Text, Touchable } from '@/components/ui';
 import { floatingShadow, radius, spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import { useFormat } from '@/hooks/useFormat';
@@ -49,21 +49,23 @@ export function OwnRankBar({ standing, category, onPress }: OwnRankBarProps) {
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.bar}>
-      <Text variant="numeral" color="onAccent" style={styles.rank}>
-        {position ? formatNumber(position.rank) : '–'}
-      </Text>
-      <Avatar handle={handle} size={36} />
-      <Stack flex>
-        <Text variant="bodyStrong" color="onAccent" numberOfLines={1}>
-          {title}
+      <FixedBarText>
+        <Text variant="numeral" color="onAccent" style={styles.rank}>
+          {position ? formatNumber(position.rank) : '–'}
         </Text>
-        <Text variant="caption" color="onAccent" numberOfLines={2}>
-          {status}
+        <Avatar handle={handle} size={36} />
+        <Stack flex>
+          <Text variant="bodyStrong" color="onAccent" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" color="onAccent" numberOfLines={2}>
+            {status}
+          </Text>
+        </Stack>
+        <Text variant="numeral" color="onAccent">
+          {formatNumber(currentValue)}
         </Text>
-      </Stack>
-      <Text variant="numeral" color="onAccent">
-        {formatNumber(currentValue)}
-      </Text>
+      </FixedBarText>
     </Touchable>
   );
 }

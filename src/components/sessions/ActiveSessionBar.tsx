@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, LIMITED_TEXT_SCALE, Text, Touchable } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useActiveSession } from '@/hooks/sessions/useOutbox';
 import { createThemedStyles } from '@/lib/theme';
@@ -25,7 +25,13 @@ export function ActiveSessionBar() {
         style={styles.bar}
       >
         <Icon icon={Timer} color="onAccent" />
-        <Text variant="bodyStrong" color="onAccent" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="bodyStrong"
+          color="onAccent"
+          numberOfLines={1}
+          maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+          style={styles.name}
+        >
           {session.park.name}
         </Text>
         <SessionTimer

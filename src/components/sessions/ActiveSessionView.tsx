@@ -47,7 +47,7 @@ export function ActiveSessionView({ session }: { session: OutboxSession }) {
       />
       <Row style={styles.status}>
         <View style={styles.statusDot} />
-        <Text variant="control" color="onOverlay" maxFontSizeMultiplier={1.3}>
+        <Text variant="control" color="onOverlay">
           {t('active.ridingNow')}
         </Text>
       </Row>

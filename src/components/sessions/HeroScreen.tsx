@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ParkCover } from '@/components/explore/ParkCover';
-import { ActionBar, Row, ScreenBanner } from '@/components/ui';
+import { ActionBar, FixedBarText, Row, ScreenBanner } from '@/components/ui';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants';
 import type { SessionPark } from '@/lib/api/sessions';
 import { createThemedStyles, useTheme } from '@/lib/theme';
@@ -53,7 +53,7 @@ export function HeroScreen({ park, controls, footer, children }: HeroScreenProps
       </ScrollView>
       {isPastCover && <View style={[styles.bar, { height: barHeight }]} />}
       <Row justify="space-between" style={[styles.controls, { top: insets.top + spacing.sm }]}>
-        {controls}
+        <FixedBarText>{controls}</FixedBarText>
       </Row>
       {footer && <ActionBar>{footer}</ActionBar>}
     </View>

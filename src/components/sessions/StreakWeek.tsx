@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Row, Text } from '@/components/ui';
+import { Icon, LIMITED_TEXT_SCALE, Row, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { type StreakCalendar, useStreakCalendar } from '@/hooks/sessions/useStreakCalendar';
 import { useFormat } from '@/hooks/useFormat';
@@ -42,7 +42,7 @@ export function StreakWeek() {
             <Text
               variant={isToday ? 'captionStrong' : 'caption'}
               color={isToday ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
             >
               {formatLocalDate(date, 'weekdayNarrow')}
             </Text>

@@ -3,12 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants';
 import { createThemedStyles } from '@/lib/theme';
+import { FixedBarText } from './textScale';
 
 /** The fixed bar of a screen's main actions, above the home indicator. */
 export function ActionBar({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
-  return <View style={[styles.bar, { paddingBottom }]}>{children}</View>;
+  return (
+    <View style={[styles.bar, { paddingBottom }]}>
+      <FixedBarText>{children}</FixedBarText>
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

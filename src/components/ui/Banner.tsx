@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants';
 import { useTheme } from '@/lib/theme';
@@ -5,6 +6,7 @@ import { useFillStyle } from './FillContext';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { LIMITED_TEXT_SCALE, MaxTextScaleContext, useIsLargeText } from './textScale';
 import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
@@ -24,12 +26,21 @@ export function Banner({ message, tone = 'info', icon, actionLabel, onAction }: 
   };
   useAnnouncement(tone === 'danger' ? message : undefined);
 
+  const isInFixedBar = use(MaxTextScaleContext) === LIMITED_TEXT_SCALE;
+  const isStacked = useIsLargeText() && !isInFixedBar;
   const isInfo = tone === 'info';
   const color = isInfo ? 'text' : tone;
   return (
-    <View role={isInfo ? undefined : 'alert'} style={[styles.banner, fills[tone]]}>
-      {icon && <Icon icon={icon} size={18} color={color} />}
-      <Text variant="caption" color={color} style={styles.message}>
+    <View
+      role={isInfo ? undefined : 'alert'}
+      style={[styles.banner, isStacked && styles.stacked, fills[tone]]}
+    >
+      {icon && !isStacked && <Icon icon={icon} size={18} color={color} />}
+      <Text
+        variant="caption"
+        color={color}
+        style={[styles.message, !isStacked && styles.inlineMessage]}
+      >
         {message}
       </Text>
       {actionLabel ? (
@@ -37,7 +48,7 @@ export function Banner({ message, tone = 'info', icon, actionLabel, onAction }: 
           label={actionLabel}
           color={isInfo ? 'accentText' : tone}
           onPress={onAction}
-          style={styles.action}
+          style={isStacked ? styles.stackedAction : styles.inlineAction}
         />
       ) : null}
     </View>
@@ -53,6 +64,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.input,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: { maxWidth: '40%' },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: 0 },
+  message: { paddingVertical: spacing.md },
+  inlineMessage: { flex: 1 },
+  inlineAction: { maxWidth: '40%' },
+  stackedAction: { marginBottom: spacing.sm },
 });

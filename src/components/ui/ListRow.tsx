@@ -7,6 +7,7 @@ import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsLargeText } from './textScale';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
@@ -30,7 +31,13 @@ export function ListRow({
   destructive = false,
   ...touchable
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const chevron = touchable.onPress && <Icon icon={ChevronRight} size={18} color="textSecondary" />;
+  const valueText = value ? (
+    <Text variant="caption" color="textSecondary" style={!isLargeText && styles.value}>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -44,12 +51,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && valueText}
       </View>
-      {value ? (
-        <Text variant="caption" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!isLargeText && valueText}
       {trailing === undefined ? chevron : trailing}
     </>
   );
@@ -100,6 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
   group: { paddingVertical: 0 },
 });

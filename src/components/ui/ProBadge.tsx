@@ -3,13 +3,19 @@ import { View } from 'react-native';
 import { spacing } from '@/constants';
 import { createThemedStyles } from '@/lib/theme';
 import { Text } from './Text';
+import { LIMITED_TEXT_SCALE } from './textScale';
 
 export function ProBadge() {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   return (
     <View style={styles.badge}>
-      <Text variant="label" color="onStatus" style={styles.label}>
+      <Text
+        variant="label"
+        color="onStatus"
+        maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+        style={styles.label}
+      >
         {t('pro')}
       </Text>
     </View>

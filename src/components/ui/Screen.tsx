@@ -6,6 +6,7 @@ import { createThemedStyles } from '@/lib/theme';
 import { ActionBar } from './ActionBar';
 import { ScreenBanner } from './ScreenBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { FixedBarText } from './textScale';
 import { useRefreshControl } from './useRefreshControl';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
@@ -38,9 +39,11 @@ export function Screen({
   return (
     <View style={styles.screen}>
       <View style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
-        <ScreenHeader {...headerProps} />
-        <ScreenBanner />
-        {controls}
+        <FixedBarText>
+          <ScreenHeader {...headerProps} />
+          <ScreenBanner />
+          {controls}
+        </FixedBarText>
       </View>
       {scroll ? (
         <ScrollView

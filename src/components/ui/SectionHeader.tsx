@@ -12,7 +12,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, actionLabel, onAction }: SectionHeaderProps) {
   return (
-    <Row justify="space-between" gap="md" style={styles.header}>
+    <Row wrap justify="space-between" gap="md" style={styles.header}>
       <Text role="heading" variant="label" color="textSecondary" style={styles.title}>
         {title}
       </Text>
@@ -24,8 +24,8 @@ export function SectionHeader({ title, actionLabel, onAction }: SectionHeaderPro
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 20, marginTop: spacing.xs },
+  header: { minHeight: 20, rowGap: spacing.xs, marginTop: spacing.xs },
   title: { flexShrink: 1 },
   // The 44-point target overlaps the gaps around the header instead of enlarging it.
-  action: { maxWidth: '60%', paddingVertical: spacing.md, marginVertical: -spacing.md },
+  action: { maxWidth: '100%', paddingVertical: spacing.md, marginVertical: -spacing.md },
 });

@@ -6,6 +6,7 @@ import { useFillStyle } from './FillContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { LIMITED_TEXT_SCALE } from './textScale';
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
@@ -41,7 +42,13 @@ export function SegmentedControl<Value>({
               {option.icon ? (
                 <Icon icon={option.icon} size={18} color={color} />
               ) : (
-                <Text variant="control" color={color} align="center">
+                <Text
+                  variant="control"
+                  color={color}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+                >
                   {option.label}
                 </Text>
               )}
@@ -57,12 +64,12 @@ const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radius.input },
   target: { minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.xs },
   iconTarget: { width: MIN_TOUCH_TARGET },
-  textTarget: { flex: 1 },
+  textTarget: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.xs,
     borderRadius: 9,
   },
   selected: { backgroundColor: colors.accent },

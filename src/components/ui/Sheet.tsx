@@ -18,6 +18,7 @@ import { createThemedStyles } from '@/lib/theme';
 import { FillContext } from './FillContext';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { FixedBarText, MAX_TEXT_SCALE, MaxTextScaleContext } from './textScale';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -56,10 +57,12 @@ export function Sheet({ visible, nestedSheet, ...props }: SheetProps) {
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
-      <View style={{ flex: 1, display: nestedSheet ? 'none' : 'flex' }}>
-        <SheetPanel {...props} />
-      </View>
-      <IsNestedContext value>{nestedSheet}</IsNestedContext>
+      <MaxTextScaleContext value={MAX_TEXT_SCALE}>
+        <View style={{ flex: 1, display: nestedSheet ? 'none' : 'flex' }}>
+          <SheetPanel {...props} />
+        </View>
+        <IsNestedContext value>{nestedSheet}</IsNestedContext>
+      </MaxTextScaleContext>
     </Modal>
   );
 }
@@ -132,7 +135,7 @@ function SheetPanel({
               <Text role="heading" variant="heading" style={styles.title}>
                 {title}
               </Text>
-              {action}
+              <FixedBarText>{action}</FixedBarText>
             </Row>
           </View>
           {fullHeight ? (
@@ -147,7 +150,11 @@ function SheetPanel({
               {children}
             </ScrollView>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <FixedBarText>{footer}</FixedBarText>
+            </View>
+          )}
         </FillContext>
       </Animated.View>
     </KeyboardAvoidingView>

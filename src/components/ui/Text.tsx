@@ -1,10 +1,8 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type ColorName, fonts, type TextVariant, typography } from '@/constants';
 import { useTheme } from '@/lib/theme';
-
-/** Condensed variants start large, so they follow the system text size only up to this factor. */
-const MAX_CONDENSED_SCALE = 1.3;
-const MAX_SCALE = 2;
+import { LIMITED_TEXT_SCALE, MaxTextScaleContext } from './textScale';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,10 +12,11 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const { colors } = useTheme();
+  const maxTextScale = use(MaxTextScaleContext);
   const isCondensed = typography[variant].fontFamily === fonts.condensed;
   return (
     <NativeText
-      maxFontSizeMultiplier={isCondensed ? MAX_CONDENSED_SCALE : MAX_SCALE}
+      maxFontSizeMultiplier={isCondensed ? LIMITED_TEXT_SCALE : maxTextScale}
       style={[typography[variant], { color: colors[color], textAlign: align, minWidth: 0 }, style]}
       {...props}
     />

@@ -9,6 +9,7 @@ import { durations, floatingShadow, radius, spacing } from '@/constants';
 import { createThemedStyles } from '@/lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { LIMITED_TEXT_SCALE } from './textScale';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -44,7 +45,7 @@ export function ToastHost() {
     <View style={[styles.host, { top: insets.top + spacing.sm }]}>
       <Animated.View role="alert" entering={FadeIn.duration(durations.short)} style={styles.toast}>
         <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'danger' : 'success'} />
-        <Text variant="control" style={styles.message}>
+        <Text variant="control" maxFontSizeMultiplier={LIMITED_TEXT_SCALE} style={styles.message}>
           {toast.message}
         </Text>
       </Animated.View>

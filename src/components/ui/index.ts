@@ -44,5 +44,6 @@ export { TextButton } from './TextButton';
 export { TextField } from './TextField';
 export { ToastHost, useToast } from './Toast';
 export { Touchable } from './Touchable';
+export { FixedBarText, LIMITED_TEXT_SCALE, useIsLargeText } from './textScale';
 export { UnsavedChangesGuard } from './UnsavedChangesGuard';
 export { useRefreshControl } from './useRefreshControl';

@@ -1,13 +1,11 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SectionHeader } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { SectionHeader, useIsLargeText } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import type { BadgeStatus } from '@/lib/api/badges';
 import { BadgeTile } from './BadgeTile';
-
-const MAX_FONT_SCALE_FOR_THREE_COLUMNS = 1.3;
 
 interface BadgeGridProps {
   items: BadgeStatus[];
@@ -18,8 +16,7 @@ interface BadgeGridProps {
 export function BadgeGrid({ items, onSelect }: BadgeGridProps) {
   const { t } = useTranslation('pro');
   const { pinnedBadgeIds } = useMe();
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > MAX_FONT_SCALE_FOR_THREE_COLUMNS ? '50%' : '33.33%';
+  const width = useIsLargeText() ? '50%' : '33.33%';
   const categories = [...new Set(items.map(({ badge }) => badge.category))];
 
   return categories.map((category) => (
