@@ -1,3 +1,4 @@
+import openApi from '../../server/openapi.json';
 import { catalogues, LANGUAGES, type Language } from './index';
 
 const PLURAL_SUFFIX = /(_ordinal)?_(zero|one|two|few|many|other)$/;
@@ -43,8 +44,14 @@ describe.each(LANGUAGES)('%s', (language) => {
   });
 });
 
-test('no error code is worded in two namespaces, where one would hide the other', () => {
-  const codes = [...english.keys()].flatMap((key) => /^\w+\.errors\.(.+)/.exec(key)?.[1] ?? []);
+const wordedCodes = [...english.keys()].flatMap((key) => /^\w+\.errors\.(.+)/.exec(key)?.[1] ?? []);
 
-  expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([]);
+test('every error code of the API is worded', () => {
+  const apiCodes = openApi.components.schemas.ErrorBody.properties.code.enum;
+
+  expect(apiCodes.filter((code) => !wordedCodes.includes(code))).toEqual([]);
+});
+
+test('no error code is worded in two namespaces, where one would hide the other', () => {
+  expect(wordedCodes.filter((code, index) => wordedCodes.indexOf(code) !== index)).toEqual([]);
 });

@@ -39,9 +39,7 @@ export function useDecisions(onDecided?: () => void) {
         finishDecision();
       },
       onError(error) {
-        const isObsolete = ['already_moderated', 'not_found'].some((code) =>
-          hasErrorCode(error, code),
-        );
+        const isObsolete = hasErrorCode(error, 'already_moderated', 'not_found');
         if (isObsolete || !confirmation) showToast(getErrorMessage(error), 'error');
         if (isObsolete) finishDecision();
       },

@@ -14,7 +14,7 @@ export async function retryWithBackoff<Data>(send: () => Promise<Data>): Promise
       return await send();
     } catch (error) {
       if (!(error instanceof ApiError && error.isTransient)) throw error;
-      const delayMs = Math.max(backoffMs, Number(error.params.retryAfterSeconds ?? 0) * 1000);
+      const delayMs = Math.max(backoffMs, error.retryAfterMs);
       if (Date.now() + delayMs >= deadline) throw error;
       await new Promise((resolve) => setTimeout(resolve, delayMs));
     }

@@ -134,7 +134,7 @@ describe('the offline state', () => {
 
   test('ends when the server answers, even with a refusal', async () => {
     deviceStore.set(isOfflineAtom, true);
-    server.on('get', '/me', throwApiError(403, 'forbidden'));
+    server.on('get', '/me', throwApiError(403, 'pro_required'));
 
     await settleRequest(api.get('/me'));
 

@@ -85,7 +85,7 @@ function ParkDetailContent({ route, navigation }: RootScreenProps<'ParkDetail'>)
     if (park && park.id !== parkId) navigation.setParams({ parkId: park.id });
   }, [park, parkId, navigation]);
 
-  if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed')) {
+  if (hasErrorCode(error, 'not_found', 'validation_failed')) {
     return (
       <Screen scroll title={t('detail.title')}>
         <EmptyState

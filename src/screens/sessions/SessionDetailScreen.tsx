@@ -15,9 +15,7 @@ export function SessionDetailScreen({ route }: RootScreenProps<'SessionDetail'>)
 
   if (queuedSession) return <SessionOverview session={toLoggedSession(queuedSession)} />;
   // A cached copy may have been deleted, or have left the free history window, since it was read.
-  const isUnavailable = ['not_found', 'pro_required'].some((code) =>
-    hasErrorCode(query.error, code),
-  );
+  const isUnavailable = hasErrorCode(query.error, 'not_found', 'pro_required');
   if (!query.data || isUnavailable) {
     return <SessionLoadingScreen title={t('detail.title')} query={query} />;
   }

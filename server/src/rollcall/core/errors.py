@@ -12,6 +12,7 @@ from sqlalchemy.exc import DataError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
+from rollcall.core.error_codes import ErrorCode
 from rollcall.core.rate_limits import limiter
 from rollcall.core.schemas import ResponseModel
 
@@ -19,13 +20,13 @@ logger = logging.getLogger(__name__)
 
 ErrorParameter = str | int | float | bool
 
-HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed"}
+HTTP_ERROR_CODES: dict[int, ErrorCode] = {404: "not_found", 405: "method_not_allowed"}
 
 
 class ErrorBody(ResponseModel):
     """`message` is technical; the app words the error from `code` and `params`."""
 
-    code: str
+    code: ErrorCode
     message: str
     params: dict[str, ErrorParameter]
 
@@ -33,7 +34,9 @@ class ErrorBody(ResponseModel):
 class ApiError(Exception):
     """A refusal. Keyword arguments become `params`, with camelCase names."""
 
-    def __init__(self, status: int, code: str, message: str, **params: ErrorParameter) -> None:
+    def __init__(
+        self, status: int, code: ErrorCode, message: str, **params: ErrorParameter
+    ) -> None:
         super().__init__(message)
         self.status = status
         self.code = code
@@ -68,7 +71,8 @@ def build_validation_response(error: ValidationError) -> Response:
 
 def _handle_http_error(error: HTTPException) -> Response:
     status = error.code or 500
-    code = HTTP_ERROR_CODES.get(status, "bad_request" if status < 500 else "internal_error")
+    default_code: ErrorCode = "bad_request" if status < 500 else "internal_error"
+    code = HTTP_ERROR_CODES.get(status, default_code)
     response = ApiError(status, code, error.description or error.name).to_response()
     response.headers.extend(header for header in error.get_headers() if header[0] == "Allow")
     return response
