@@ -125,6 +125,7 @@ export function mountSessions(
     return { id, storageKey: id, width: 2048, height: 1536 };
   });
   api.on('delete', '/photos/{id}', ({ path }) => {
+    records.uploadedPhotoIds = records.uploadedPhotoIds.filter((id) => id !== path.id);
     for (const session of records.sessions) {
       session.photoIds = session.photoIds.filter((id) => id !== path.id);
     }

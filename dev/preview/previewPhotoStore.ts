@@ -17,7 +17,9 @@ export const previewPhotoStore: PhotoStore = {
     await (await openCache()).put(`/${id}`, new Response(blob));
   },
   async getPhotoUri(id) {
-    const url = objectUrls.get(id) ?? URL.createObjectURL(await readPhoto(id));
+    // As on a phone, a missing file has a URI, which loads nothing.
+    const url =
+      objectUrls.get(id) ?? URL.createObjectURL(await readPhoto(id).catch(() => new Blob()));
     objectUrls.set(id, url);
     return url;
   },

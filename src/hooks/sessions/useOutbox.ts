@@ -10,6 +10,7 @@ import {
   activeSessionAtom,
   draftEditsAtom,
   outboxAtom,
+  queuedPhotosAtom,
   storedOutboxAtom,
   unsyncedCountAtom,
 } from '@/lib/stores/outbox';
@@ -49,7 +50,7 @@ export function useOutboxSession(sessionId: string | undefined): OutboxSession |
 
 /** The photos that have not been uploaded, refused ones included. */
 export function useOutboxPhotos(): OutboxPhoto[] {
-  return useAtomValue(outboxAtom).photos;
+  return useAtomValue(queuedPhotosAtom);
 }
 
 /** The number of sessions and photos that are waiting for the server. */

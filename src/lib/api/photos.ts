@@ -22,5 +22,6 @@ function uploadPhoto({ id, parkId, sessionId, file }: PhotoUpload) {
 export const photosApi = {
   uploadPhoto,
   getPhotoUrl: (id: string, size: PhotoSize) => getApiUrl(`/photos/${id}?size=${size}`),
-  deletePhoto: (id: string) => api.delete('/photos/{id}', { path: { id } }),
+  deletePhoto: (id: string, { retry = true } = {}) =>
+    api.delete('/photos/{id}', { path: { id }, retry }),
 };

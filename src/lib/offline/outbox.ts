@@ -2,7 +2,14 @@ import type { SessionDetails } from '@/lib/api/sessions';
 import type { Database, SqlValue } from '@/lib/device/database';
 import type { PhotoStore } from '@/lib/device/photoStore';
 import { readOutboxState } from './outboxRows';
-import type { LocalPhoto, OutboxSession, OutboxState, PhotoTarget, Refusal } from './outboxTypes';
+import type {
+  LocalPhoto,
+  OutboxPhoto,
+  OutboxSession,
+  OutboxState,
+  PhotoTarget,
+  Refusal,
+} from './outboxTypes';
 
 const EMPTY_DETAILS: SessionDetails = {
   notes: '',
@@ -12,6 +19,8 @@ const EMPTY_DETAILS: SessionDetails = {
 };
 
 type NewSession = Pick<OutboxSession, 'id' | 'park' | 'startedAt' | 'position'>;
+
+type SentPhoto = Pick<OutboxPhoto, 'id' | 'isDiscarded'>;
 
 interface OutboxOptions {
   database: Database;
@@ -25,8 +34,8 @@ export type Outbox = ReturnType<typeof createOutbox>;
 
 /**
  * One rider's rows in the outbox database. It holds no state itself and sends nothing.
- * A change that depends on a status is conditional on it, because the rider may end or discard a
- * session while a request for it is in flight.
+ * A change that depends on a status is conditional on it, because the rider may end or discard an
+ * item while a request for it is in flight.
  */
 export function createOutbox({ database, photoStore, userId, onChange }: OutboxOptions) {
   const readState = () => readOutboxState(database, photoStore, userId);
@@ -125,13 +134,31 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
     );
   }
 
-  function setPhotoRefusal(id: string, refusal: Refusal) {
-    return write('UPDATE outbox_photos SET refusal_json = ? WHERE id = ?', [
+  /**
+   * Queues a deletion, because the upload may be in flight or its response may have been lost.
+   * Returns false for a photo that is not in the outbox.
+   */
+  async function discardPhoto(id: string): Promise<boolean> {
+    const sql = 'UPDATE outbox_photos SET is_discarded = 1, refusal_json = NULL WHERE id = ?';
+    const isQueued = await write(sql, [id]);
+    await photoStore.deletePhoto(id);
+    return isQueued;
+  }
+
+  function setPhotoRefusal({ id, isDiscarded }: SentPhoto, refusal: Refusal) {
+    return write('UPDATE outbox_photos SET refusal_json = ? WHERE id = ? AND is_discarded = ?', [
       JSON.stringify(refusal),
       id,
+      Number(isDiscarded),
     ]);
   }
 
+  async function acknowledgePhoto({ id, isDiscarded }: SentPhoto): Promise<void> {
+    const sql = 'DELETE FROM outbox_photos WHERE id = ? AND is_discarded = ?';
+    if (await write(sql, [id, Number(isDiscarded)])) await photoStore.deletePhoto(id);
+  }
+
+  /** Removes a photo from this device only. */
   async function removePhoto(id: string): Promise<void> {
     await write('DELETE FROM outbox_photos WHERE id = ?', [id]);
     await photoStore.deletePhoto(id);
@@ -164,7 +191,9 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
     removeSession,
     dismissSession,
     addPhoto,
+    discardPhoto,
     setPhotoRefusal,
+    acknowledgePhoto,
     removePhoto,
     removeSessionPhotos,
     deleteAll,

@@ -24,4 +24,5 @@ export const outboxMigrations = [
     refusal_json TEXT
   );
   `,
+  'ALTER TABLE outbox_photos ADD COLUMN is_discarded INTEGER NOT NULL DEFAULT 0',
 ];

@@ -17,8 +17,8 @@ function requireOwnerSignedIn({ userId }: Outbox): void {
 /** Returns null for any failure that is not the API's final answer about the item itself. */
 export function parseRefusal(error: unknown): Refusal | null {
   if (!(error instanceof ApiError) || error.isTransient || error.status === 401) return null;
-  // These two codes come from the transport, such as a proxy's own error page.
-  if (error.code === 'unknown' || error.code === 'cancelled') return null;
+  // This code comes from the transport, such as a proxy's own error page.
+  if (error.code === 'unknown') return null;
   return { code: error.code, params: error.params };
 }
 
@@ -70,6 +70,12 @@ export async function sendSession(outbox: Outbox, session: OutboxSession): Promi
 }
 
 export async function sendPhoto(outbox: Outbox, photo: OutboxPhoto): Promise<void> {
+  if (photo.isDiscarded) {
+    requireOwnerSignedIn(outbox);
+    await photosApi.deletePhoto(photo.id, { retry: false });
+    return;
+  }
+
   const file = await outbox.photoStore.createFormPart(photo.id).catch((cause: unknown) => {
     throw new ApiError(0, { code: 'photo_damaged', message: String(cause) });
   });

@@ -18,6 +18,7 @@ interface PhotoRow {
   id: string;
   park_id: string;
   session_id: string | null;
+  is_discarded: number;
   refusal_json: string | null;
 }
 
@@ -52,6 +53,7 @@ export async function readOutboxState(
         uri: await photoStore.getPhotoUri(row.id),
         parkId: row.park_id,
         sessionId: row.session_id,
+        isDiscarded: row.is_discarded === 1,
         refusal: parseJson(row.refusal_json),
       })),
     ),

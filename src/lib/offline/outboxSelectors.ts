@@ -18,8 +18,11 @@ export function selectQueuedSessions({ sessions }: OutboxState): OutboxSession[]
     .reverse();
 }
 
-/** A session's photos wait until the server has its end, which carries their visibility. */
-export function selectUploadablePhotos({ sessions, photos }: OutboxState): OutboxPhoto[] {
+/**
+ * The photos that need a request. Those of a session wait until the server has its end, which
+ * carries their visibility.
+ */
+export function selectUnsentPhotos({ sessions, photos }: OutboxState): OutboxPhoto[] {
   const sessionIds = new Set<string | null>(sessions.map(({ id }) => id));
   return photos.filter(({ sessionId, refusal }) => !refusal && !sessionIds.has(sessionId));
 }

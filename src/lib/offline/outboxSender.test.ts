@@ -159,6 +159,20 @@ describe('failures', () => {
     expect(records.sessions).toHaveLength(1);
   });
 
+  test('a retry waits as long as Retry-After asks', async () => {
+    const { api, outbox, sender, listWrites } = await createFixture();
+    await queueEndedSession(outbox, 'a');
+    api.on('put', '/sessions/{id}', () => {
+      throw new MemoryApiError(429, 'rate_limited', { retryAfterSeconds: 60 });
+    });
+    await sender.drain();
+
+    await jest.advanceTimersByTimeAsync(59_999);
+    expect(listWrites()).toHaveLength(1);
+    await jest.advanceTimersByTimeAsync(1);
+    expect(listWrites()).toHaveLength(2);
+  });
+
   test('a queue is sent only while its own rider is signed in', async () => {
     const { api, outbox, sender, database, photoStore, records } = await createFixture();
     await queueEndedSession(outbox, 'a');
@@ -263,6 +277,31 @@ describe('photos', () => {
       sessions: [{ id: 'a' }],
       uploadedPhotoIds: ['second', 'third'],
     });
+  });
+
+  test('a photo discarded during its upload is deleted from the server', async () => {
+    const { outbox, sender, onDelivered, photoStore, listWrites } = await createFixture();
+    await queuePhoto(outbox, 'photo');
+    onDelivered.mockImplementationOnce(async () => void (await outbox.discardPhoto('photo')));
+
+    await sender.drain();
+
+    expect(listWrites()).toEqual(['post /photos', 'delete /photos/photo']);
+    expect(photoStore.files.size).toBe(0);
+  });
+
+  test('a discard removes an upload whose response was lost', async () => {
+    const { faults, outbox, sender, records } = await createFixture();
+    await queuePhoto(outbox, 'photo');
+    // The first request of a drain asks for the active session.
+    faults.push('loseResponse', 'loseResponse');
+    await sender.drain();
+    expect(records.uploadedPhotoIds).toEqual(['photo']);
+
+    await outbox.discardPhoto('photo');
+    await sender.drain();
+
+    expect(records.uploadedPhotoIds).toEqual([]);
   });
 
   test('a photo whose file is missing is refused', async () => {

@@ -1,12 +1,9 @@
+import { ApiError } from '@/lib/api/ApiError';
 import type { SessionSummary } from '@/lib/api/sessions';
 import { getAutoCloseTimeMs } from '@/lib/sessions/time';
 import type { Outbox } from './outbox';
 import { parseRefusal, reconcileActiveSession, sendPhoto, sendSession } from './outboxRequests';
-import {
-  selectActiveSession,
-  selectUnsentSessions,
-  selectUploadablePhotos,
-} from './outboxSelectors';
+import { selectActiveSession, selectUnsentPhotos, selectUnsentSessions } from './outboxSelectors';
 import type { OutboxPhoto, OutboxSession } from './outboxTypes';
 
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -24,7 +21,7 @@ export class OutboxSender {
   /** The tail of the session passes, which run one at a time. */
   private sessionPass: Promise<void> = Promise.resolve();
   private isPassQueued = false;
-  private readonly uploadingIds = new Set<string>();
+  private readonly inFlightIds = new Set<string>();
   /** Photos that failed since the last `drain`. */
   private readonly deferredIds = new Set<string>();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -47,7 +44,7 @@ export class OutboxSender {
     }
     await this.sessionPass;
     this.deferredIds.clear();
-    await this.uploadPhotos();
+    await this.deliverPhotos();
   }
 
   /** Starts no further request. One that is in flight still records its result. */
@@ -67,8 +64,8 @@ export class OutboxSender {
     this.isPassQueued = false;
     try {
       await this.deliverSessions();
-    } catch {
-      this.scheduleRetry();
+    } catch (error) {
+      this.scheduleRetry(error);
       return;
     }
     if (this.isStopped) return;
@@ -102,16 +99,16 @@ export class OutboxSender {
     }
   }
 
-  private async uploadPhotos(): Promise<void> {
-    const photos = selectUploadablePhotos(await this.outbox.readState())
-      .filter(({ id }) => !this.uploadingIds.has(id) && !this.deferredIds.has(id))
-      .slice(0, MAX_CONCURRENT_UPLOADS - this.uploadingIds.size);
+  private async deliverPhotos(): Promise<void> {
+    const photos = selectUnsentPhotos(await this.outbox.readState())
+      .filter(({ id }) => !this.inFlightIds.has(id) && !this.deferredIds.has(id))
+      .slice(0, MAX_CONCURRENT_UPLOADS - this.inFlightIds.size);
     if (this.isStopped) return;
     await Promise.all(
       photos.map(async (photo) => {
-        this.uploadingIds.add(photo.id);
-        await this.deliverPhoto(photo).finally(() => this.uploadingIds.delete(photo.id));
-        await this.uploadPhotos();
+        this.inFlightIds.add(photo.id);
+        await this.deliverPhoto(photo).finally(() => this.inFlightIds.delete(photo.id));
+        await this.deliverPhotos();
       }),
     );
   }
@@ -120,22 +117,23 @@ export class OutboxSender {
     try {
       await sendPhoto(this.outbox, photo);
       await this.onDelivered();
-      await this.outbox.removePhoto(photo.id);
+      await this.outbox.acknowledgePhoto(photo);
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
     } catch (error) {
       const refusal = parseRefusal(error);
       if (refusal) {
-        await this.outbox.setPhotoRefusal(photo.id, refusal);
+        await this.outbox.setPhotoRefusal(photo, refusal);
       } else {
         this.deferredIds.add(photo.id);
-        this.scheduleRetry();
+        this.scheduleRetry(error);
       }
     }
   }
 
-  private scheduleRetry(): void {
+  private scheduleRetry(error: unknown): void {
     if (this.isStopped || this.retryTimer !== undefined) return;
-    this.retryTimer = setTimeout(() => this.drain(), this.retryDelayMs);
+    const retryAfterMs = error instanceof ApiError ? error.retryAfterMs : 0;
+    this.retryTimer = setTimeout(() => this.drain(), Math.max(this.retryDelayMs, retryAfterMs));
     this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 }

@@ -36,6 +36,8 @@ export interface PhotoTarget {
 }
 
 export interface OutboxPhoto extends LocalPhoto, Required<PhotoTarget> {
+  /** The rider deleted it, and the server must too. */
+  isDiscarded: boolean;
   refusal: Refusal | null;
 }
 

@@ -3,8 +3,8 @@ import type { SessionDetails } from '@/lib/api/sessions';
 import {
   selectActiveSession,
   selectQueuedSessions,
+  selectUnsentPhotos,
   selectUnsentSessions,
-  selectUploadablePhotos,
 } from '@/lib/offline/outboxSelectors';
 import type { OutboxState } from '@/lib/offline/outboxTypes';
 
@@ -33,12 +33,16 @@ export const activeSessionAtom = atom((get) => selectActiveSession(get(outboxAto
 
 export const queuedSessionsAtom = atom((get) => selectQueuedSessions(get(outboxAtom)));
 
+export const queuedPhotosAtom = atom((get) =>
+  get(outboxAtom).photos.filter(({ isDiscarded }) => !isDiscarded),
+);
+
 /** Names each request that is due. A draft edit leaves it unchanged, and so starts no drain. */
 export const dueRequestKeysAtom = atom((get) => {
   const state = get(outboxAtom);
   return [
     ...selectUnsentSessions(state).map(({ id, status }) => `${id}/${status}`),
-    ...selectUploadablePhotos(state).map(({ id }) => id),
+    ...selectUnsentPhotos(state).map(({ id, isDiscarded }) => `${id}/${isDiscarded}`),
   ];
 });
 

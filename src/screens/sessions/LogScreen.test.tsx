@@ -156,7 +156,10 @@ test('a refused photo is reported until it is dismissed', async () => {
   const { photoStore } = await renderSessionScreen(LogScreen, {
     async prepareOutbox(outbox) {
       await queuePhoto(outbox, 'photo');
-      await outbox.setPhotoRefusal('photo', { code: 'photo_damaged', params: {} });
+      await outbox.setPhotoRefusal(
+        { id: 'photo', isDiscarded: false },
+        { code: 'photo_damaged', params: {} },
+      );
     },
   });
   const message = 'A photo wasn’t uploaded. The file is damaged.';
