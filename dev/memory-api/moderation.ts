@@ -9,7 +9,8 @@ export function createFlaggedReview(overrides: Partial<FlaggedTarget> = {}): Fla
     id: 'review-1',
     type: 'review',
     content: {
-      park: createPark(),
+      park: null,
+      parkName: createPark().name,
       author: OTHER_RIDER,
       text: 'Cheap decks at my shop.',
       stars: 5,

@@ -14,6 +14,8 @@ from rollcall.models.sessions import IS_COMPLETED, RideSession
 
 FREE_HISTORY_DAYS = 30
 
+IS_ACTIVE_RIDER = User.handle.is_not(None) & User.suspended_at.is_(None)
+
 
 def get_history_start(viewer: Viewer) -> date:
     """The earliest `local_date` of the viewer's own sessions that may be listed."""
@@ -27,7 +29,7 @@ def require_in_history(viewer: Viewer, local_date: date) -> None:
 
 def select_friend_ids(user_id: SQLColumnExpression[UUID] = VIEWER_ID) -> Select[UUID]:
     """The friends who are not suspended. A block ends a friendship, so none is blocked."""
-    friend = aliased(User)
+    friend = aliased(User, name="friend")
     return select(Friendship.from_user_id).where(
         Friendship.to_user_id == user_id,
         Friendship.status == build_constant(FriendshipStatus.ACCEPTED),

@@ -45,7 +45,7 @@ def test_queue_shows_the_content_in_context(client, moderator_client):
     flag_target(client, "review", review)
 
     content = list_flagged_targets(moderator_client)[0]["content"]
-    assert (content["text"], content["author"]["handle"], content["park"]["name"]) == (
+    assert (content["text"], content["author"]["handle"], content["parkName"]) == (
         review.text,
         "remy",
         "Venice",

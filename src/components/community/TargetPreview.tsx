@@ -20,11 +20,11 @@ export function TargetPreview({ type, id, content }: TargetPreviewProps) {
   const { t } = useTranslation('community');
   const styles = useStyles();
   const navigation = useNavigation();
-  const { author, park, stars, text } = content;
+  const { author, park, parkName, stars, text } = content;
   if (!author) return park && <ParkLink park={park} />;
   return (
     <>
-      <RiderRow rider={author} subtitle={park?.name}>
+      <RiderRow rider={author} subtitle={parkName}>
         {stars !== null && <StarRating stars={stars} />}
       </RiderRow>
       {text && <Text>{text}</Text>}

@@ -38,11 +38,6 @@ def build_showcase(
     return pinned_badges + list_rarest_first(set(unlocked_ids) - set(pinned_ids))
 
 
-def get_showcase(user_id: UUID, pinned_badge_ids: Sequence[str], is_pro: bool) -> list[BadgeDef]:
-    """The badges on a profile: the pinned ones, then for a Pro rider the rest, rarest first."""
-    return build_showcase(get_unlock_times(user_id) if is_pro else (), pinned_badge_ids, is_pro)
-
-
 def get_collection(viewer: Viewer) -> BadgeCollection:
     [row] = fetch_rows(SELECT_COLLECTION, {"user_id": viewer.id})
     unlock_times = row["unlock_times"]

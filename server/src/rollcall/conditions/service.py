@@ -15,11 +15,11 @@ from rollcall.core.database import db
 from rollcall.core.distance import compute_distance_meters
 from rollcall.core.errors import ApiError
 from rollcall.core.schemas import Position
-from rollcall.core.sql import build_array, build_json_object
+from rollcall.core.sql import build_constant, build_json_array, build_json_object
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
 from rollcall.models.conditions import IS_CONDITION_CURRENT, ConditionReport
-from rollcall.models.moderation import Flag, FlagStatus
+from rollcall.models.moderation import IS_FLAG_OPEN, Flag
 from rollcall.models.parks import Park
 
 MAX_DISTANCE_METERS = 1000
@@ -47,7 +47,7 @@ def _build_list_statement(includes_author: bool) -> Select[*tuple[Any, ...]]:
         )
         .where(ConditionReport.park_id == Park.id, IS_CONDITION_CURRENT)
         .order_by(ConditionReport.created_at.desc(), ConditionReport.id.desc())
-        .limit(MAX_LISTED_REPORTS)
+        .limit(build_constant(MAX_LISTED_REPORTS))
     )
     next_report_at = select(func.max(ConditionReport.created_at) + REPORT_INTERVAL).where(
         ConditionReport.park_id == Park.id,
@@ -55,7 +55,7 @@ def _build_list_statement(includes_author: bool) -> Select[*tuple[Any, ...]]:
         ConditionReport.created_at > NOW - REPORT_INTERVAL,
     )
     return select_park_row(
-        build_array(reports).label("items"),
+        build_json_array(reports).label("items"),
         next_report_at.label("next_report_at"),
     )
 
@@ -77,9 +77,7 @@ def create_report(park_id: UUID, request: ConditionRequest, viewer: Viewer) -> N
 
 def delete_old_reports() -> None:
     """A report records where a rider was, so it is kept only as long as moderation needs it."""
-    is_flagged = exists().where(
-        Flag.condition_id == ConditionReport.id, Flag.status == FlagStatus.OPEN
-    )
+    is_flagged = exists().where(Flag.condition_id == ConditionReport.id, IS_FLAG_OPEN)
     db.execute(
         delete(ConditionReport).where(
             ConditionReport.created_at < get_now() - RETENTION_PERIOD, ~is_flagged

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ScalarSelect, SQLColumnExpression, select
 
 from rollcall.accounts.riders import RIDER_SUMMARY
-from rollcall.core.sql import build_json_object
+from rollcall.core.sql import build_constant, build_json_object
 from rollcall.geo.columns import build_city_column, build_state_column
 from rollcall.models.accounts import User
 from rollcall.models.moderation import ActionType, ModerationAction
@@ -36,6 +36,9 @@ def select_rejection_reason(target_id: SQLColumnExpression[UUID]) -> ScalarSelec
     """A rejection is final, so a target has at most one."""
     return (
         select(ModerationAction.reason)
-        .where(ModerationAction.target_id == target_id, ModerationAction.type == ActionType.REJECT)
+        .where(
+            ModerationAction.target_id == target_id,
+            ModerationAction.type == build_constant(ActionType.REJECT),
+        )
         .scalar_subquery()
     )

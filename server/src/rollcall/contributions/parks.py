@@ -18,6 +18,9 @@ def select_park_row(*columns: Any) -> Select[*tuple[Any, ...]]:
     return select(Park.status, *columns).where(Park.id == bindparam("park_id"))
 
 
+SELECT_PARK_ID = select_park_row(Park.id)
+
+
 def fetch_park_row(
     statement: Select[*tuple[Any, ...]], park_id: UUID, viewer: Viewer
 ) -> dict[str, Any]:
@@ -28,6 +31,11 @@ def fetch_park_row(
         row = fetch_row(statement, {"park_id": park.id, "viewer_id": viewer.id})
     assert row is not None
     return row
+
+
+def resolve_park_id(park_id: UUID, viewer: Viewer) -> UUID:
+    resolved_id: UUID = fetch_park_row(SELECT_PARK_ID, park_id, viewer)["id"]
+    return resolved_id
 
 
 def lock_public_park(park_id: UUID, viewer: Viewer) -> Park:

@@ -34,6 +34,11 @@ def build_array(single_column_select: Select[Any]) -> ColumnElement[Any]:
     return func.array(single_column_select.scalar_subquery())
 
 
+def build_json_array(single_column_select: Select[Any]) -> ColumnElement[Any]:
+    """Like `build_array`, for JSON objects: the result is parsed once, not once an element."""
+    return func.to_json(build_array(single_column_select))
+
+
 def select_once(value: ColumnElement[Any]) -> ScalarSelect[Any]:
     """`(SELECT value)`: the planner cannot see a parameter in it, and so keeps one plan."""
     return select(value).scalar_subquery()

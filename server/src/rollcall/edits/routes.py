@@ -2,7 +2,7 @@ from rollcall.core.pagination import PageQuery
 from rollcall.core.routing import Router
 from rollcall.core.schemas import IdPath
 from rollcall.core.viewer import get_viewer
-from rollcall.edits import service
+from rollcall.edits import listing, service
 from rollcall.edits.schemas import EditRequest, ParkEditPage
 
 router = Router("edits")
@@ -17,4 +17,4 @@ def suggest_edit(path: IdPath, body: EditRequest) -> None:
 @router.get("/me/edits")
 def list_own_edits(query: PageQuery) -> ParkEditPage:
     """The edits that the viewer suggested, newest first."""
-    return service.list_own_edits(query, get_viewer().id)
+    return listing.list_own_edits(query, get_viewer().id)

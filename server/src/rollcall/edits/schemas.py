@@ -79,6 +79,9 @@ class EditableValues(ResponseModel):
     lit: bool | None
 
 
+EDITABLE_COLUMNS = tuple(EditableValues.model_fields)
+
+
 class ParkEdit(ResponseModel):
     id: UUID
     park: ParkReference

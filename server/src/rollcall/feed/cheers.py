@@ -1,34 +1,56 @@
-from datetime import datetime
+"""A rider's cheers for their friends' feed items."""
+
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, tuple_
+from sqlalchemy import delete, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 
 from rollcall.accounts.riders import RIDER_SUMMARY
-from rollcall.core.database import db, fetch_rows
+from rollcall.core.database import db
 from rollcall.core.errors import ApiError, NotFoundError
-from rollcall.core.pagination import CursorCodec, PageQuery
-from rollcall.core.viewer import Viewer
-from rollcall.feed.queries import get_feed_item
+from rollcall.core.pagination import PageQuery
+from rollcall.core.time_paging import fetch_page, select_page
+from rollcall.core.viewer import VIEWER_ID, Viewer
+from rollcall.feed.access import (
+    ACTIVITY_ID,
+    REQUESTED_ITEM,
+    SELECT_ACTOR_ID,
+    get_actor_id,
+    get_viewer_parameters,
+)
 from rollcall.feed.schemas import CheererPage, CheerState
 from rollcall.models.accounts import User
 from rollcall.models.activity import Cheer
 from rollcall.realtime.events import emit_to_user
 from rollcall.realtime.schemas import CheerEvent
 
-CURSOR_CODEC = CursorCodec(tuple[datetime, UUID])
+IS_ITEM_CHEER = Cheer.activity_id == ACTIVITY_ID
+
+INSERT_CHEER = insert(Cheer).on_conflict_do_nothing().returning(Cheer.user_id)
+DELETE_CHEER = delete(Cheer).where(IS_ITEM_CHEER, Cheer.user_id == VIEWER_ID)
+SELECT_CHEER_COUNT = select(func.count()).where(IS_ITEM_CHEER)
+
+_cheerers = select_page(
+    select(Cheer.created_at, User.id, RIDER_SUMMARY.label("rider"))
+    .join_from(Cheer, User, User.id == Cheer.user_id)
+    .where(IS_ITEM_CHEER, User.suspended_at.is_(None)),
+    "newest_first",
+).subquery()
+# An own item without cheers gives one row of nulls, and any other rider's item gives none.
+SELECT_CHEERERS = (
+    SELECT_ACTOR_ID.with_only_columns(_cheerers)
+    .outerjoin(_cheerers, true())
+    .where(REQUESTED_ITEM.c.actor_id == VIEWER_ID)
+    .order_by(_cheerers.c.created_at.desc(), _cheerers.c.id.desc())
+)
 
 
 def add_cheer(viewer: Viewer, activity_id: UUID) -> CheerState:
-    actor_id = get_feed_item(viewer, activity_id).actor.id
+    actor_id = get_actor_id(viewer, activity_id)
     if actor_id == viewer.id:
         raise ApiError(422, "own_activity", "A rider cannot cheer their own activity")
-    is_new = db.scalar(
-        insert(Cheer)
-        .values(activity_id=activity_id, user_id=viewer.id)
-        .on_conflict_do_nothing()
-        .returning(Cheer.user_id)
-    )
+    cheer = {"activity_id": activity_id, "user_id": viewer.id}
+    is_new = db.connection().scalar(INSERT_CHEER, cheer) is not None
     cheer_count = _count_cheers(activity_id)
     if is_new:
         event = CheerEvent(activity_id=activity_id, cheer_count=cheer_count, handle=viewer.handle)
@@ -37,30 +59,20 @@ def add_cheer(viewer: Viewer, activity_id: UUID) -> CheerState:
 
 
 def remove_cheer(viewer: Viewer, activity_id: UUID) -> CheerState:
-    get_feed_item(viewer, activity_id)
-    db.execute(delete(Cheer).where(Cheer.activity_id == activity_id, Cheer.user_id == viewer.id))
+    get_actor_id(viewer, activity_id)
+    db.connection().execute(DELETE_CHEER, {"activity_id": activity_id, "viewer_id": viewer.id})
     return CheerState(cheer_count=_count_cheers(activity_id), is_cheered_by_viewer=False)
 
 
 def list_cheerers(viewer: Viewer, activity_id: UUID, query: PageQuery) -> CheererPage:
     """Only the item's actor may ask, since the list shows who their friends are."""
-    if get_feed_item(viewer, activity_id).actor.id != viewer.id:
+    rows, next_cursor = fetch_page(
+        SELECT_CHEERERS, query, activity_id=activity_id, **get_viewer_parameters(viewer)
+    )
+    if not rows:
         raise NotFoundError("activity", activity_id)
-    statement = (
-        select(RIDER_SUMMARY.label("rider"), Cheer.created_at, Cheer.user_id)
-        .join_from(Cheer, User, User.id == Cheer.user_id)
-        .where(Cheer.activity_id == activity_id, User.suspended_at.is_(None))
-        .order_by(Cheer.created_at.desc(), Cheer.user_id.desc())
-        .limit(query.limit + 1)
-    )
-    if query.cursor:
-        key = CURSOR_CODEC.decode(query.cursor)
-        statement = statement.where(tuple_(Cheer.created_at, Cheer.user_id) < key)
-    rows, next_cursor = CURSOR_CODEC.split_page(
-        fetch_rows(statement), query.limit, lambda row: (row["created_at"], row["user_id"])
-    )
-    return CheererPage(items=[row["rider"] for row in rows], next_cursor=next_cursor)
+    return CheererPage(items=[row["rider"] for row in rows if row["id"]], next_cursor=next_cursor)
 
 
 def _count_cheers(activity_id: UUID) -> int:
-    return db.execute(select(func.count()).where(Cheer.activity_id == activity_id)).scalar_one()
+    return db.connection().scalars(SELECT_CHEER_COUNT, {"activity_id": activity_id}).one()

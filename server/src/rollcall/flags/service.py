@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, text
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from rollcall.contributions.parks import lock_public_park
@@ -12,16 +12,17 @@ from rollcall.core.viewer import Viewer
 from rollcall.flags.schemas import FlagRequest
 from rollcall.models.accounts import User
 from rollcall.models.conditions import ConditionReport
-from rollcall.models.moderation import Flag, FlagReason, FlagTargetType
+from rollcall.models.moderation import IS_FLAG_OPEN, Flag, FlagReason, FlagTargetType
 from rollcall.models.reviews import Review
 from rollcall.photos.queries import get_visible_storage_key
+from rollcall.visibility import IS_ACTIVE_RIDER
 
 PARK_ONLY_REASONS = (FlagReason.CLOSED, FlagReason.DUPLICATE, FlagReason.WRONG_DETAILS)
 
 VISIBLE_TARGET_IDS = {
     FlagTargetType.REVIEW: (Review.id, ~Review.hidden),
     FlagTargetType.CONDITION: (ConditionReport.id, ~ConditionReport.hidden),
-    FlagTargetType.USER: (User.id, User.handle.is_not(None) & User.suspended_at.is_(None)),
+    FlagTargetType.USER: (User.id, IS_ACTIVE_RIDER),
 }
 
 
@@ -41,7 +42,7 @@ def create_flag(request: FlagRequest, viewer: Viewer) -> None:
         )
         .on_conflict_do_update(
             index_elements=[Flag.target_id, Flag.reporter_id],
-            index_where=text("status = 'open'"),
+            index_where=IS_FLAG_OPEN,
             set_=details,
         )
     )

@@ -2,7 +2,7 @@ from rollcall.core.pagination import PageQuery
 from rollcall.core.routing import Router
 from rollcall.core.schemas import HandlePath, IdPath
 from rollcall.core.viewer import get_viewer
-from rollcall.friends import queries, service
+from rollcall.friends import park_friends, queries, service
 from rollcall.friends.schemas import (
     FriendRequestQuery,
     ParkFriends,
@@ -79,4 +79,4 @@ def unblock_rider(path: IdPath) -> None:
 @router.get("/parks/<id>/friends")
 def list_park_friends(path: IdPath) -> ParkFriends:
     """The viewer's friends who have a shared session at the park."""
-    return queries.list_park_friends(get_viewer(), path.id)
+    return park_friends.list_park_friends(get_viewer(), path.id)

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from rollcall.core.database import db
 from rollcall.core.errors import ApiError, NotFoundError
 from rollcall.core.viewer import Viewer
-from rollcall.friends.queries import find_relationship
+from rollcall.friends.relationships import find_relationship
 from rollcall.friends.schemas import Relationship
 from rollcall.models.accounts import User
 from rollcall.models.activity import ActivityItem, Cheer

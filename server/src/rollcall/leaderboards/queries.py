@@ -1,13 +1,11 @@
 """The read statements. They take `viewer_id`, `country` and `city_id` of the viewer."""
 
 from functools import cache
-from typing import Any
 
 from sqlalchemy import (
     BigInteger,
     Executable,
     FromClause,
-    Select,
     bindparam,
     func,
     select,
@@ -15,10 +13,10 @@ from sqlalchemy import (
     union_all,
 )
 
+from rollcall.core.pagination import ROW_COUNT
 from rollcall.core.sql import build_constant, build_json_object
 from rollcall.core.viewer import VIEWER_ID
 from rollcall.leaderboards.ranking import (
-    IS_ACTIVE,
     IS_PUBLICLY_RANKED,
     METRICS,
     select_ranked_users,
@@ -36,6 +34,7 @@ from rollcall.visibility import build_is_blocked, select_friend_ids
 COUNTRY = bindparam("country", type_=User.home_country.type)
 CITY_ID = bindparam("city_id", type_=User.home_city_id.type)
 AFTER_RANK = bindparam("after_rank", type_=BigInteger())
+ONE_ROW = build_constant(1)
 
 # For each stored scope: its rank column, its entries, and the users who still belong to it.
 STORED_SCOPES = {
@@ -58,40 +57,37 @@ def _build_leaderboard(category: LeaderboardCategory, scope: LeaderboardScope) -
     """The visible rows of one leaderboard: `user_id`, `value`, `rank` and PROFILE_COLUMNS."""
     if scope is LeaderboardScope.FRIENDS:
         is_member = User.id.in_(union_all(select_friend_ids(), select(VIEWER_ID)))
-        ranked_users = select_ranked_users(category, IS_ACTIVE & is_member)
+        ranked_users = select_ranked_users(category, is_member)
         return ranked_users.add_columns(*PROFILE_COLUMNS).cte()
 
     rank, is_entry_in_scope, is_user_in_scope = STORED_SCOPES[scope]
     # With a plain join the planner expects few users to match, and sorts the whole leaderboard.
-    profile = _limit_rows(
+    profile = (
         select(*PROFILE_COLUMNS)
         .where(User.id == LeaderboardEntry.user_id, is_user_in_scope, IS_PUBLICLY_RANKED)
-        .correlate(LeaderboardEntry),
-        1,
-    ).lateral()
+        .correlate(LeaderboardEntry)
+        .limit(ONE_ROW)
+        .lateral()
+    )
     return (
         select(LeaderboardEntry.user_id, LeaderboardEntry.value, rank.label("rank"), profile)
         .join_from(LeaderboardEntry, profile, true())
-        .where(LeaderboardEntry.category == category.value, is_entry_in_scope)
+        .where(LeaderboardEntry.category == build_constant(category), is_entry_in_scope)
         .subquery()
     )
 
 
-def _limit_rows(statement: Select[*tuple[Any, ...]], row_count: int) -> Select[*tuple[Any, ...]]:
-    """A literal LIMIT lets PostgreSQL reuse the prepared statement's plan."""
-    return statement.limit(build_constant(row_count))
-
-
 @cache
-def build_page_query(
-    category: LeaderboardCategory, scope: LeaderboardScope, row_count: int
-) -> Executable:
+def build_page_query(category: LeaderboardCategory, scope: LeaderboardScope) -> Executable:
     """The first `row_count` rows after `after_rank`."""
     leaderboard = _build_leaderboard(category, scope)
-    page = _limit_rows(
-        select(leaderboard).where(leaderboard.c.rank > AFTER_RANK).order_by(leaderboard.c.rank),
-        row_count,
-    ).subquery()
+    page = (
+        select(leaderboard)
+        .where(leaderboard.c.rank > AFTER_RANK)
+        .order_by(leaderboard.c.rank)
+        .limit(ROW_COUNT)
+        .subquery()
+    )
     return select(
         page.c.rank,
         page.c.value,
@@ -110,20 +106,21 @@ def build_standing_query(category: LeaderboardCategory, scope: LeaderboardScope)
     own, other = leaderboard.alias("own"), leaderboard.alias("other")
     from_last_rank = other.c.rank.desc()
 
-    last_rank = select(other.c.rank).order_by(from_last_rank)
+    last_rank = select(other.c.rank).order_by(from_last_rank).limit(ONE_ROW)
     next_position = (
         select(build_json_object(rank=other.c.rank, value=other.c.value))
         .where(other.c.rank < own.c.rank)
         .order_by(from_last_rank)
+        .limit(ONE_ROW)
     )
     return (
         select(
             select(LeaderboardRun.computed_at).label("computed_at"),
-            func.coalesce(_limit_rows(last_rank, 1).scalar_subquery(), 0).label("rider_count"),
+            func.coalesce(last_rank.scalar_subquery(), build_constant(0)).label("rider_count"),
             METRICS[category].value.label("current_value"),
             own.c.rank,
             own.c.value,
-            _limit_rows(next_position, 1).label("next_position"),
+            next_position.label("next_position"),
         )
         .select_from(User)
         .outerjoin(own, own.c.user_id == VIEWER_ID)

@@ -5,8 +5,10 @@ from typing import Any, NamedTuple
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select
 
+from rollcall.core.sql import build_constant
 from rollcall.models.accounts import User
 from rollcall.models.leaderboards import LeaderboardCategory
+from rollcall.visibility import IS_ACTIVE_RIDER
 
 
 class Metric(NamedTuple):
@@ -20,8 +22,7 @@ METRICS = {
     LeaderboardCategory.SESSIONS: Metric(User.total_sessions, User.total_sessions_reached_at),
 }
 
-IS_ACTIVE = User.handle.is_not(None) & User.suspended_at.is_(None)
-IS_PUBLICLY_RANKED = IS_ACTIVE & User.is_on_leaderboards
+IS_PUBLICLY_RANKED = IS_ACTIVE_RIDER & User.is_on_leaderboards
 
 
 def select_ranked_users(
@@ -36,4 +37,4 @@ def select_ranked_users(
         rank.label("rank"),
         User.home_country.collate("C").label("country"),
         User.home_city_id.label("city_id"),
-    ).where(condition, metric.value > 0)
+    ).where(condition, metric.value > build_constant(0))

@@ -28,8 +28,8 @@ RANK_CURSOR: CursorCodec[int] = CursorCodec(Annotated[int, Field(ge=0, le=MAX_IN
 def list_leaderboard(viewer: Viewer, query: LeaderboardPageQuery) -> LeaderboardPage:
     after_rank = RANK_CURSOR.decode(query.cursor) if query.cursor else query.from_rank - 1
     rows = fetch_rows(
-        build_page_query(query.category, query.scope, query.limit + 1),
-        {**_get_viewer_parameters(viewer), "after_rank": after_rank},
+        build_page_query(query.category, query.scope),
+        {**_get_viewer_parameters(viewer), "after_rank": after_rank, "row_count": query.limit + 1},
     )
     allowed_rows = [row for row in rows if viewer.is_pro or row["rank"] <= MAX_FREE_RANK]
     page_rows, next_cursor = RANK_CURSOR.split_page(

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import Computed, Date, ForeignKey, Text, UniqueConstraint
+from sqlalchemy import Computed, Date, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -17,7 +17,10 @@ class Discipline(StrEnum):
 
 class User(Base):
     __tablename__ = "users"
-    __table_args__ = (UniqueConstraint("issuer", "subject"),)
+    __table_args__ = (
+        UniqueConstraint("issuer", "subject"),
+        Index("ix_users_suspended", "id", postgresql_where=text("suspended_at IS NOT NULL")),
+    )
 
     id: Mapped[UuidPrimaryKey]
     issuer: Mapped[str]

@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from rollcall.core.sql import build_constant
 from rollcall.models.base import Base, CreatedAt, UserId, UuidPrimaryKey
 
 
@@ -34,3 +35,6 @@ class SuggestedEdit(Base):
     note: Mapped[str | None]
     status: Mapped[EditStatus] = mapped_column(default=EditStatus.PENDING)
     created_at: Mapped[CreatedAt]
+
+
+IS_EDIT_PENDING = SuggestedEdit.status == build_constant(EditStatus.PENDING)

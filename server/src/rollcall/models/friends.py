@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rollcall.models.base import Base, CreatedAt, UserId, UuidPrimaryKey
@@ -20,6 +20,12 @@ class Friendship(Base):
         UniqueConstraint("from_user_id", "to_user_id"),
         CheckConstraint("from_user_id <> to_user_id", name="distinct_users"),
         Index(None, "to_user_id", "status", "from_user_id"),
+        Index(
+            "ix_friendships_requests",
+            "from_user_id",
+            "to_user_id",
+            postgresql_where=text("status <> 'accepted'"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from rollcall.core.sql import build_constant
 from rollcall.models.base import Base, CreatedAt, UserId, UuidPrimaryKey
 
 
@@ -49,6 +50,9 @@ class Flag(Base):
             unique=True,
             postgresql_where=text("status = 'open'"),
         ),
+        Index(
+            "ix_flags_queue", "created_at", "target_id", postgresql_where=text("status = 'open'")
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -66,6 +70,9 @@ class Flag(Base):
     note: Mapped[str | None]
     status: Mapped[FlagStatus] = mapped_column(default=FlagStatus.OPEN)
     created_at: Mapped[CreatedAt]
+
+
+IS_FLAG_OPEN = Flag.status == build_constant(FlagStatus.OPEN)
 
 
 class ActionType(StrEnum):

@@ -81,6 +81,7 @@ class Park(Base):
 
     __tablename__ = "parks"
     __table_args__ = (
+        Index("ix_parks_queue", "created_at", "id", postgresql_where=text("status = 'pending'")),
         _build_nearest_index("all"),
         _build_nearest_index("country", "country"),
         _build_nearest_index("state", "state_id"),

@@ -1,22 +1,24 @@
 """What moderators read: the queues, oldest first, and the audit record, newest first."""
 
-from sqlalchemy import (
-    cast,
-    func,
-    select,
-)
-from sqlalchemy.dialects.postgresql import JSON, aggregate_order_by
+from sqlalchemy import exists, func, select, tuple_
+from sqlalchemy.orm import aliased
 
 from rollcall.contributions.columns import PARK_REFERENCE, select_rider_summary
-from rollcall.contributions.paging import fetch_page
 from rollcall.core.database import fetch_row
 from rollcall.core.pagination import PageQuery
-from rollcall.core.sql import build_json_object
+from rollcall.core.sql import build_constant, build_json_array, build_json_object
+from rollcall.core.time_paging import fetch_page, select_page
 from rollcall.models.accounts import User
-from rollcall.models.edits import EditStatus, SuggestedEdit
-from rollcall.models.moderation import ActionType, Flag, FlagStatus, ModerationAction
+from rollcall.models.edits import IS_EDIT_PENDING
+from rollcall.models.moderation import (
+    IS_FLAG_OPEN,
+    ActionType,
+    Flag,
+    FlagStatus,
+    ModerationAction,
+)
 from rollcall.models.parks import Park, ParkStatus
-from rollcall.moderation.contents import load_contents
+from rollcall.moderation.contents import add_content_columns, read_content
 from rollcall.moderation.schemas import (
     ActionRecordPage,
     FlaggedTargetPage,
@@ -31,51 +33,70 @@ UNDO_TYPES = {
     ActionType.SUSPEND: ActionType.REINSTATE,
 }
 
-IS_PARK_PENDING = Park.status == ParkStatus.PENDING
-IS_FLAG_OPEN = Flag.status == FlagStatus.OPEN
+IS_PARK_PENDING = Park.status == build_constant(ParkStatus.PENDING)
 
 SELECT_COUNTS = select(
     select(func.count()).where(IS_PARK_PENDING).label("parks"),
-    select(func.count()).where(SuggestedEdit.status == EditStatus.PENDING).label("edits"),
+    select(func.count()).where(IS_EDIT_PENDING).label("edits"),
     select(func.count(Flag.target_id.distinct())).where(IS_FLAG_OPEN).label("flags"),
 )
 
-SELECT_PENDING_PARKS = select(
-    Park.id,
-    Park.created_at,
-    PARK_REFERENCE.label("park"),
-    select_rider_summary(Park.submitted_by_id).label("submitter"),
-).where(IS_PARK_PENDING)
-
-FLAG_DETAILS = build_json_object(
-    id=Flag.id, reason=Flag.reason, note=Flag.note, reporter_handle=User.handle
-)
-ORDERED_FLAGS = func.array_agg(
-    aggregate_order_by(cast(FLAG_DETAILS, JSON), Flag.created_at, Flag.id)
-)
-SELECT_FLAGGED_TARGETS = select(
+SELECT_PENDING_PARKS = select_page(
     select(
-        Flag.target_id.label("id"),
-        Flag.target_type.label("type"),
-        func.min(Flag.created_at).label("created_at"),
-        func.count().label("flag_count"),
-        ORDERED_FLAGS[1:MAX_LISTED_FLAGS].label("flags"),
-    )
-    .join(User, User.id == Flag.reporter_id)
-    .where(IS_FLAG_OPEN)
-    .group_by(Flag.target_id, Flag.target_type)
-    .subquery()
+        Park.id,
+        Park.created_at,
+        PARK_REFERENCE.label("park"),
+        select_rider_summary(Park.submitted_by_id).label("submitter"),
+    ).where(IS_PARK_PENDING),
+    "oldest_first",
 )
 
-SELECT_ACTIONS = select(
+# A target's place in the queue is that of its first open flag.
+_first = aliased(Flag, name="first_flag")
+_is_targets_flag = IS_FLAG_OPEN & (Flag.target_id == _first.target_id)
+_has_earlier_flag = exists().where(
+    _is_targets_flag, tuple_(Flag.created_at, Flag.id) < tuple_(_first.created_at, _first.id)
+)
+_listed_flags = (
+    select(
+        build_json_object(
+            id=Flag.id,
+            reason=Flag.reason,
+            note=Flag.note,
+            reporter_handle=select(User.handle)
+            .where(User.id == Flag.reporter_id)
+            .scalar_subquery(),
+        )
+    )
+    .where(_is_targets_flag)
+    .order_by(Flag.created_at, Flag.id)
+    .limit(build_constant(MAX_LISTED_FLAGS))
+)
+_flagged_targets = select(
+    _first.target_id.label("id"),
+    _first.target_type.label("type"),
+    _first.created_at,
+    select(func.count()).where(_is_targets_flag).label("flag_count"),
+    build_json_array(_listed_flags).label("flags"),
+).where(_first.status == build_constant(FlagStatus.OPEN), ~_has_earlier_flag)
+SELECT_FLAGGED_TARGETS = select_page(
+    add_content_columns(_flagged_targets.select_from(_first), _first.target_type, _first.target_id),
+    "oldest_first",
+)
+
+_actions = select(
     ModerationAction.id,
     ModerationAction.type,
     ModerationAction.target_type,
     ModerationAction.target_id,
     ModerationAction.reason,
     ModerationAction.created_at,
-    User.handle.label("moderator_handle"),
-).outerjoin(User, User.id == ModerationAction.moderator_id)
+    select(User.handle).where(User.id == ModerationAction.moderator_id).label("moderator_handle"),
+).select_from(ModerationAction)
+SELECT_ACTIONS = select_page(
+    add_content_columns(_actions, ModerationAction.target_type, ModerationAction.target_id),
+    "newest_first",
+)
 
 
 def count_queues() -> QueueCounts:
@@ -83,24 +104,24 @@ def count_queues() -> QueueCounts:
 
 
 def list_pending_parks(query: PageQuery) -> PendingParkPage:
-    return PendingParkPage.model_validate(fetch_page(SELECT_PENDING_PARKS, query, "oldest_first"))
+    rows, next_cursor = fetch_page(SELECT_PENDING_PARKS, query)
+    return PendingParkPage(items=rows, next_cursor=next_cursor)
 
 
 def list_flagged_targets(query: PageQuery) -> FlaggedTargetPage:
-    page = fetch_page(SELECT_FLAGGED_TARGETS, query, "oldest_first")
-    contents = load_contents([row["id"] for row in page["items"]])
-    # A target that was deleted between the two statements has taken its flags with it.
-    page["items"] = [
-        row | {"content": contents[row["id"]]} for row in page["items"] if row["id"] in contents
-    ]
-    return FlaggedTargetPage.model_validate(page)
+    rows, next_cursor = fetch_page(SELECT_FLAGGED_TARGETS, query)
+    items = [row | {"content": content} for row in rows if (content := read_content(row))]
+    return FlaggedTargetPage(items=items, next_cursor=next_cursor)
 
 
 def list_actions(query: PageQuery) -> ActionRecordPage:
-    page = fetch_page(SELECT_ACTIONS, query, "newest_first")
-    contents = load_contents([row["target_id"] for row in page["items"]])
-    for row in page["items"]:
-        content = row["content"] = contents.get(row["target_id"])
-        is_in_effect = content is not None and content["is_restricted"]
-        row["undo_type"] = UNDO_TYPES.get(row["type"]) if is_in_effect else None
-    return ActionRecordPage.model_validate(page)
+    rows, next_cursor = fetch_page(SELECT_ACTIONS, query)
+    items = [
+        row
+        | {
+            "content": read_content(row),
+            "undo_type": UNDO_TYPES.get(row["type"]) if row["is_restricted"] else None,
+        }
+        for row in rows
+    ]
+    return ActionRecordPage(items=items, next_cursor=next_cursor)

@@ -2,7 +2,7 @@ from rollcall.core.pagination import PageQuery
 from rollcall.core.routing import Access, Router
 from rollcall.core.schemas import IdPath
 from rollcall.core.viewer import get_viewer
-from rollcall.edits import service as edits
+from rollcall.edits import listing as edits
 from rollcall.edits.schemas import ParkEditPage
 from rollcall.moderation import queues, service
 from rollcall.moderation.schemas import (

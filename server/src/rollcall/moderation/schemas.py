@@ -51,7 +51,8 @@ class PendingParkPage(Page[PendingPark]):
 class TargetContent(ResponseModel):
     """A target in its context. A profile has no park, and a park has no author."""
 
-    park: ParkReference | None
+    park: ParkReference | None = Field(description="Set when the target is a park.")
+    park_name: str | None
     author: RiderSummary | None
     text: str | None
     stars: int | None

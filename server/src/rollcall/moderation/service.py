@@ -6,7 +6,7 @@ from sqlalchemy import select, update
 
 from rollcall.core.database import db
 from rollcall.core.errors import InvalidFieldError
-from rollcall.models.moderation import ActionType, Flag, FlagStatus, ModerationAction
+from rollcall.models.moderation import IS_FLAG_OPEN, ActionType, Flag, FlagStatus, ModerationAction
 from rollcall.moderation.decisions import DECISIONS_BY_MODEL, require_expected_state
 from rollcall.moderation.schemas import ActionRequest
 from rollcall.moderation.targets import Target, get_park_id, get_rider_id, lock_target
@@ -26,7 +26,7 @@ def perform_action(action_id: UUID, request: ActionRequest, moderator_id: UUID) 
     if db.get(ModerationAction, action_id) is not None:
         return
 
-    is_open_flag = (Flag.target_id == target.id) & (Flag.status == FlagStatus.OPEN)
+    is_open_flag = (Flag.target_id == target.id) & IS_FLAG_OPEN
     open_flag_ids = db.scalars(select(Flag.id).where(is_open_flag)).all()
     require_expected_state(request.flag_id is None or request.flag_id in open_flag_ids)
     if request.type is ActionType.DISMISS:

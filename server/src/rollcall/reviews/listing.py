@@ -5,13 +5,12 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from rollcall.contributions.columns import select_rider_summary
-from rollcall.contributions.paging import fetch_page
-from rollcall.contributions.parks import fetch_park_row, select_park_row
+from rollcall.contributions.parks import fetch_park_row, resolve_park_id, select_park_row
 from rollcall.core.sql import build_json_object
+from rollcall.core.time_paging import fetch_page, select_page
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.parks import Park
 from rollcall.models.reviews import RatingDistribution, Review
-from rollcall.parks.service import resolve_park
 from rollcall.reviews.ratings import STAR_VALUES
 from rollcall.reviews.schemas import ParkRating, ReviewPage, ReviewsQuery
 from rollcall.visibility import build_is_blocked
@@ -34,10 +33,15 @@ SELECT_RATING = select_park_row(
 )
 
 # The author is a subquery, not a join, so that it is read only for the rows of the page.
-SELECT_REVIEWS = select(
-    *CONTENT_COLUMNS, select_rider_summary(Review.user_id).label("author")
-).where(Review.park_id == bindparam("park_id"), ~Review.hidden, ~build_is_blocked(Review.user_id))
-SELECT_REVIEWS_BY_STARS = SELECT_REVIEWS.where(Review.stars == bindparam("stars"))
+_reviews = select(*CONTENT_COLUMNS, select_rider_summary(Review.user_id).label("author")).where(
+    Review.park_id == bindparam("park_id"),
+    ~Review.hidden,
+    ~build_is_blocked(Review.user_id),
+)
+SELECT_REVIEWS = select_page(_reviews, "newest_first")
+SELECT_REVIEWS_BY_STARS = select_page(
+    _reviews.where(Review.stars == bindparam("stars")), "newest_first"
+)
 
 
 def get_rating(park_id: UUID, viewer: Viewer) -> ParkRating:
@@ -48,10 +52,10 @@ def get_rating(park_id: UUID, viewer: Viewer) -> ParkRating:
 
 def list_reviews(park_id: UUID, query: ReviewsQuery, viewer: Viewer) -> ReviewPage:
     statement = SELECT_REVIEWS if query.stars is None else SELECT_REVIEWS_BY_STARS
-    page = fetch_page(
-        statement, query, "newest_first", park_id=park_id, viewer_id=viewer.id, stars=query.stars
+    rows, next_cursor = fetch_page(
+        statement, query, park_id=park_id, viewer_id=viewer.id, stars=query.stars
     )
     # Only a public park has reviews, so only an empty page needs the visibility and merge check.
-    if not page["items"] and (park := resolve_park(park_id, viewer)).id != park_id:
-        return list_reviews(park.id, query, viewer)
-    return ReviewPage.model_validate(page)
+    if not rows and (resolved_id := resolve_park_id(park_id, viewer)) != park_id:
+        return list_reviews(resolved_id, query, viewer)
+    return ReviewPage(items=rows, next_cursor=next_cursor)

@@ -3,46 +3,50 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import func, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Uuid, bindparam, func, select, true, update
+from sqlalchemy.dialects.postgresql import ARRAY, array, insert
 
 from rollcall.core.database import db
+from rollcall.core.sql import build_constant, select_once
 from rollcall.models.parks import Park
 from rollcall.models.reviews import RatingDistribution, Review
 
 STAR_VALUES = range(1, 6)
 
+_park_ids = select_once(bindparam("park_ids", type_=ARRAY(Uuid())))
+_parks = func.unnest(_park_ids).table_valued("park_id").render_derived()
+_totals = (
+    select(
+        func.count().label("review_count"),
+        func.avg(Review.stars).label("avg_rating"),
+        array(
+            [func.count().filter(Review.stars == build_constant(stars)) for stars in STAR_VALUES]
+        ).label("star_counts"),
+    )
+    .where(Review.park_id == _parks.c.park_id, ~Review.hidden)
+    .lateral()
+)
+_ratings = select(_parks.c.park_id, _totals).join_from(_parks, _totals, true()).cte()
+_insert_distributions = insert(RatingDistribution).from_select(
+    ["park_id", "star_counts"], select(_ratings.c.park_id, _ratings.c.star_counts)
+)
+UPDATE_RATINGS = (
+    update(Park)
+    .where(Park.id == _ratings.c.park_id)
+    .values(review_count=_ratings.c.review_count, avg_rating=_ratings.c.avg_rating)
+    .add_cte(
+        _insert_distributions.on_conflict_do_update(
+            index_elements=[RatingDistribution.park_id],
+            set_={"star_counts": _insert_distributions.excluded.star_counts},
+        ).cte()
+    )
+)
+
 
 def refresh_park_ratings(park_ids: Iterable[UUID]) -> None:
-    """Recount the visible reviews of `park_ids`. Call it after any change to their reviews."""
-    # The ids are sorted so that concurrent callers lock the parks in the same order.
-    for park_id in sorted(set(park_ids)):
-        _refresh_park_rating(park_id)
+    """Recount the visible reviews of `park_ids`. Call it after any change to their reviews.
 
-
-def _refresh_park_rating(park_id: UUID) -> None:
-    # The count starts after the lock is held, so it sees every earlier writer's review.
-    db.execute(select(Park.id).where(Park.id == park_id).with_for_update(key_share=True))
-    star_counts = list(
-        db.execute(
-            select(*(func.count().filter(Review.stars == stars) for stars in STAR_VALUES)).where(
-                Review.park_id == park_id, ~Review.hidden
-            )
-        ).one()
-    )
-    review_count = sum(star_counts)
-    total_stars = sum(stars * count for stars, count in zip(STAR_VALUES, star_counts, strict=True))
-    avg_rating = total_stars / review_count if review_count else None
-
-    db.execute(
-        update(Park)
-        .where(Park.id == park_id)
-        .values(review_count=review_count, avg_rating=avg_rating)
-    )
-    db.execute(
-        insert(RatingDistribution)
-        .values(park_id=park_id, star_counts=star_counts)
-        .on_conflict_do_update(
-            index_elements=[RatingDistribution.park_id], set_={"star_counts": star_counts}
-        )
-    )
+    The caller holds the parks' row locks, so the count sees every earlier writer's review.
+    """
+    db.flush()
+    db.connection().execute(UPDATE_RATINGS, {"park_ids": list(set(park_ids))})

@@ -7,22 +7,25 @@ from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rollcall.contributions.columns import PARK_REFERENCE, select_rejection_reason
-from rollcall.contributions.paging import fetch_page
 from rollcall.core.database import db
 from rollcall.core.errors import ApiError, InvalidFieldError
 from rollcall.core.pagination import PageQuery
+from rollcall.core.time_paging import fetch_page, select_page
 from rollcall.core.viewer import VIEWER_ID
 from rollcall.geo.service import require_address, validate_place
 from rollcall.models.geo import State
 from rollcall.models.parks import Park, ParkStatus
 from rollcall.submissions.schemas import SubmissionPage, SubmissionRequest
 
-SELECT_SUBMISSIONS = select(
-    Park.id,
-    Park.created_at,
-    PARK_REFERENCE.label("park"),
-    select_rejection_reason(Park.id).label("rejection_reason"),
-).where(Park.submitted_by_id == VIEWER_ID)
+SELECT_SUBMISSIONS = select_page(
+    select(
+        Park.id,
+        Park.created_at,
+        PARK_REFERENCE.label("park"),
+        select_rejection_reason(Park.id).label("rejection_reason"),
+    ).where(Park.submitted_by_id == VIEWER_ID),
+    "newest_first",
+)
 
 
 def submit_park(request: SubmissionRequest, user_id: UUID) -> None:
@@ -47,8 +50,8 @@ def submit_park(request: SubmissionRequest, user_id: UUID) -> None:
 
 
 def list_submissions(query: PageQuery, user_id: UUID) -> SubmissionPage:
-    page = fetch_page(SELECT_SUBMISSIONS, query, "newest_first", viewer_id=user_id)
-    return SubmissionPage.model_validate(page)
+    rows, next_cursor = fetch_page(SELECT_SUBMISSIONS, query, viewer_id=user_id)
+    return SubmissionPage(items=rows, next_cursor=next_cursor)
 
 
 def _validate_place(country: str, request: SubmissionRequest) -> dict[str, Any]:
