@@ -125,7 +125,7 @@ defineScenes('community', {
     await postConditions(fixtures, 'free', park, '');
     await openPark(fixtures, 'free', 'venice');
     await pressButton(page, 'Report conditions');
-    await waitForText(page, 'You just reported this park');
+    await waitForText(page, 'You just posted conditions');
   },
   'conditions-location-denied': async ({ page, ...fixtures }) => {
     await fixtures.app.setLocationPermission('denied');

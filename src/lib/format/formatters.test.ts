@@ -85,6 +85,10 @@ test.each([
   expect(american.formatBytes(byteCount)).toBe(expected);
 });
 
+test('French counts storage in octets', () => {
+  expect(createFormatters('fr', 'metric').formatBytes(48_200_000)).toBe('48 Mo');
+});
+
 test('a country is named from the catalogue', () => {
   expect(american.formatCountry('KR')).toBe('South Korea');
 });

@@ -19,7 +19,7 @@ export function createFormatters(language: string, unitsSetting: Settings['units
   return {
     locale,
     units,
-    formatBytes: (byteCount: number) => formatBytes(byteCount, locale),
+    formatBytes: (byteCount: number) => formatBytes(byteCount, locale, language),
     formatCountry: (code: string) => formatCountry(code, language),
     formatDate: (instant: MomentInput, style: DateStyle = 'medium', timeZone?: string) =>
       formatInstant(instant, style, locale, timeZone ?? getDeviceTimeZone()),

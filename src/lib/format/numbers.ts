@@ -1,3 +1,4 @@
+import { i18n } from '@/lib/i18n';
 import type { Units } from '@/lib/stores/settings';
 
 const METERS_PER_MILE = 1609.344;
@@ -18,9 +19,9 @@ export function formatNumber(value: number, locale: string, fractionDigits = 0):
   return format.format(value);
 }
 
-/** One decimal below 10 and none above: "3.6 mi", "48 MB". */
-function formatQuantity(value: number, unit: string, locale: string): string {
-  return `${formatNumber(value, locale, value < 9.95 ? 1 : 0)} ${unit}`;
+/** One decimal below 10 and none above: "3.6", "48". */
+function formatQuantity(value: number, locale: string): string {
+  return formatNumber(value, locale, value < 9.95 ? 1 : 0);
 }
 
 /** Short distances keep their exact value, so that 301 m never reads as the 300 m limit. */
@@ -28,17 +29,22 @@ export function formatDistance(meters: number, locale: string, units: Units): st
   if (units === 'metric') {
     return meters < 999.5
       ? `${formatNumber(meters, locale)} m`
-      : formatQuantity(meters / 1000, 'km', locale);
+      : `${formatQuantity(meters / 1000, locale)} km`;
   }
   const miles = meters / METERS_PER_MILE;
   return miles < 0.25
     ? `${formatNumber(meters / METERS_PER_FOOT, locale)} ft`
-    : formatQuantity(miles, 'mi', locale);
+    : `${formatQuantity(miles, locale)} mi`;
 }
 
-export function formatBytes(byteCount: number, locale: string): string {
-  if (byteCount < 999_500) return `${formatNumber(Math.ceil(byteCount / 1000), locale)} KB`;
+export function formatBytes(byteCount: number, locale: string, lng: string): string {
+  if (byteCount < 999_500) {
+    return i18n.t('bytes.kilobytes', {
+      value: formatNumber(Math.ceil(byteCount / 1000), locale),
+      lng,
+    });
+  }
   return byteCount < 999_500_000
-    ? formatQuantity(byteCount / 1e6, 'MB', locale)
-    : formatQuantity(byteCount / 1e9, 'GB', locale);
+    ? i18n.t('bytes.megabytes', { value: formatQuantity(byteCount / 1e6, locale), lng })
+    : i18n.t('bytes.gigabytes', { value: formatQuantity(byteCount / 1e9, locale), lng });
 }

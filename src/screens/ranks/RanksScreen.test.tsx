@@ -74,7 +74,7 @@ test('passing a streak takes a whole longer streak', async () => {
 test('the own row shows a value that is not counted yet', async () => {
   await renderRanks({ standing: { ...RANK_62, currentValue: 14 } });
 
-  expect(await findOwnRow()).toHaveAccessibleName(/14 parks\. Ranked on 12 until the next update/);
+  expect(await findOwnRow()).toHaveAccessibleName(/14 parks\. Counted as 12 until the next update/);
 });
 
 test.each([
