@@ -45,7 +45,7 @@ test('warns of the distance before the form is filled in', async () => {
 test('says when the next report is possible', async () => {
   await renderWithPark(ReportConditionsScreen, { records: { nextReportAt: getTimeAgo(-12) } });
 
-  expect(await screen.findByText(/You can report it again at \d/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You can post again at \d/)).toBeOnTheScreen();
 });
 
 test('words the refusal of an early report and keeps the choices', async () => {
