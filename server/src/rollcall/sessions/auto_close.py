@@ -3,12 +3,13 @@
 from uuid import UUID
 
 from flask import current_app, g, request
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 
 from rollcall.core.clock import get_now
 from rollcall.core.database import db
 from rollcall.core.viewer import get_viewer
 from rollcall.models.accounts import User
+from rollcall.models.entitlements import build_is_pro
 from rollcall.models.sessions import RideSession
 from rollcall.progress.service import lock_user
 from rollcall.sessions.completion import complete_session
@@ -17,13 +18,16 @@ from rollcall.sessions.rules import MAX_DURATION, is_overdue
 # These requests bring the session's real end and privacy, which an auto-close would pre-empt.
 ENDING_ENDPOINTS = {"sessions_check_in", "sessions_end_session", "sessions_delete_session"}
 
+SELECT_IS_PRO = select(build_is_pro(bindparam("user_id")))
+
 
 def auto_close_session(locked_user: User, session: RideSession) -> None:
     """The app may hold an end that marks the session private, so it is private until that syncs."""
     session.is_auto_closed = True
     session.is_auto_private = not session.is_private
     session.is_private = True
-    complete_session(locked_user, session, session.started_at + MAX_DURATION)
+    is_pro = db.scalars(SELECT_IS_PRO, {"user_id": locked_user.id}).one()
+    complete_session(locked_user, session, session.started_at + MAX_DURATION, is_pro=is_pro)
 
 
 def _select_overdue_sessions() -> Select[RideSession]:

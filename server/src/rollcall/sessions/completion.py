@@ -2,24 +2,19 @@
 
 from datetime import datetime
 
-from sqlalchemy import bindparam, select
-
 from rollcall.badges.awards import award_badges
-from rollcall.core.database import db
 from rollcall.feed.publishing import publish_session, republish_session
 from rollcall.models.accounts import User
-from rollcall.models.entitlements import build_is_pro
 from rollcall.models.sessions import RideSession
 from rollcall.photos.service import update_session_photo_publication
 from rollcall.progress.service import add_session_to_progress
 from rollcall.progress.status import get_user_streak_status
 from rollcall.sessions.schemas import SessionOutcome
 
-SELECT_IS_PRO = select(build_is_pro(bindparam("user_id")))
 
-
-def complete_session(locked_user: User, session: RideSession, ended_at: datetime) -> None:
-    is_pro = bool(db.connection().scalar(SELECT_IS_PRO, {"user_id": locked_user.id}))
+def complete_session(
+    locked_user: User, session: RideSession, ended_at: datetime, *, is_pro: bool
+) -> None:
     previous_status = get_user_streak_status(locked_user, is_pro)
     previous_frozen_dates = set(locked_user.frozen_dates)
     previous_parks_visited = locked_user.parks_visited

@@ -3,16 +3,17 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import Select, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rollcall.core.clock import get_local_date, get_now
 from rollcall.core.database import db
 from rollcall.core.errors import ApiError, NotFoundError
-from rollcall.core.viewer import Viewer
+from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
 from rollcall.models.parks import Park
 from rollcall.models.photos import Photo
-from rollcall.models.sessions import DeletedSession, RideSession
+from rollcall.models.sessions import SESSION_ID, DeletedSession, RideSession
 from rollcall.parks.locking import lock_park
 from rollcall.photos.service import delete_photos
 from rollcall.progress.service import lock_user, store_progress
@@ -27,6 +28,12 @@ from rollcall.sessions.schemas import (
 )
 from rollcall.visibility import require_in_history
 
+_is_deleted = exists().where(DeletedSession.user_id == VIEWER_ID, DeletedSession.id == SESSION_ID)
+_lookup = select(_is_deleted.label("is_deleted")).subquery()
+SELECT_SESSION_OR_DELETION: Select[RideSession | None, bool] = select(
+    RideSession, _lookup.c.is_deleted
+).outerjoin_from(_lookup, RideSession, RideSession.id == SESSION_ID)
+
 
 def check_in(viewer: Viewer, session_id: UUID, request: CheckInRequest) -> RideSession:
     user = lock_user(viewer.id)
@@ -34,7 +41,7 @@ def check_in(viewer: Viewer, session_id: UUID, request: CheckInRequest) -> RideS
         viewer, user, session_id, request
     )
     if request.ended_at is not None:
-        _apply_end(user, session, request.ended_at, request)
+        _apply_end(viewer, user, session, request.ended_at, request)
     elif session.ended_at is None and rules.is_overdue(session.started_at):
         auto_close_session(user, session)
     return session
@@ -45,7 +52,7 @@ def end_session(viewer: Viewer, session_id: UUID, request: EndSessionRequest) ->
     session = _find_session_to_sync(viewer, session_id)
     if session is None:
         raise NotFoundError("session", session_id)
-    _apply_end(user, session, request.ended_at, request)
+    _apply_end(viewer, user, session, request.ended_at, request)
     return session
 
 
@@ -77,9 +84,10 @@ def delete_session(viewer: Viewer, session_id: UUID) -> None:
 
 
 def _find_session_to_sync(viewer: Viewer, session_id: UUID) -> RideSession | None:
-    session = db.get(RideSession, session_id)
+    parameters = {"viewer_id": viewer.id, "session_id": session_id}
+    session, is_deleted = db.execute(SELECT_SESSION_OR_DELETION, parameters).one()
     if session is None:
-        if db.get(DeletedSession, (viewer.id, session_id)):
+        if is_deleted:
             raise ApiError(410, "session_deleted", f"Session {session_id} was deleted")
         return None
     if session.user_id != viewer.id:
@@ -120,7 +128,11 @@ def _start_session(
 
 
 def _apply_end(
-    locked_user: User, session: RideSession, requested_end: datetime, details: SessionDetails
+    viewer: Viewer,
+    locked_user: User,
+    session: RideSession,
+    requested_end: datetime,
+    details: SessionDetails,
 ) -> None:
     """An end outside the session's limits is clamped, not refused, so its details are kept."""
     if session.is_end_received:
@@ -132,7 +144,7 @@ def _apply_end(
         session.is_private = session.is_auto_private = False
     _apply_details(session, details)
     if session.ended_at is None:
-        complete_session(locked_user, session, ended_at)
+        complete_session(locked_user, session, ended_at, is_pro=viewer.is_pro)
     else:
         session.ended_at = ended_at
         amend_session(session)
