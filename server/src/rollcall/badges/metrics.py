@@ -20,7 +20,7 @@ from sqlalchemy.orm import aliased
 from rollcall.badges.schemas import BadgeMetric
 from rollcall.core.sql import build_constant
 from rollcall.models.accounts import User
-from rollcall.models.parks import Park, ParkStatus
+from rollcall.models.parks import Park
 from rollcall.models.sessions import IS_COMPLETED, IS_FIRST_VISIT, RideSession
 
 DAWN_HOURS = (4, 6)
@@ -46,10 +46,8 @@ def _select_from_history(*columns: SQLColumnExpression[Any]) -> Select[Any]:
 
 
 def _count_visited(park_column: SQLColumnExpression[Any]) -> MetricSql:
-    count = select(func.count(park_column.distinct())).where(
-        Park.id.in_(_select_from_history(RideSession.park_id)),
-        Park.status.in_([ParkStatus.APPROVED, ParkStatus.CLOSED]),
-    )
+    is_visited = Park.id.in_(_select_from_history(RideSession.park_id))
+    count = select(func.count(park_column.distinct())).where(is_visited)
     return MetricSql(count.correlate(User).scalar_subquery(), IS_FIRST_VISIT)
 
 

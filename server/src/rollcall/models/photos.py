@@ -16,13 +16,14 @@ class Photo(Base):
             "id",
             postgresql_where=text("is_published AND NOT hidden"),
         ),
+        Index(None, "session_id", "created_at", "id"),
     )
 
     id: Mapped[UuidPrimaryKey]
     owner_id: Mapped[UserId] = mapped_column(index=True)
     park_id: Mapped[UUID] = mapped_column(ForeignKey("parks.id"))
     session_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("ride_sessions.id", ondelete="CASCADE"), index=True
+        ForeignKey("ride_sessions.id", ondelete="CASCADE")
     )
     storage_key: Mapped[str] = mapped_column(unique=True)
     width: Mapped[int]

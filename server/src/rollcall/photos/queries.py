@@ -8,18 +8,19 @@ from sqlalchemy import Boolean, Select, SQLColumnExpression, bindparam, exists, 
 from rollcall.core.database import fetch_row, fetch_rows
 from rollcall.core.errors import NotFoundError
 from rollcall.core.pagination import ROW_COUNT, CursorCodec, PageQuery
+from rollcall.core.sql import build_constant
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.moderation import Flag
-from rollcall.models.parks import Park, ParkStatus
+from rollcall.models.parks import Park
 from rollcall.models.photos import IS_ON_PARK_PAGE, Photo
 from rollcall.models.sessions import RideSession
-from rollcall.parks.service import resolve_park
+from rollcall.parks.service import PUBLIC_STATUSES, resolve_park
 from rollcall.photos.schemas import ParkPhotoPage
 from rollcall.visibility import IS_FRIENDS_SESSION
 
 CURSOR_CODEC = CursorCodec(tuple[datetime, UUID])
 
-IS_PARK_PUBLIC = Park.status.in_([ParkStatus.APPROVED, ParkStatus.CLOSED])
+IS_PARK_PUBLIC = Park.status.in_([build_constant(status) for status in PUBLIC_STATUSES])
 SELECT_PHOTO_ACCESS = (
     select(
         Photo.storage_key,

@@ -5,6 +5,7 @@ from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
+    Date,
     Float,
     Integer,
     Select,
@@ -17,15 +18,15 @@ from sqlalchemy import (
     true,
 )
 
+from rollcall.core.sql import build_constant
 from rollcall.models.entitlements import EntitlementPeriod
-from rollcall.models.parks import Park, ParkStatus
 from rollcall.models.sessions import IS_COMPLETED, IS_FIRST_VISIT, SESSION_ID, RideSession
 
 USER_ID = bindparam("user_id", type_=Uuid())
 
 
 def _aggregate_timestamps(column: SQLColumnExpression[datetime]) -> ColumnElement[Any]:
-    return func.array_agg(func.date_part("epoch", column, type_=Float))
+    return func.array_agg(func.date_part(build_constant("epoch"), column, type_=Float))
 
 
 def _select_history(
@@ -43,10 +44,15 @@ def _select_history(
         .group_by(RideSession.local_date)
         .subquery()
     )
+    ordinal = (
+        days.c.local_date - cast(build_constant(date.min.isoformat()), Date) + build_constant(1)
+    )
     day_totals = select(
-        func.array_agg(cast(days.c.local_date - date.min, Integer) + 1).label("ordinals"),
+        func.array_agg(ordinal).label("ordinals"),
         _aggregate_timestamps(days.c.first_start).label("first_starts"),
-        cast(func.coalesce(func.sum(days.c.session_count), 0), Integer).label("session_count"),
+        cast(func.coalesce(func.sum(days.c.session_count), build_constant(0)), Integer).label(
+            "session_count"
+        ),
         func.max(days.c.last_start).label("last_start"),
     ).subquery()
 
@@ -56,16 +62,10 @@ def _select_history(
         .group_by(RideSession.park_id)
         .subquery()
     )
-    # A subquery, because a join may scan every park for a rider who visited many.
-    park_status = select(Park.status).where(Park.id == visits.c.park_id).scalar_subquery()
-    park_totals = (
-        select(
-            func.count().label("park_count"),
-            func.max(visits.c.first_start).label("last_first_visit"),
-        )
-        .where(park_status.in_([ParkStatus.APPROVED, ParkStatus.CLOSED]))
-        .subquery()
-    )
+    # Only approved and closed parks have sessions: the others refuse check-ins, or were merged.
+    park_totals = select(
+        func.count().label("park_count"), func.max(visits.c.first_start).label("last_first_visit")
+    ).subquery()
 
     pro_periods = (
         select(

@@ -26,7 +26,7 @@ def auto_close_session(locked_user: User, session: RideSession) -> None:
     session.is_auto_closed = True
     session.is_auto_private = not session.is_private
     session.is_private = True
-    is_pro = db.scalars(SELECT_IS_PRO, {"user_id": locked_user.id}).one()
+    is_pro = db.connection().scalars(SELECT_IS_PRO, {"user_id": locked_user.id}).one()
     complete_session(locked_user, session, session.started_at + MAX_DURATION, is_pro=is_pro)
 
 

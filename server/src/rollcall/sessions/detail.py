@@ -9,7 +9,7 @@ from sqlalchemy.orm import aliased
 from rollcall.badges.catalogue import list_badges
 from rollcall.core.database import db, fetch_row
 from rollcall.core.errors import NotFoundError
-from rollcall.core.sql import build_array, build_constant, build_json_object
+from rollcall.core.sql import build_array, build_constant
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.parks import Park
 from rollcall.models.sessions import IS_COMPLETED, SESSION_ID, RideSession
@@ -19,15 +19,15 @@ from rollcall.visibility import require_in_history
 
 IS_OWN = RideSession.user_id == VIEWER_ID
 
+_park = (
+    select(Park.id, Park.name, Park.features, Park.time_zone, Park.cover_photo_id)
+    .where(Park.id == RideSession.park_id)
+    .correlate(RideSession)
+    .subquery("park")
+)
 SELECT_SESSIONS = select(
     RideSession.id,
-    build_json_object(
-        id=Park.id,
-        name=Park.name,
-        features=Park.features,
-        time_zone=Park.time_zone,
-        cover_photo_id=Park.cover_photo_id,
-    ).label("park"),
+    select(func.row_to_json(_park.table_valued())).label("park"),
     case(
         (IS_COMPLETED, build_constant(schemas.SessionState.COMPLETED)),
         else_=build_constant(schemas.SessionState.ACTIVE),
@@ -41,7 +41,7 @@ SELECT_SESSIONS = select(
     build_array(select_session_photo_ids(RideSession.id)).label("photo_ids"),
     RideSession.is_private,
     RideSession.shares_photos_with_park,
-).join(Park, Park.id == RideSession.park_id)
+)
 
 SELECT_SESSION = SELECT_SESSIONS.add_columns(RideSession.outcome).where(
     IS_OWN, RideSession.id == SESSION_ID
@@ -49,8 +49,9 @@ SELECT_SESSION = SELECT_SESSIONS.add_columns(RideSession.outcome).where(
 
 _visit = aliased(RideSession)
 SELECT_ACTIVE_SESSION = SELECT_SESSIONS.add_columns(
-    select(func.count() + 1)
-    .where(_visit.user_id == VIEWER_ID, _visit.park_id == Park.id, _visit.ended_at.is_not(None))
+    select(func.count() + build_constant(1))
+    .where(_visit.user_id == VIEWER_ID, _visit.park_id == RideSession.park_id)
+    .where(_visit.ended_at.is_not(None))
     .label("visit_number")
 ).where(IS_OWN, RideSession.ended_at.is_(None))
 

@@ -9,21 +9,27 @@ from sqlalchemy import (
     CTE,
     ColumnElement,
     Date,
+    DateTime,
     Executable,
     Integer,
+    Interval,
+    ScalarSelect,
     Select,
+    Subquery,
     Text,
+    all_,
     any_,
     bindparam,
     cast,
     func,
     select,
+    true,
     tuple_,
 )
 
 from rollcall.core.database import fetch_rows
 from rollcall.core.pagination import ROW_COUNT, CursorCodec
-from rollcall.core.sql import build_constant
+from rollcall.core.sql import build_array, build_constant
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
 from rollcall.models.parks import Park
@@ -35,6 +41,7 @@ from rollcall.visibility import get_history_start
 
 CURSOR_CODEC = CursorCodec(tuple[date, datetime, UUID])
 SORT_COLUMNS = (RideSession.local_date, RideSession.started_at, RideSession.id)
+ONE_MONTH = cast(build_constant("1 month"), Interval)
 
 IS_IN_LOG = IS_OWN & IS_COMPLETED & (RideSession.local_date >= bindparam("history_start"))
 IS_AFTER_CURSOR = tuple_(*SORT_COLUMNS) < tuple_(
@@ -51,14 +58,13 @@ OLDER_SESSION_COUNT = (
 def _build_matches_query() -> ColumnElement[bool]:
     """Every word of the query occurs in the notes, the tricks or the park's name."""
     space = build_constant(" ")
+    park_name = select(Park.sort_name).where(Park.id == RideSession.park_id).scalar_subquery()
     tricks = func.fold_text(func.array_to_string(RideSession.trick_tags, space))
-    text = func.concat_ws(space, RideSession.folded_notes, Park.sort_name, tricks)
+    text = func.concat_ws(space, RideSession.folded_notes, park_name, tricks)
+    word = func.unnest(func.list_search_words(bindparam("query", type_=Text))).column_valued("word")
+    pattern = func.concat("%", func.regexp_replace(word, r"[%_\\]", r"\\\&", "g"), "%")
     # `list_search_words` drops apostrophes, so the text must too.
-    text_without_apostrophes = func.replace(text, "'", "")
-    words = select(func.list_search_words(bindparam("query", type_=Text))).scalar_subquery()
-    word = func.unnest(words).column_valued("word")
-    is_missing = func.strpos(text_without_apostrophes, word) == 0
-    return ~select(word).where(is_missing).correlate(RideSession, Park).exists()
+    return func.replace(text, "'", "").like(all_(build_array(select(pattern))))
 
 
 # Keyed by the LogQuery field that supplies the parameter.
@@ -70,47 +76,45 @@ FILTERS: dict[str, ColumnElement[bool]] = {
 }
 
 
-def _build_month_start(day: ColumnElement[Any]) -> ColumnElement[date]:
-    return cast(func.date_trunc(build_constant("month"), day), Date)
-
-
-def _select_month_totals(page: CTE, filter_names: tuple[str, ...]) -> Select[str, int, int]:
-    """The totals of the months from that of the page's oldest session to that of its newest."""
-    first_month = _build_month_start(func.min(page.c.local_date))
-    last_month = _build_month_start(func.max(page.c.local_date))
-    next_month = _build_month_start(last_month + build_constant(31))
-    month = func.to_char(RideSession.local_date, build_constant("YYYY-MM")).label("month")
+def _select_month_totals(page: CTE, conditions: list[ColumnElement[bool]]) -> Select[str, int, int]:
+    """The totals of each month that has a session in `page`, newest first."""
+    month_start = func.date_trunc(build_constant("month"), cast(page.c.local_date, DateTime))
+    months = select(month_start.label("start")).distinct().subquery()
     duration = func.sum(RideSession.ended_at - RideSession.started_at).filter(
         ~RideSession.is_auto_closed
     )
-    seconds = cast(func.coalesce(func.date_part("epoch", duration), 0), Integer)
+    seconds = func.coalesce(func.date_part(build_constant("epoch"), duration), build_constant(0))
     totals = (
-        select(month, func.count().label("session_count"), seconds.label("duration_seconds"))
-        .where(
-            IS_IN_LOG,
-            RideSession.local_date >= select(first_month).scalar_subquery(),
-            RideSession.local_date < select(next_month).scalar_subquery(),
-            *(FILTERS[name] for name in filter_names),
+        select(
+            func.count().label("session_count"), cast(seconds, Integer).label("duration_seconds")
         )
-        .group_by(month)
+        .where(
+            *conditions,
+            RideSession.local_date >= cast(months.c.start, Date),
+            RideSession.local_date < cast(months.c.start + ONE_MONTH, Date),
+        )
+        .lateral()
     )
-    return totals.join(Park, Park.id == RideSession.park_id) if "query" in filter_names else totals
+    month = func.to_char(months.c.start, build_constant("YYYY-MM")).label("month")
+    return select(month, totals).join_from(months, totals, true()).order_by(months.c.start.desc())
+
+
+def _aggregate_rows(rows: CTE | Subquery) -> ScalarSelect[Any]:
+    """A JSON array of objects in the order of `rows`, or null without rows."""
+    return select(func.json_agg(rows.table_valued())).scalar_subquery()
 
 
 @cache
 def _build_statement(filter_names: tuple[str, ...], has_cursor: bool, is_pro: bool) -> Executable:
     """One row, so that an empty page still has its count of older sessions."""
-    sessions = SELECT_SESSIONS.where(IS_IN_LOG, *(FILTERS[name] for name in filter_names))
+    conditions = [IS_IN_LOG, *(FILTERS[name] for name in filter_names)]
+    sessions = SELECT_SESSIONS.where(*conditions)
     if has_cursor:
         sessions = sessions.where(IS_AFTER_CURSOR)
     page = sessions.order_by(*(column.desc() for column in SORT_COLUMNS)).limit(ROW_COUNT).cte()
-    months = _select_month_totals(page, filter_names).subquery()
-    page_order = (page.c[column.key].desc() for column in SORT_COLUMNS)
     return select(
-        select(func.json_agg(page.table_valued()).aggregate_order_by(*page_order)).label("items"),
-        select(
-            func.json_agg(months.table_valued()).aggregate_order_by(months.c.month.desc())
-        ).label("months"),
+        _aggregate_rows(page).label("items"),
+        _aggregate_rows(_select_month_totals(page, conditions).subquery()).label("months"),
         (build_constant(0) if is_pro else OLDER_SESSION_COUNT).label("older_session_count"),
     )
 
