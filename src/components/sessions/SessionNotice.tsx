@@ -35,7 +35,7 @@ export function SessionNotice({ session }: { session: LoggedSession }) {
     <Banner
       tone="warning"
       icon={TimerOff}
-      message={t('detail.autoClosed')}
+      message={t(session.isPrivate ? 'detail.autoClosedPrivate' : 'detail.autoClosed')}
       actionLabel={t('detail.setEnd')}
       onAction={() => navigation.navigate('EditSession', { sessionId: session.id })}
     />

@@ -31,6 +31,14 @@ test('a trick leads to its sessions in Log', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Tabs', { screen: 'Log', params: { trick: 'ollie' } });
 });
 
+test('an auto-closed session that is private says that friends do not see it', async () => {
+  const session = createSession({ id: 'session', isAutoClosed: true, isPrivate: true });
+
+  await renderDetail({ records: { sessions: [session] } });
+
+  expect(await screen.findByText(/only you can see it/)).toBeOnTheScreen();
+});
+
 test('an added photo is uploaded', async () => {
   const { records } = await renderDetail();
 
