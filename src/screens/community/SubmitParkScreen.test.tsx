@@ -1,7 +1,7 @@
 import { type MemoryApi, MemoryApiError } from '@dev/memory-api/core';
 import { chooseOptions, listWrites, renderWithPark, typeText } from '@dev/testing/community';
 import { pressButton } from '@dev/testing/pressButton';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SubmitParkScreen } from './SubmitParkScreen';
 
 const PIN = { lat: 34.0049, lng: -118.4312 };
@@ -121,4 +121,17 @@ test('says that the pin is at sea', async () => {
   await pressButton('My location');
 
   expect(await screen.findByText(/That pin is out at sea/)).toBeOnTheScreen();
+});
+
+test('a city search moves the map there and drops no pin', async () => {
+  const { api } = await renderForm();
+  const malmo = { id: 1, name: 'Malmö', country: 'SE', state: null, lat: 55.6, lng: 13 };
+  api.on('get', '/geo/cities', () => ({ items: [malmo], nextCursor: null }));
+
+  await pressButton('Go to a city');
+  fireEvent.press(await screen.findByRole('radio', { name: /Malmö/ }));
+
+  const map = screen.getByLabelText('Map: tap to place the pin');
+  expect(map.props.targetRegion).toMatchObject({ lat: 55.6, lng: 13 });
+  expect(screen.queryByLabelText('The park’s position')).toBeNull();
 });
