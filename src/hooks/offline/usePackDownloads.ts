@@ -3,7 +3,12 @@ import { atom, useStore } from 'jotai';
 import { useMemo } from 'react';
 import { useInvalidateParks } from '@/hooks/explore/parkQueryKeys';
 import { triggerHaptic } from '@/lib/haptics';
-import { deletePack, discardDownload, downloadPack } from '@/lib/offline/packs/downloads';
+import {
+  deleteAllPacks,
+  deletePack,
+  discardDownload,
+  downloadPack,
+} from '@/lib/offline/packs/downloads';
 import type { DownloadState } from '@/lib/offline/packs/packRows';
 import { packQueryKeys, usePackStorage } from './usePacks';
 
@@ -70,6 +75,14 @@ export function usePackDownloads() {
       reloadDependentQueries();
     }
 
-    return { start, cancel, remove, getState };
+    /** An aborted download deletes the part that it was writing. */
+    async function removeAll(): Promise<void> {
+      for (const state of Object.values(atoms.get(packDownloadsAtom))) {
+        if (state?.status === 'running') state.abort();
+      }
+      await deleteAllPacks(storage);
+    }
+
+    return { start, cancel, remove, removeAll, getState };
   }, [atoms, storage, queryClient, invalidateParks]);
 }

@@ -30,11 +30,17 @@ export function useReminderSettings() {
     return isAllowed;
   }
 
+  function deleteSettings(): Promise<void> {
+    const { [userId]: _deleted, ...otherSettings } = settingsByUser ?? {};
+    return setSettingsByUser(otherSettings);
+  }
+
   return {
     settings,
     isLoaded: settingsByUser !== undefined,
     hasAnswered: settingsByUser?.[userId] !== undefined,
     isPermissionRefused,
     updateSettings,
+    deleteSettings,
   };
 }

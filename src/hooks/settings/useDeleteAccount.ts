@@ -1,16 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
-import { usePackStorage } from '@/hooks/offline/usePacks';
+import { usePackDownloads } from '@/hooks/offline/usePackDownloads';
 import { useOutbox } from '@/hooks/sessions/useOutbox';
+import { useReminderSettings } from '@/hooks/sessions/useReminderSettings';
 import { hasErrorCode } from '@/lib/api/ApiError';
 import { accountApi } from '@/lib/api/account';
 import { endAuthSession } from '@/lib/auth/authSession';
-import { deleteAllPacks } from '@/lib/offline/packs/downloads';
 
 /** Deletes the account, then what a sign-out would have left on the device. */
 export function useDeleteAccount() {
   const outbox = useOutbox();
-  const packStorage = usePackStorage();
-  const deleteDeviceData = () => Promise.all([outbox.deleteAll(), deleteAllPacks(packStorage)]);
+  const downloads = usePackDownloads();
+  const { deleteSettings } = useReminderSettings();
+  const deleteDeviceData = () =>
+    Promise.all([outbox.deleteAll(), downloads.removeAll(), deleteSettings()]);
 
   return useMutation({
     mutationFn: accountApi.deleteAccount,
