@@ -6,6 +6,7 @@ import { renderScreen } from '@dev/testing/renderScreen';
 import { createTestRealtime } from '@dev/testing/testRealtime';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
+import { parkQueryKeys } from '@/hooks/explore/parkQueryKeys';
 import { FriendsScreen } from '@/screens/friends/FriendsScreen';
 import { useRealtime } from './useRealtime';
 
@@ -22,9 +23,9 @@ async function renderLiveFeed() {
   mountFriends(api);
   jest.mocked(AppState.addEventListener).mockClear();
   const dependencies = { connectRealtime: realtime.connectRealtime };
-  await renderScreen(LiveFriendsScreen, { api, dependencies });
+  const { queryClient } = await renderScreen(LiveFriendsScreen, { api, dependencies });
   await screen.findByText('You');
-  return { api, items, listeners: realtime.getListeners(), ...realtime };
+  return { api, items, queryClient, listeners: realtime.getListeners(), ...realtime };
 }
 
 async function setAppState(state: AppStateStatus) {
@@ -64,6 +65,16 @@ test('friend:request updates the count of requests', async () => {
   act(() => listeners.events['friend:request']({ handle: 'juno', isAccepted: false }));
 
   expect(await screen.findByRole('tab', { name: 'Requests · 1' })).toBeOnTheScreen();
+});
+
+test('an accepted request makes the loaded parks stale', async () => {
+  const { listeners, queryClient } = await renderLiveFeed();
+  const queryKey = parkQueryKeys.read('list', { friendsVisited: true }, { canOpenPacks: false });
+  queryClient.setQueryData(queryKey, {});
+
+  await act(async () => listeners.events['friend:request']({ handle: 'juno', isAccepted: true }));
+
+  expect(queryClient.getQueryState(queryKey)?.isInvalidated).toBe(true);
 });
 
 test('a reconnection pulls what was missed', async () => {

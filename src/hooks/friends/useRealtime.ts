@@ -31,6 +31,8 @@ function createListeners(
       },
       'friend:request': ({ handle, isAccepted }) => {
         void reloadQueries(friendQueryKeys.all);
+        // A friendship also changes the leaderboards and the park filters.
+        if (isAccepted) void queryClient.invalidateQueries();
         showToast(
           i18n.t(isAccepted ? 'friends:live.accepted' : 'friends:live.request', { handle }),
         );
