@@ -30,7 +30,11 @@ const getSessionCard = (page: Page, text: string) =>
 
 const createDays = (daysAgoList: number[]) => daysAgoList.map((daysAgo) => ({ daysAgo }));
 
-test('a check-in 200 m from a park becomes a session in Log', async ({ page, app, server }) => {
+test('acceptance 1: a check-in 200 m from a park becomes a session in Log', async ({
+  page,
+  app,
+  server,
+}) => {
   const park = await server.findPark('venice');
   await app.setPosition(getPositionNorthOf(park, 200));
   await app.signIn('rider', `/parks/${park.id}`);
@@ -47,7 +51,11 @@ test('a check-in 200 m from a park becomes a session in Log', async ({ page, app
   expect(await getMe(server)).toMatchObject({ totalSessions: 1, parksVisited: 1 });
 });
 
-test('a check-in 2 km from a park is refused with the distance', async ({ page, app, server }) => {
+test('acceptance 2: a check-in 2 km from a park is refused with the distance', async ({
+  page,
+  app,
+  server,
+}) => {
   const park = await server.findPark('venice');
   await app.setPosition(getPositionNorthOf(park, 2000));
   await app.signIn('rider', `/parks/${park.id}`);
@@ -56,9 +64,14 @@ test('a check-in 2 km from a park is refused with the distance', async ({ page, 
 
   await expect(page.getByText('You’re 1.2 mi away')).toBeVisible();
   expect(await getActiveSession(server)).toBeNull();
+  expect(await listSessions(server)).toEqual([]);
 });
 
-test('a Pro rider’s last freeze covers a missed day', async ({ page, app, server }) => {
+test('acceptance 3: a Pro rider’s last freeze covers a missed day', async ({
+  page,
+  app,
+  server,
+}) => {
   await server.getOrCreateRider('rider', { isPro: true });
   // The missed date 5 days ago spends the first of the month's two freezes.
   await server.createSessions('rider', createDays([7, 6, 4, 3, 2]));
@@ -74,8 +87,13 @@ test('a Pro rider’s last freeze covers a missed day', async ({ page, app, serv
   expect(await getMe(server)).toMatchObject({ currentStreak: 6, freezesAvailable: 0 });
 });
 
-test('a free rider’s streak restarts after a missed day', async ({ page, app, server }) => {
+test('acceptance 4: a free rider’s streak restarts after a missed day', async ({
+  page,
+  app,
+  server,
+}) => {
   await server.createSessions('rider', createDays([6, 5, 4, 3, 2]));
+  expect(await getMe(server)).toMatchObject({ longestStreak: 5 });
   await app.signIn('rider');
 
   await checkInFromExplore(page);
@@ -86,7 +104,7 @@ test('a free rider’s streak restarts after a missed day', async ({ page, app, 
   await expect(page.getByText('1-day streak')).toBeVisible();
 });
 
-test('a free rider’s Log ends after 30 days with an upgrade card', async ({
+test('acceptance 5: a free rider’s Log ends after 30 days with an upgrade card', async ({
   page,
   app,
   server,
@@ -102,7 +120,7 @@ test('a free rider’s Log ends after 30 days with an upgrade card', async ({
   await expect(page.getByText('Old session')).toBeHidden();
 });
 
-test('a session in airplane mode syncs with its photo on reconnecting', async ({
+test('acceptance 9: a session in airplane mode syncs with its photo on reconnecting', async ({
   page,
   app,
   server,
@@ -126,6 +144,7 @@ test('a session in airplane mode syncs with its photo on reconnecting', async ({
   await expect
     .poll(() => listSessions(server))
     .toMatchObject([{ notes: 'No signal in the bowl', photoIds: [expect.any(String)] }]);
+  expect(await getMe(server)).toMatchObject({ totalSessions: 1, parksVisited: 1 });
 });
 
 test('the active session and its draft survive a restart', async ({ page, app }) => {

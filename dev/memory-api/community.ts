@@ -4,6 +4,7 @@ import type { OwnReview, ParkReview } from '@/lib/api/reviews';
 import type { Schemas } from '@/lib/api/types';
 import { createPage, type MemoryApi } from './core';
 import { createPark } from './parks';
+import { getTimeAgo } from './time';
 
 export const OTHER_RIDER: Schemas['RiderSummary'] = {
   id: '00000000-0000-4000-8000-0000000000b1',
@@ -11,10 +12,6 @@ export const OTHER_RIDER: Schemas['RiderSummary'] = {
   discipline: 'inline',
   isPro: false,
 };
-
-export function getTimeAgo(minutes: number): string {
-  return new Date(Date.now() - minutes * 60_000).toISOString();
-}
 
 export function createReview(overrides: Partial<ParkReview & OwnReview> = {}) {
   const createdAt = getTimeAgo(90);

@@ -1,8 +1,9 @@
 import type { ParkEdit } from '@/lib/api/contributions';
 import type { ActionRecord, FlaggedTarget, PendingPark } from '@/lib/api/moderation';
-import { getTimeAgo, OTHER_RIDER } from './community';
+import { OTHER_RIDER } from './community';
 import { createPage, type MemoryApi } from './core';
 import { createPark } from './parks';
+import { getTimeAgo } from './time';
 
 export function createFlaggedReview(overrides: Partial<FlaggedTarget> = {}): FlaggedTarget {
   return {

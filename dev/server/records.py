@@ -17,7 +17,7 @@ from rollcall.models.geo import City
 from rollcall.models.parks import Park
 from rollcall.models.sessions import RideSession
 
-# The park next to the preview's first position.
+# A Pro rider's period reaches this far into the past and into the future.
 PRO_PERIOD_RADIUS = timedelta(days=240)
 
 

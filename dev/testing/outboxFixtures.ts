@@ -5,6 +5,7 @@ import { outboxMigrations } from '@/lib/offline/outboxMigrations';
 import { createUser } from '../memory-api/account';
 import { createMemoryApi } from '../memory-api/core';
 import { createSession, mountSessions } from '../memory-api/sessions';
+import { getTimeAgo } from '../memory-api/time';
 import { VENICE_BEACH } from '../simulatedDevice';
 import { openTestDatabase } from './database';
 import { createFaultyAdapter, type Fault } from './faultyAdapter';
@@ -12,10 +13,6 @@ import { createMemoryPhotoStore } from './memoryPhotoStore';
 import { createMemoryTokenStore, createToken } from './tokens';
 
 export const { park: SESSION_PARK } = createSession();
-
-export function getTimeAgo(minuteCount: number): string {
-  return new Date(Date.now() - minuteCount * 60_000).toISOString();
-}
 
 export function queueCheckIn(outbox: Outbox, id: string, startedAt = getTimeAgo(60)) {
   return outbox.startSession({ id, park: SESSION_PARK, startedAt, position: VENICE_BEACH });

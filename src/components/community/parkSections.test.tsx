@@ -3,9 +3,9 @@ import {
   createEdit,
   createParkPhoto,
   createReview,
-  getTimeAgo,
 } from '@dev/memory-api/community';
 import { createPark } from '@dev/memory-api/parks';
+import { getTimeAgo } from '@dev/memory-api/time';
 import { chooseOptions, listWrites, renderWithPark } from '@dev/testing/community';
 import { pressButton } from '@dev/testing/pressButton';
 import { screen, waitFor } from '@testing-library/react-native';

@@ -1,6 +1,6 @@
+import { getTimeAgo } from '@dev/memory-api/time';
 import {
   createOutboxFixture,
-  getTimeAgo,
   queueCheckIn,
   queueEndedSession,
   queuePhoto,

@@ -1,8 +1,8 @@
 import { MemoryApiError } from '@dev/memory-api/core';
 import { createSession, DEFAULT_OUTCOME } from '@dev/memory-api/sessions';
+import { getTimeAgo } from '@dev/memory-api/time';
 import {
   createOutboxFixture,
-  getTimeAgo,
   queueCheckIn,
   queueEndedSession,
   queuePhoto,

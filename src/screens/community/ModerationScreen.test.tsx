@@ -1,7 +1,8 @@
-import { createEdit, createSubmission, getTimeAgo, OTHER_RIDER } from '@dev/memory-api/community';
+import { createEdit, createSubmission, OTHER_RIDER } from '@dev/memory-api/community';
 import { MemoryApiError } from '@dev/memory-api/core';
 import { createFlaggedReview, mountModeration } from '@dev/memory-api/moderation';
 import { createPark, mountParks } from '@dev/memory-api/parks';
+import { getTimeAgo } from '@dev/memory-api/time';
 import { listWrites, renderWithPark } from '@dev/testing/community';
 import { pressButton } from '@dev/testing/pressButton';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';

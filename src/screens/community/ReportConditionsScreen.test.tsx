@@ -1,5 +1,5 @@
-import { getTimeAgo } from '@dev/memory-api/community';
 import { MemoryApiError } from '@dev/memory-api/core';
+import { getTimeAgo } from '@dev/memory-api/time';
 import { chooseOptions, listWrites, renderWithPark } from '@dev/testing/community';
 import { pressButton } from '@dev/testing/pressButton';
 import { screen, waitFor } from '@testing-library/react-native';

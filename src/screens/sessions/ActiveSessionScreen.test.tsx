@@ -1,5 +1,6 @@
 import { MemoryApiError } from '@dev/memory-api/core';
-import { getTimeAgo, queueCheckIn } from '@dev/testing/outboxFixtures';
+import { getTimeAgo } from '@dev/memory-api/time';
+import { queueCheckIn } from '@dev/testing/outboxFixtures';
 import { createTestCamera } from '@dev/testing/photoDevices';
 import { pressButton } from '@dev/testing/pressButton';
 import {

@@ -1,0 +1,44 @@
+import { queueEndedSession } from '@dev/testing/outboxFixtures';
+import { pressButton } from '@dev/testing/pressButton';
+import { renderSessionScreen } from '@dev/testing/renderSessionScreen';
+import { act, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { RetryBanner } from '@/components/shell/RetryBanner';
+
+/** Shorter than the outbox's first retry delay, so that its backoff cannot pass a test. */
+const TIMEOUT = { timeout: 1000 };
+
+/** A session failed to sync, and the device goes on reporting no network once the server answers. */
+async function renderQueuedSession() {
+  jest.mocked(AppState.addEventListener).mockClear();
+  const rendered = await renderSessionScreen(RetryBanner, {
+    device: { isOffline: true },
+    isReachable: false,
+    prepareOutbox: (outbox) => queueEndedSession(outbox, 'session'),
+  });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  rendered.api.isReachable = true;
+  return rendered;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('Retry drains the outbox while the device reports no network', async () => {
+  const { records } = await renderQueuedSession();
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(records.sessions).toHaveLength(1), TIMEOUT);
+});
+
+test('a return to the foreground drains the outbox while the device reports no network', async () => {
+  const { records } = await renderQueuedSession();
+
+  await act(async () => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+      listener('active');
+  });
+
+  await waitFor(() => expect(records.sessions).toHaveLength(1), TIMEOUT);
+});
