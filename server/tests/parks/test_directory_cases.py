@@ -64,8 +64,8 @@ def test_pins(get_items, case):
 
 
 @parametrize_cases("countries")
-def test_country_facets(get_items, case):
-    facets = get_items("/parks/facets/countries", case)
+def test_country_facets(client, case):
+    facets = client.get("/parks/facets/countries").json["items"]
 
     assert [[facet["country"], facet["parkCount"]] for facet in facets] == case["expected"]
 

@@ -5,7 +5,6 @@ import pytest
 from rollcall.core.database import db
 from rollcall.models.conditions import ConditionReport
 from rollcall.models.parks import ParkStatus
-from rollcall.search.terms import BROAD_PREFIX_WORD_COUNT
 from tests.factories import CityFactory, ParkFactory, RideSessionFactory, UserFactory, make_friends
 
 
@@ -52,8 +51,8 @@ def test_only_approved_parks_are_listed(client, status):
     assert list_names(client) == []
 
 
-def test_search_for_a_common_prefix_is_nearest_first(client):
-    for index in range(BROAD_PREFIX_WORD_COUNT):
+def test_search_for_a_short_prefix_is_nearest_first(client):
+    for index in range(3):
         ParkFactory(name=f"Sa{index}", lat=index / 10)
     ParkFactory(name="Other", lat=0)
 

@@ -11,7 +11,7 @@ export function useCountryFacets() {
   const directory = useParkDirectory();
   return useQuery({
     queryKey: parkQueryKeys.read('countries', {}, directory),
-    queryFn: ({ signal }) => directory.listCountryFacets({}, signal),
+    queryFn: ({ signal }) => directory.listCountryFacets(signal),
     meta,
   });
 }

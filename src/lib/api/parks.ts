@@ -14,11 +14,8 @@ export const parksApi = {
     api.get('/parks/count', { query, signal, timeoutMs }),
   listPins: (query: QueryOf<'/parks/pins', 'get'>, signal?: AbortSignal, timeoutMs?: number) =>
     api.get('/parks/pins', { query, signal, timeoutMs }),
-  listCountryFacets: (
-    query: QueryOf<'/parks/facets/countries', 'get'>,
-    signal?: AbortSignal,
-    timeoutMs?: number,
-  ) => api.get('/parks/facets/countries', { query, signal, timeoutMs }),
+  listCountryFacets: (signal?: AbortSignal, timeoutMs?: number) =>
+    api.get('/parks/facets/countries', { signal, timeoutMs }),
   listStateFacets: (
     query: QueryOf<'/parks/facets/states', 'get'>,
     signal?: AbortSignal,

@@ -58,8 +58,8 @@ describe('the cases that the server also runs', () => {
     expect(items.map((pin) => pin.name ?? `${pin.parkCount} parks`).sort()).toEqual(expected);
   });
 
-  test.each(cases.countries)('countries: $title', async ({ query, expected }) => {
-    const { items } = await store.listCountryFacets(query);
+  test.each(cases.countries)('countries: $title', async ({ expected }) => {
+    const { items } = await store.listCountryFacets();
 
     expect(items.map((facet) => [facet.country, facet.parkCount])).toEqual(expected);
   });

@@ -17,8 +17,7 @@ export function createParkStore(source: ParkSource) {
     listParks: (query: QueryOf<'/parks', 'get'>) => listParks(source, query),
     countParks: (filters: ParkFilters) => countParks(source, filters),
     listPins: (query: QueryOf<'/parks/pins', 'get'>) => listPins(source, query),
-    listCountryFacets: (query: QueryOf<'/parks/facets/countries', 'get'>) =>
-      listCountryFacets(source, query),
+    listCountryFacets: () => listCountryFacets(source),
     listStateFacets: (query: QueryOf<'/parks/facets/states', 'get'>) =>
       listStateFacets(source, query),
     listCityFacets: (query: QueryOf<'/parks/facets/cities', 'get'>) =>

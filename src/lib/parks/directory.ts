@@ -22,20 +22,28 @@ async function settleWrite(write: Promise<void>): Promise<void> {
   await Promise.allSettled([write]);
 }
 
+async function readWithFallback<Data extends object>(
+  readServer: (timeoutMs?: number) => Promise<Data>,
+  readStore: () => Promise<NoInfer<Data> | null>,
+): Promise<Result<Data>> {
+  try {
+    return await readServer(deviceStore.get(isOfflineAtom) ? OFFLINE_TIMEOUT_MS : undefined);
+  } catch (error) {
+    const storedData = isNetworkError(error) ? await readStore() : null;
+    if (!storedData) throw error;
+    return { ...storedData, isStored: true };
+  }
+}
+
 function withFallback<Query, Data extends object>(
   readServer: ServerRead<Query, Data>,
   readStore: (query: Query) => Promise<NoInfer<Data> | null>,
 ) {
-  return async (query: Query, signal?: AbortSignal): Promise<Result<Data>> => {
-    const timeoutMs = deviceStore.get(isOfflineAtom) ? OFFLINE_TIMEOUT_MS : undefined;
-    try {
-      return await readServer(query, signal, timeoutMs);
-    } catch (error) {
-      const storedData = isNetworkError(error) ? await readStore(query) : null;
-      if (!storedData) throw error;
-      return { ...storedData, isStored: true };
-    }
-  };
+  return (query: Query, signal?: AbortSignal): Promise<Result<Data>> =>
+    readWithFallback(
+      (timeoutMs) => readServer(query, signal, timeoutMs),
+      () => readStore(query),
+    );
 }
 
 /** As `withFallback`, but a later page comes only from the source that issued its cursor. */
@@ -81,7 +89,11 @@ export function createParkDirectory(store: ParkStore) {
     listParks: withPagedFallback(fetchParks, store.listParks),
     countParks: withFallback(parksApi.countParks, store.countParks),
     listPins: withFallback(parksApi.listPins, store.listPins),
-    listCountryFacets: withFallback(parksApi.listCountryFacets, store.listCountryFacets),
+    listCountryFacets: (signal?: AbortSignal) =>
+      readWithFallback(
+        (timeoutMs) => parksApi.listCountryFacets(signal, timeoutMs),
+        store.listCountryFacets,
+      ),
     listStateFacets: withFallback(parksApi.listStateFacets, store.listStateFacets),
     listCityFacets: withPagedFallback(parksApi.listCityFacets, store.listCityFacets),
     async listSavedParks(cursor: string | undefined, signal?: AbortSignal) {

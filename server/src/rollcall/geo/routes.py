@@ -1,5 +1,5 @@
 from rollcall.core.routing import Access, Router
-from rollcall.geo import service
+from rollcall.geo import cities, service
 from rollcall.geo.schemas import (
     CitiesQuery,
     CityPage,
@@ -27,4 +27,4 @@ def list_states(query: StatesQuery) -> StateList:
 @router.get("/geo/cities", access=Access.SIGNED_IN)
 def list_cities(query: CitiesQuery) -> CityPage:
     """Cities with or without parks, most populous first."""
-    return service.list_cities(query)
+    return cities.list_cities(query)

@@ -1,30 +1,20 @@
-from sqlalchemy import bindparam, func, select, tuple_
+from sqlalchemy import bindparam, select
 
 from rollcall.core.database import db, fetch_rows
 from rollcall.core.errors import ApiError, InvalidFieldError
-from rollcall.core.pagination import CursorCodec
-from rollcall.geo.columns import CITY_COLUMNS
 from rollcall.geo.reverse import Address, reverse_geocode
 from rollcall.geo.schemas import (
-    CitiesQuery,
     CityName,
-    CityPage,
     ReverseGeocodeResult,
     StateList,
     StateName,
 )
 from rollcall.models.geo import City, State
-from rollcall.search.terms import SEARCH_QUERY, resolve_search
-
-CITY_CURSOR = CursorCodec(tuple[int, int])
 
 SELECT_STATES = (
     select(State.id, State.name)
     .where(State.country == bindparam("country"))
-    .order_by(func.fold_text(State.name))
-)
-SELECT_CITIES = select(*CITY_COLUMNS, City.population).order_by(
-    City.population.desc(), City.id.desc()
+    .order_by(State.sort_name)
 )
 
 
@@ -47,25 +37,6 @@ def describe_point(lat: float, lng: float) -> ReverseGeocodeResult:
 
 def list_states(country: str) -> StateList:
     return StateList.model_validate({"items": fetch_rows(SELECT_STATES, {"country": country})})
-
-
-def list_cities(query: CitiesQuery) -> CityPage:
-    statement = SELECT_CITIES.limit(query.limit + 1)
-    if query.country:
-        statement = statement.where(City.country == query.country)
-    if query.state_id:
-        statement = statement.where(City.state_id == query.state_id)
-    if query.cursor:
-        statement = statement.where(
-            tuple_(City.population, City.id) < CITY_CURSOR.decode(query.cursor)
-        )
-    if search := resolve_search(query.query, corrects_typos=False):
-        statement = statement.where(City.search_vector.bool_op("@@")(SEARCH_QUERY))
-    rows = fetch_rows(statement, {"search": search.query} if search else None)
-    items, cursor = CITY_CURSOR.split_page(
-        rows, query.limit, lambda row: (row["population"], row["id"])
-    )
-    return CityPage.model_validate({"items": items, "next_cursor": cursor})
 
 
 def validate_place(country: str, state_id: str | None, city_id: int | None) -> str | None:

@@ -1,4 +1,4 @@
-from sqlalchemy import Computed, ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index, Text
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -11,6 +11,9 @@ class State(Base):
     id: Mapped[str] = mapped_column(primary_key=True)
     country: Mapped[str] = mapped_column(index=True)
     name: Mapped[str]
+    sort_name: Mapped[str] = mapped_column(
+        Text(collation="C"), Computed("fold_text(name)", persisted=True), deferred=True
+    )
 
 
 class City(Base):
@@ -18,7 +21,13 @@ class City(Base):
     __table_args__ = (
         Index(None, "country", "population", "id"),
         Index(None, "state_id", "population", "id"),
-        Index(None, "search_vector", postgresql_using="gin"),
+        Index(
+            "ix_cities_search",
+            "search_vector",
+            "country",
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+        ),
     )
 
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)

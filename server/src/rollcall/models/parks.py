@@ -10,6 +10,7 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     Text,
+    TextClause,
     text,
 )
 from sqlalchemy.dialects.postgresql import TSVECTOR
@@ -19,6 +20,8 @@ from sqlalchemy.types import UserDefinedType
 
 from rollcall.core.sql import build_constant
 from rollcall.models.base import Base, CreatedAt, UserId, UuidPrimaryKey
+
+ATTRIBUTE_NAMES = ("surface", "features", "admission", "kid_friendly", "indoor", "lit")
 
 
 class ParkStatus(StrEnum):
@@ -63,7 +66,9 @@ class Cube(UserDefinedType[str]):
 ischema_names["cube"] = Cube
 
 
-def _build_listed_index(name: str, *columns: str, where: str = "true", **options: Any) -> Index:
+def _build_listed_index(
+    name: str, *columns: str | TextClause, where: str = "true", **options: Any
+) -> Index:
     """An index over the approved parks that also satisfy `where`."""
     condition = text(f"status = 'approved' AND {where}")
     return Index(f"ix_parks_{name}", *columns, postgresql_where=condition, **options)
@@ -94,7 +99,15 @@ class Park(Base):
         _build_listed_index("name", "sort_name", "id"),
         _build_listed_index("country_name", "country", "sort_name", "id"),
         _build_listed_index("city", "city_id"),
-        _build_listed_index("box", "lat", "lng", postgresql_include=["id"]),
+        _build_listed_index(
+            "nearest_prefix",
+            "position",
+            text("build_prefix_vector(search_vector)"),
+            postgresql_using="gist",
+        ),
+        _build_listed_index(
+            "box", "lat", "lng", postgresql_include=["id", "country", "state_id", *ATTRIBUTE_NAMES]
+        ),
         _build_listed_index(
             "features", "features", where="features <> '{}'", postgresql_using="gin"
         ),
@@ -151,12 +164,11 @@ class Park(Base):
     )
     # The trigger `prepare_park` sets these two. The vector holds the park's and its city's words.
     search_vector: Mapped[str] = mapped_column(TSVECTOR, FetchedValue(), deferred=True)
-    revision: Mapped[int] = mapped_column(BigInteger, FetchedValue(), index=True, deferred=True)
+    revision: Mapped[int] = mapped_column(BigInteger, FetchedValue(), deferred=True)
 
 
-# Written as constants, so that prepared statements can use the partial indexes.
+# Written as a constant, so that prepared statements can use the partial indexes.
 IS_LISTED = Park.status == build_constant(ParkStatus.APPROVED)
-HAS_FEATURES = Park.features != build_constant("{}")
 
 
 class ParkWord(Base):

@@ -1,17 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, select
 
 from rollcall.core.database import fetch_row, fetch_rows
 from rollcall.core.errors import NotFoundError
+from rollcall.core.sql import build_array
 from rollcall.core.viewer import VIEWER_ID
 from rollcall.models.packs import OfflinePack
 from rollcall.models.parks import SavedPark
-from rollcall.models.sessions import RideSession
 from rollcall.packs.parts import read_part
 from rollcall.packs.schemas import PackList, PackManifest, ParkMarks
-from rollcall.parks.filters import SELECT_VISITED_PARK_IDS
-from rollcall.visibility import IS_FRIENDS_SESSION
+from rollcall.parks.visits import SELECT_FRIENDS_PARK_IDS, SELECT_VISITED_PARK_IDS
 
 SELECT_SUMMARIES = select(
     OfflinePack.country, OfflinePack.version, OfflinePack.park_count, OfflinePack.bytes
@@ -20,14 +19,11 @@ SELECT_MANIFEST = select(OfflinePack.__table__).where(OfflinePack.country == bin
 
 PARK_IDS_BY_MARK = {
     "visited_park_ids": SELECT_VISITED_PARK_IDS,
-    "friends_visited_park_ids": select(RideSession.park_id).where(IS_FRIENDS_SESSION),
+    "friends_visited_park_ids": SELECT_FRIENDS_PARK_IDS,
     "saved_park_ids": select(SavedPark.park_id).where(SavedPark.user_id == VIEWER_ID),
 }
 SELECT_MARKS = select(
-    *(
-        func.array(park_ids.distinct().scalar_subquery()).label(name)
-        for name, park_ids in PARK_IDS_BY_MARK.items()
-    )
+    *(build_array(park_ids.distinct()).label(name) for name, park_ids in PARK_IDS_BY_MARK.items())
 )
 
 

@@ -1,31 +1,48 @@
 """The park list: nearest first, or by name."""
 
 from functools import lru_cache
+from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
 from pydantic import FiniteFloat
-from sqlalchemy import ColumnElement, Double, Select, Text, Uuid, bindparam, func, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    Integer,
+    Select,
+    Text,
+    Uuid,
+    bindparam,
+    func,
+    select,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from rollcall.core.database import fetch_rows
 from rollcall.core.pagination import CursorCodec
 from rollcall.core.sql import STATEMENT_CACHE_SIZE, build_constant
 from rollcall.models.parks import Park
-from rollcall.parks.filters import FilterShape, build_condition, resolve_criteria
+from rollcall.parks.filters import FilterShape, build_condition, read_filters
 from rollcall.parks.schemas import ParkPage, ParksQuery
 from rollcall.parks.sphere import compute_unit_vector
 from rollcall.parks.summaries import SUMMARY_COLUMNS
+from rollcall.search.terms import MAX_PREFIX_LENGTH, PREFIX_QUERY
 
 DISTANCE_CURSOR: CursorCodec[Any] = CursorCodec(tuple[FiniteFloat, UUID])
 NAME_CURSOR: CursorCodec[Any] = CursorCodec(tuple[str, UUID])
 
 ORIGIN = func.cube(bindparam("origin", type_=ARRAY(Double)))
+HAS_PREFIX = func.build_prefix_vector(Park.search_vector).bool_op("@@")(PREFIX_QUERY)
+# Without a known limit PostgreSQL walks an ordered index, however few matches it estimates.
+ROW_COUNT = bindparam("row_count", type_=Integer())
+
+get_sort_key = itemgetter("sort_key", "id")
 
 
 def list_parks(query: ParksQuery, viewer_id: UUID) -> ParkPage:
-    criteria = resolve_criteria(query, viewer_id)
-    parameters = criteria.parameters | {"viewer_id": viewer_id}
+    shape, parameters = read_filters(query, viewer_id)
     if query.lat is not None and query.lng is not None:
         parameters["origin"] = compute_unit_vector(query.lat, query.lng)
     is_by_distance = "origin" in parameters
@@ -33,16 +50,13 @@ def list_parks(query: ParksQuery, viewer_id: UUID) -> ParkPage:
     if query.cursor:
         parameters["after_key"], parameters["after_id"] = codec.decode(query.cursor)
 
-    statement = _build_statement(criteria.shape, is_by_distance, bool(query.cursor), query.limit)
-    rows = fetch_rows(statement, parameters)
-    items, cursor = codec.split_page(rows, query.limit, lambda row: (row["sort_key"], row["id"]))
+    has_short_search = shape.has_search and len(parameters["search"]) <= MAX_PREFIX_LENGTH
+    statement = _build_statement(shape, is_by_distance, has_short_search, bool(query.cursor))
+    rows = sorted(
+        fetch_rows(statement, parameters | {"row_count": query.limit + 1}), key=get_sort_key
+    )
+    items, cursor = codec.split_page(rows, query.limit, get_sort_key)
     return ParkPage.model_validate({"items": items, "next_cursor": cursor})
-
-
-def _is_selective(shape: FilterShape) -> bool:
-    """True when sorting all matches beats walking an ordered index until the page is full."""
-    has_narrow_search = shape.has_search and not shape.is_search_broad
-    return has_narrow_search or shape.friends_visited or "city_id" in shape.place_columns
 
 
 def _build_sort_key(is_by_distance: bool, *, uses_index: bool) -> ColumnElement[Any]:
@@ -58,26 +72,28 @@ def _build_sort_key(is_by_distance: bool, *, uses_index: bool) -> ColumnElement[
 
 @lru_cache(STATEMENT_CACHE_SIZE)
 def _build_statement(
-    shape: FilterShape, is_by_distance: bool, has_cursor: bool, limit: int
+    shape: FilterShape, is_by_distance: bool, has_short_search: bool, has_cursor: bool
 ) -> Select[*tuple[Any, ...]]:
-    is_selective = _is_selective(shape)
-    sort_key = _build_sort_key(is_by_distance, uses_index=not is_selective)
-    row_count = build_constant(limit + 1)
-    # Ordering by (distance, id) would disable the GiST index, so ties are ordered outside.
-    candidates = (
-        select(Park.id, sort_key.label("sort_key"))
-        .where(build_condition(shape, uses_search_index=is_selective))
-        .order_by("sort_key")
-        .fetch(row_count, with_ties=True)
+    uses_prefix_index = has_short_search and is_by_distance
+    # Sorting few matches beats walking an ordered index until the page is full.
+    has_few_matches = (
+        (shape.has_search and not uses_prefix_index)
+        or shape.friends_visited
+        or "city_id" in shape.place_columns
     )
+    sort_key = _build_sort_key(is_by_distance, uses_index=not has_few_matches)
+    # Ordering by (distance, id) would disable the GiST index, so `list_parks` orders the ties.
+    uses_gist_index = is_by_distance and not has_few_matches
+    statement = (
+        select(*SUMMARY_COLUMNS, sort_key.label("sort_key"))
+        .where(build_condition(shape))
+        .order_by("sort_key", *([] if uses_gist_index else [Park.id]))
+        .fetch(ROW_COUNT, with_ties=uses_gist_index)
+    )
+    if uses_prefix_index:
+        statement = statement.where(HAS_PREFIX)
     if has_cursor:
         after_key = bindparam("after_key", type_=Double() if is_by_distance else Text())
         after_id = bindparam("after_id", type_=Uuid())
-        candidates = candidates.where(tuple_(sort_key, Park.id) > tuple_(after_key, after_id))
-    page = candidates.subquery()
-    return (
-        select(*SUMMARY_COLUMNS, page.c.sort_key)
-        .join_from(page, Park, Park.id == page.c.id)
-        .order_by(page.c.sort_key, page.c.id)
-        .limit(row_count)
-    )
+        statement = statement.where(tuple_(sort_key, Park.id) > tuple_(after_key, after_id))
+    return statement

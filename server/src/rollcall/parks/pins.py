@@ -1,111 +1,131 @@
 """Map pins: the parks in a box, grouped on a grid so that the response has a bounded size."""
 
-import math
 from functools import lru_cache
-from typing import Any, NamedTuple
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Double, Select, bindparam, case, func, select
+from sqlalchemy import ColumnElement, Select, Subquery, case, func, select, union_all
 
-from rollcall.core.database import db, fetch_rows
-from rollcall.core.sql import STATEMENT_CACHE_SIZE
+from rollcall.core.database import fetch_rows
+from rollcall.core.sql import STATEMENT_CACHE_SIZE, build_constant
+from rollcall.geo.places import build_place_conditions
+from rollcall.models.park_totals import MIN_CELL_LEVEL, CellTotal
 from rollcall.models.parks import Park
-from rollcall.parks.cache import DIRECTORY_REVISION, compute_once
 from rollcall.parks.filters import (
-    SELECT_VISITED_PARK_IDS,
-    Criteria,
     FilterShape,
     build_condition,
-    resolve_criteria,
+    build_is_excluded_visit,
+    read_filters,
 )
-from rollcall.parks.schemas import ParkPin, ParkPinList, PinsQuery
-
-MAX_CELLS_PER_AXIS = 16
-MIN_CELL_DEGREES = 2**-14
-COORDINATE_DECIMALS = 5
-
-SELECT_REVISION_AND_VISITS = select(
-    DIRECTORY_REVISION.scalar_subquery(),
-    func.array(SELECT_VISITED_PARK_IDS.distinct().scalar_subquery()),
+from rollcall.parks.grid import (
+    SQUARE_DEGREES,
+    build_cell_key,
+    build_grid,
+    build_has_position,
+    build_has_square,
 )
+from rollcall.parks.schemas import ParkPinList, PinsQuery
+from rollcall.parks.visits import build_is_visited
 
-
-class Grid(NamedTuple):
-    """A box that was widened to whole cells, so that pins stay put while the map pans."""
-
-    west: float
-    south: float
-    east: float
-    north: float
-    cell_width: float
-    cell_height: float
+ONE = build_constant(1)
+# Positions are given in whole steps of about a metre.
+STEPS_PER_DEGREE = build_constant(100_000)
+# Larger than the rounding error of a total's sums.
+TOLERANCE_DEGREES = build_constant("1e-7")
 
 
 def list_pins(query: PinsQuery, viewer_id: UUID) -> ParkPinList:
-    criteria = resolve_criteria(query, viewer_id)
-    result = db.connection().execute(SELECT_REVISION_AND_VISITS, {"viewer_id": viewer_id})
-    revision, visited_park_ids = result.one()
-    pins = compute_once(_compute_pins, criteria, _build_grid(query), revision=revision)
-    visited = set(visited_park_ids)
-    return ParkPinList.model_construct(
-        items=[
-            pin.model_copy(update={"visited": True}) if pin.park_id in visited else pin
-            for pin in pins
-        ]
+    shape, parameters = read_filters(query, viewer_id)
+    grid = build_grid(query)
+    uses_totals = grid.level >= MIN_CELL_LEVEL and _has_totals(shape)
+    statement = _build_statement(shape, uses_totals, grid.crosses_antimeridian)
+    return ParkPinList.model_validate(
+        {"items": fetch_rows(statement, parameters | grid.parameters)}
     )
 
 
-def _compute_cell_degrees(span: float) -> float:
-    """The smallest power of two that divides `span` into at most MAX_CELLS_PER_AXIS cells."""
-    return 2.0 ** math.ceil(math.log2(max(span / MAX_CELLS_PER_AXIS, MIN_CELL_DEGREES)))
-
-
-def _build_grid(box: PinsQuery) -> Grid:
-    crosses_antimeridian = box.west > box.east
-    width = _compute_cell_degrees(box.east - box.west + (360 if crosses_antimeridian else 0))
-    height = _compute_cell_degrees(box.north - box.south)
-    west, east = math.floor(box.west / width) * width, math.ceil(box.east / width) * width
-    if crosses_antimeridian and west <= east:
-        west, east = -180, 180
-    south, north = math.floor(box.south / height) * height, math.ceil(box.north / height) * height
-    return Grid(west, south, east, north, width, height)
-
-
-def _compute_pins(criteria: Criteria, grid: Grid) -> list[ParkPin]:
-    statement = _build_statement(criteria.shape, crosses_antimeridian=grid.west > grid.east)
-    return [
-        ParkPin(
-            lat=round(row["lat"], COORDINATE_DECIMALS),
-            lng=round(row["lng"], COORDINATE_DECIMALS),
-            park_count=row["park_count"],
-            park_id=row["park_id"],
-            name=row["name"],
-        )
-        for row in fetch_rows(statement, criteria.parameters | grid._asdict())
-    ]
+def _has_totals(shape: FilterShape) -> bool:
+    return shape.place_columns in ((), ("country",)) and not (
+        any(shape.attributes) or shape.unknown_only or shape.has_search or shape.friends_visited
+    )
 
 
 @lru_cache(STATEMENT_CACHE_SIZE)
-def _build_statement(shape: FilterShape, *, crosses_antimeridian: bool) -> Select[*tuple[Any, ...]]:
-    west, south, east, north, width, height = (
-        bindparam(name, type_=Double[float]()) for name in Grid._fields
+def _build_statement(
+    shape: FilterShape, uses_totals: bool, crosses_antimeridian: bool
+) -> Select[*tuple[Any, ...]]:
+    group = _group_totals if uses_totals else _group_parks
+    cells = group(shape, crosses_antimeridian).subquery()
+    return select(
+        _round_degrees(cells.c.lat).label("lat"),
+        _round_degrees(cells.c.lng).label("lng"),
+        cells.c.park_count,
+        cells.c.park_id,
+        select(Park.name).where(Park.id == cells.c.park_id).label("name"),
+        build_is_visited(cells.c.park_id).label("visited"),
     )
-    is_in_longitudes = (
-        (Park.lng >= west) | (Park.lng <= east)
-        if crosses_antimeridian
-        else Park.lng.between(west, east)
-    )
-    cell = (func.floor(Park.lat.op("/")(height)), func.floor(Park.lng.op("/")(width)))
-    cells = (
+
+
+def _round_degrees(degrees: ColumnElement[float]) -> ColumnElement[float]:
+    return func.round(degrees * STEPS_PER_DEGREE).op("/")(STEPS_PER_DEGREE)
+
+
+def _group_parks(shape: FilterShape, crosses_antimeridian: bool) -> Select[*tuple[Any, ...]]:
+    cell_key = build_cell_key(Park.lat, Park.lng)
+    return (
         select(
             func.avg(Park.lat).label("lat"),
             func.avg(Park.lng).label("lng"),
             func.count().label("park_count"),
-            case((func.count() == 1, func.array_agg(Park.id)[1])).label("park_id"),
+            case((func.count() == ONE, func.array_agg(Park.id)[ONE])).label("park_id"),
         )
-        .where(build_condition(shape), Park.lat.between(south, north), is_in_longitudes)
-        .group_by(*cell)
-        .order_by(*cell)
+        .where(build_condition(shape), build_has_position(crosses_antimeridian))
+        .group_by(*cell_key)
+        .order_by(*cell_key)
+    )
+
+
+def _group_totals(shape: FilterShape, crosses_antimeridian: bool) -> Select[*tuple[Any, ...]]:
+    """A total has no park id, so a cell's only park is found by its position."""
+    totals = _select_totals(shape, crosses_antimeridian)
+    cell_key = build_cell_key(totals.c.lat, totals.c.lng)
+    park_count = func.sum(totals.c.park_count)
+    cells = (
+        select(
+            func.sum(totals.c.lat_sum).op("/")(park_count).label("lat"),
+            func.sum(totals.c.lng_sum).op("/")(park_count).label("lng"),
+            park_count.label("park_count"),
+        )
+        .group_by(*cell_key)
+        .having(park_count >= ONE)
+        .order_by(*cell_key)
         .subquery()
     )
-    return select(cells, select(Park.name).where(Park.id == cells.c.park_id).label("name"))
+    park_id = select(Park.id).where(
+        build_condition(shape),
+        Park.lat.between(cells.c.lat - TOLERANCE_DEGREES, cells.c.lat + TOLERANCE_DEGREES),
+        Park.lng.between(cells.c.lng - TOLERANCE_DEGREES, cells.c.lng + TOLERANCE_DEGREES),
+    )
+    only_park_id = case((cells.c.park_count == ONE, park_id.limit(ONE).scalar_subquery()))
+    # OFFSET keeps PostgreSQL from repeating the lookup for each column that uses it.
+    return select(cells, only_park_id.label("park_id")).offset(build_constant(0))
+
+
+def _select_totals(shape: FilterShape, crosses_antimeridian: bool) -> Subquery:
+    """The squares in the grid by their south-west corner, and the parks to subtract from them."""
+    totals = select(
+        (CellTotal.y * SQUARE_DEGREES).label("lat"),
+        (CellTotal.x * SQUARE_DEGREES).label("lng"),
+        CellTotal.park_count,
+        CellTotal.lat_sum,
+        CellTotal.lng_sum,
+    ).where(
+        build_has_square(crosses_antimeridian),
+        *build_place_conditions(CellTotal, shape.place_columns),
+    )
+    if not shape.not_visited:
+        return totals.subquery()
+    visits = select(Park.lat, Park.lng, -ONE, -Park.lat, -Park.lng).where(
+        build_is_excluded_visit(shape), build_has_position(crosses_antimeridian)
+    )
+    return union_all(totals, visits).subquery()

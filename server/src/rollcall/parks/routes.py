@@ -2,11 +2,10 @@ from rollcall.core.pagination import PageQuery
 from rollcall.core.routing import Router
 from rollcall.core.schemas import IdPath
 from rollcall.core.viewer import get_viewer
-from rollcall.parks import facets, listing, pins, saved, service
+from rollcall.geo.schemas import CitiesQuery, StatesQuery
+from rollcall.parks import counts, facets, listing, pins, saved, service
 from rollcall.parks.schemas import (
-    AttributeFilters,
     CityFacetPage,
-    CityFacetsQuery,
     CountryFacetList,
     ParkCount,
     ParkDetail,
@@ -16,7 +15,6 @@ from rollcall.parks.schemas import (
     ParksQuery,
     PinsQuery,
     StateFacetList,
-    StateFacetsQuery,
 )
 
 router = Router("parks")
@@ -31,31 +29,31 @@ def list_parks(query: ParksQuery) -> ParkPage:
 @router.get("/parks/count")
 def count_parks(query: ParkFilters) -> ParkCount:
     """How many parks match the filters, and how many more could but have an unknown value."""
-    return facets.count_parks(query, get_viewer().id)
+    return counts.count_parks(query, get_viewer().id)
 
 
 @router.get("/parks/pins")
 def list_pins(query: PinsQuery) -> ParkPinList:
-    """The parks in and just around a box, grouped into at most 18 by 18 grid cells."""
+    """The parks in and just around a box, grouped into at most 17 by 17 grid cells."""
     return pins.list_pins(query, get_viewer().id)
 
 
 @router.get("/parks/facets/countries")
-def list_country_facets(query: AttributeFilters) -> CountryFacetList:
-    """The countries that have matching parks."""
-    return facets.list_country_facets(query, get_viewer().id)
+def list_country_facets() -> CountryFacetList:
+    """The countries that have parks."""
+    return facets.list_country_facets()
 
 
 @router.get("/parks/facets/states")
-def list_state_facets(query: StateFacetsQuery) -> StateFacetList:
-    """The states of a country that have matching parks, by name."""
-    return facets.list_state_facets(query, get_viewer().id)
+def list_state_facets(query: StatesQuery) -> StateFacetList:
+    """The states of a country that have parks, by name."""
+    return facets.list_state_facets(query.country)
 
 
 @router.get("/parks/facets/cities")
-def list_city_facets(query: CityFacetsQuery) -> CityFacetPage:
-    """The cities that have matching parks, most parks first."""
-    return facets.list_city_facets(query, get_viewer().id)
+def list_city_facets(query: CitiesQuery) -> CityFacetPage:
+    """The cities that have parks, most parks first and then by name."""
+    return facets.list_city_facets(query)
 
 
 @router.get("/parks/<id>")

@@ -19,7 +19,7 @@ from rollcall.models.conditions import Crowd, SurfaceCondition
 from rollcall.models.parks import Admission, Feature, ParkStatus, Surface
 
 
-class AttributeFilters(RequestModel):
+class ParkFilters(RequestModel):
     """A park must have one of the `surface` values and all of the `features`."""
 
     surface: list[Surface] = Field(default=[], max_length=len(Surface))
@@ -34,9 +34,6 @@ class AttributeFilters(RequestModel):
         default=False,
         description="Select the parks that could match but have an unknown filtered value.",
     )
-
-
-class ParkFilters(AttributeFilters):
     query: SearchText | None = None
     country: CountryCode | None = None
     state_id: StateId | None = None
@@ -69,16 +66,6 @@ class PinsQuery(ParkFilters):
         if self.south > self.north:
             raise ValueError("south must not be greater than north")
         return self
-
-
-class StateFacetsQuery(AttributeFilters):
-    country: CountryCode
-
-
-class CityFacetsQuery(AttributeFilters, PageQuery):
-    country: CountryCode | None = None
-    state_id: StateId | None = None
-    query: SearchText | None = Field(default=None, description="Matches city names.")
 
 
 class LatestCondition(ResponseModel):
@@ -139,7 +126,7 @@ class ParkPin(ResponseModel):
     park_count: int
     park_id: UUID | None
     name: str | None
-    visited: bool = False
+    visited: bool
 
 
 class ParkPinList(ResponseModel):

@@ -6,7 +6,7 @@ from rollcall.core.sql import build_constant, build_json_object
 from rollcall.geo.columns import build_city_column, build_state_column
 from rollcall.models.conditions import IS_CONDITION_CURRENT, ConditionReport
 from rollcall.models.parks import Park
-from rollcall.parks.filters import IS_VISITED
+from rollcall.parks.visits import build_is_visited
 
 FACT_COLUMNS = (
     Park.id,
@@ -42,4 +42,4 @@ LATEST_CONDITION = (
     .limit(build_constant(1))
     .label("latest_condition")
 )
-SUMMARY_COLUMNS = (*FACT_COLUMNS, IS_VISITED.label("visited"), LATEST_CONDITION)
+SUMMARY_COLUMNS = (*FACT_COLUMNS, build_is_visited(Park.id).label("visited"), LATEST_CONDITION)

@@ -34,11 +34,8 @@ export async function countParks(
   return row ?? { count: 0, unknownCount: 0 };
 }
 
-export async function listCountryFacets(
-  source: ParkSource,
-  query: QueryOf<'/parks/facets/countries', 'get'>,
-): Promise<Schemas['CountryFacetList']> {
-  const groups = await listGroups(source, query, 'country', 'country');
+export async function listCountryFacets(source: ParkSource): Promise<Schemas['CountryFacetList']> {
+  const groups = await listGroups(source, {}, 'country', 'country');
   return { items: groups.map(({ park, counts }) => ({ country: park.country, ...counts })) };
 }
 
@@ -59,7 +56,7 @@ export function listCityFacets(
   query: QueryOf<'/parks/facets/cities', 'get'>,
 ): Promise<Schemas['CityFacetPage']> {
   return readPage(query, async (limit, offset) => {
-    const order = `parkCount DESC, city_id DESC LIMIT ${limit} OFFSET ${offset}`;
+    const order = `parkCount DESC, min(city_search_text), city_id LIMIT ${limit} OFFSET ${offset}`;
     const groups = await listGroups(source, query, 'city_id', order);
     return groups.flatMap(({ park: { city, state, country }, counts }) => {
       const { west, south, east, north } = counts.bounds;

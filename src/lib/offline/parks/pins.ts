@@ -23,8 +23,8 @@ export async function listPins(
       FROM (
         SELECT round(avg(lat), 5) AS lat, round(avg(lng), 5) AS lng, count(*) AS parkCount,
           iif(count(*) = 1, min(rowid), NULL) AS onlyRow
-        FROM parks WHERE ${condition.sql} AND lat BETWEEN ? AND ?
-          AND (lng >= ? ${crossesAntimeridian ? 'OR' : 'AND'} lng <= ?)
+        FROM parks WHERE ${condition.sql} AND lat >= ? AND lat < ?
+          AND (lng >= ? ${crossesAntimeridian ? 'OR' : 'AND'} lng < ?)
         GROUP BY CAST((lat + ${GRID_OFFSET_DEGREES}) / ? AS INTEGER),
           CAST((lng + ${GRID_OFFSET_DEGREES}) / ? AS INTEGER)
       ) AS cells LEFT JOIN parks ON parks.rowid = onlyRow`,
@@ -46,6 +46,6 @@ function getCellDegrees(span: number): number {
 function widenToCells(start: number, end: number, cellDegrees: number): [number, number] {
   return [
     Math.floor(start / cellDegrees) * cellDegrees,
-    Math.ceil(end / cellDegrees) * cellDegrees,
+    (Math.floor(end / cellDegrees) + 1) * cellDegrees,
   ];
 }
