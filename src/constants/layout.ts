@@ -27,4 +27,4 @@ export const MIN_TOUCH_TARGET = 44;
 export const floatingShadow = '0 4px 16px rgba(0, 0, 0, 0.22)';
 
 /** Animation durations in milliseconds. */
-export const durations = { short: 150, medium: 240 } as const;
+export const durations = { short: 150, medium: 240, long: 400, celebration: 900 } as const;

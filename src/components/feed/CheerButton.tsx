@@ -1,4 +1,5 @@
 import HandMetal from 'lucide-react-native/icons/hand-metal';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, {
   useAnimatedStyle,
@@ -6,7 +7,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { Chip } from '@/components/ui';
+import { Chip, Confetti } from '@/components/ui';
 import { durations } from '@/constants';
 import { useCheer } from '@/hooks/friends/useCheer';
 import { useFormat } from '@/hooks/useFormat';
@@ -19,11 +20,13 @@ export function CheerButton({ item }: { item: FeedItem }) {
   const { t } = useTranslation('friends');
   const { formatNumber } = useFormat();
   const { isCheered, cheerCount, toggleCheer } = useCheer(item);
+  const [cheerPressCount, setCheerPressCount] = useState(0);
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   function handlePress() {
     if (!isCheered) {
+      setCheerPressCount(cheerPressCount + 1);
       scale.set(withSequence(withTiming(PULSE_SCALE, PULSE_TIMING), withTiming(1, PULSE_TIMING)));
     }
     toggleCheer();
@@ -31,6 +34,7 @@ export function CheerButton({ item }: { item: FeedItem }) {
 
   return (
     <Animated.View style={pulseStyle}>
+      {cheerPressCount > 0 && <Confetti key={cheerPressCount} color="streak" radius={60} />}
       <Chip
         role="checkbox"
         aria-label={t('cheer.label', { handle: item.actor.handle, count: cheerCount })}

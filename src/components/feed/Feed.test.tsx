@@ -2,6 +2,7 @@ import { createUser } from '@dev/memory-api/account';
 import { createMemoryApi, MemoryApiError } from '@dev/memory-api/core';
 import { createFeedItem, createFeedPark, mountFeed } from '@dev/memory-api/feed';
 import { mountFriends } from '@dev/memory-api/friends';
+import { queryConfetti } from '@dev/testing/queryConfetti';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as riderRowModule from '@/components/friends/RiderRow';
@@ -145,4 +146,14 @@ test('an empty feed leads to Find friends', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Find friends' }));
 
   expect(onNavigate).toHaveBeenCalledWith('FindFriends');
+});
+
+test('a cheer is celebrated', async () => {
+  await renderFeed(createFeedItem('mika'));
+  const button = await findCheerButton('mika');
+  expect(queryConfetti()).toBeNull();
+
+  fireEvent.press(button);
+
+  await waitFor(() => expect(queryConfetti()).not.toBeNull());
 });

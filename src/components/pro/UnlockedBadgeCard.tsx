@@ -1,26 +1,34 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { ZoomIn } from 'react-native-reanimated';
-import { Card, Row, Stack, Text } from '@/components/ui';
-import { durations } from '@/constants';
+import { StyleSheet, View } from 'react-native';
+import { Card, Confetti, PopIn, Row, Stack, Text } from '@/components/ui';
 import { useBadgeText } from '@/hooks/pro/useBadgeText';
 import type { Badge } from '@/lib/api/badges';
 import { triggerHaptic } from '@/lib/haptics';
 import { BadgeEmblem, RARITY_COLORS } from './BadgeEmblem';
 
-/** Celebrates a badge that a session has just unlocked. */
-export function UnlockedBadgeCard({ badge }: { badge: Badge }) {
+const EMBLEM_SIZE = 72;
+
+/** Celebrates a badge that a session has just unlocked, `delayMs` after it mounts. */
+export function UnlockedBadgeCard({ badge, delayMs }: { badge: Badge; delayMs: number }) {
   const { t } = useTranslation('pro');
   const { getName, getCriteria, getRarity } = useBadgeText();
   const color = RARITY_COLORS[badge.rarity];
-  useEffect(() => triggerHaptic('success'), []);
+  useEffect(() => {
+    const timer = setTimeout(() => triggerHaptic('success'), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
 
   return (
     <Card accessible outline={color}>
       <Row gap="lg">
-        <Animated.View entering={ZoomIn.delay(durations.medium).duration(durations.medium)}>
-          <BadgeEmblem badge={badge} size={72} />
-        </Animated.View>
+        <View>
+          <BadgeEmblem locked badge={badge} size={EMBLEM_SIZE} />
+          <Confetti color={color} radius={80} delayMs={delayMs} />
+          <PopIn delayMs={delayMs} style={StyleSheet.absoluteFill}>
+            <BadgeEmblem badge={badge} size={EMBLEM_SIZE} />
+          </PopIn>
+        </View>
         <Stack flex gap="xxs">
           <Text variant="label" color={color}>
             {t('badges.justUnlocked', { rarity: getRarity(badge) })}

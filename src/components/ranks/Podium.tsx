@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ProBadge, Row, Text } from '@/components/ui';
+import { FixedBarText, ProBadge, RiseIn, Row, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useFormat } from '@/hooks/useFormat';
 import type { LeaderboardCategory, LeaderboardItem } from '@/lib/api/leaderboards';

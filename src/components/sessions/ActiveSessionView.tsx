@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, IconButton, Row, Stack, Text, useToast } from '@/components/ui';
-import { palettes, radius, spacing, typography } from '@/constants';
+import { Button, Confetti, IconButton, Row, Stack, Text, useToast } from '@/components/ui';
+import { durations, palettes, radius, spacing, typography } from '@/constants';
 import { useSaveDraft } from '@/hooks/sessions/useOutbox';
 import { useFormat } from '@/hooks/useFormat';
 import type { OutboxSession } from '@/lib/offline/outboxTypes';
@@ -18,6 +18,8 @@ import { TrickPicker } from './TrickPicker';
 
 /** The largest font size, as a share of the window's width, at which "5:59:59" fits. */
 const TIMER_WIDTH_RATIO = 0.26;
+/** A session younger than this when the screen opens has just been checked in to. */
+const NEW_SESSION_AGE_MS = 3000;
 
 export function ActiveSessionView({ session }: { session: OutboxSession }) {
   const { t } = useTranslation('sessions');
@@ -28,6 +30,7 @@ export function ActiveSessionView({ session }: { session: OutboxSession }) {
   const { formatTime } = useFormat();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { id, park, startedAt, visitNumber } = session;
+  const [isNewSession] = useState(() => Date.now() - Date.parse(startedAt) < NEW_SESSION_AGE_MS);
   const fontSize = Math.min(
     typography.hero.fontSize,
     useWindowDimensions().width * TIMER_WIDTH_RATIO,
@@ -66,6 +69,7 @@ export function ActiveSessionView({ session }: { session: OutboxSession }) {
       footer={<Button label={t('active.end')} onPress={() => navigation.navigate('EndSession')} />}
     >
       <Stack align="center" gap="xxs" style={styles.heading}>
+        {isNewSession && <Confetti color="success" radius={190} delayMs={durations.medium} />}
         <SessionTimer
           startedAt={startedAt}
           variant="hero"

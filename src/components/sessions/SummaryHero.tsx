@@ -1,9 +1,9 @@
-import { useEffect, useId } from 'react';
+import { type ReactNode, useId } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { Icon, type IconComponent, Stack, Text } from '@/components/ui';
+import { Icon, type IconComponent, PopIn, Stack, Text } from '@/components/ui';
 import { type ColorName, spacing } from '@/constants';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useTheme } from '@/lib/theme';
 
 function Glow({ color }: { color: ColorName }) {
@@ -26,30 +26,22 @@ interface SummaryHeroProps {
   icon: IconComponent;
   color: ColorName;
   /** Shown large, above `title`. */
-  count?: number;
+  count?: ReactNode;
   title: string;
   message: string;
 }
 
-/** The top of Session Summary. It springs in on mount; Reanimated honours Reduce Motion. */
+/** The top of Session Summary. */
 export function SummaryHero({ icon, color, count, title, message }: SummaryHeroProps) {
-  const scale = useSharedValue(0.6);
-  useEffect(() => scale.set(withSpring(1, { duration: 500, dampingRatio: 0.5 })), [scale]);
-  const entranceStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const hasCount = count !== undefined;
-
   return (
     <Stack justify="center" style={styles.hero}>
       <Glow color={color} />
       <Stack aria-live="polite" align="center" gap="xs" style={styles.content}>
-        <Animated.View style={[styles.emblem, entranceStyle]}>
-          <Icon icon={icon} size={84} color={color} filled={hasCount} />
-          {hasCount && (
-            <Text variant="hero" style={styles.count}>
-              {count}
-            </Text>
-          )}
-        </Animated.View>
+        <PopIn>
+          <Icon icon={icon} size={useIsTallWindow() ? 84 : 56} color={color} filled={hasCount} />
+        </PopIn>
+        {count}
         <Text role="heading" variant={hasCount ? 'subheading' : 'title'} align="center">
           {title}
         </Text>
@@ -62,8 +54,6 @@ export function SummaryHero({ icon, color, count, title, message }: SummaryHeroP
 }
 
 const styles = StyleSheet.create({
-  hero: { minHeight: 270, marginHorizontal: -spacing.screen },
-  content: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
-  emblem: { alignItems: 'center' },
-  count: { fontSize: 96, lineHeight: 100, marginBottom: -spacing.xs },
+  hero: { minHeight: 230, marginHorizontal: -spacing.screen },
+  content: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
 });

@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ParkQuestionCard } from '@/components/community/ParkQuestionCard';
 import { UnlockedBadgeCard } from '@/components/pro/UnlockedBadgeCard';
 import { Banner, Card, StatRow } from '@/components/ui';
+import { durations } from '@/constants';
 import { useFormat } from '@/hooks/useFormat';
 import type { SessionSummary } from '@/lib/api/sessions';
 import { triggerHaptic } from '@/lib/haptics';
 import { getDurationSeconds } from '@/lib/sessions/time';
 import { ReminderPrompt } from './ReminderPrompt';
+import { StreakCount } from './StreakCount';
 import { StreakWeek } from './StreakWeek';
 import { SummaryHero } from './SummaryHero';
 
@@ -33,7 +35,7 @@ function useStreakMessage(summary: SessionSummary): string {
 export function SyncedSummary({ summary }: { summary: SessionSummary }) {
   const { t } = useTranslation('sessions');
   const { formatDuration, formatNumber } = useFormat();
-  const { session, currentStreak } = summary;
+  const { session, previousStreak, currentStreak } = summary;
 
   useEffect(() => triggerHaptic('success'), []);
 
@@ -42,7 +44,7 @@ export function SyncedSummary({ summary }: { summary: SessionSummary }) {
       <SummaryHero
         icon={Flame}
         color="streak"
-        count={currentStreak}
+        count={<StreakCount previousCount={previousStreak} count={currentStreak} />}
         title={t('summary.dayStreak', { count: currentStreak })}
         message={useStreakMessage(summary)}
       />
@@ -56,8 +58,12 @@ export function SyncedSummary({ summary }: { summary: SessionSummary }) {
           { label: t('summary.parks'), value: formatNumber(summary.parksVisited) },
         ]}
       />
-      {summary.badges.map((badge) => (
-        <UnlockedBadgeCard key={badge.id} badge={badge} />
+      {summary.badges.map((badge, index) => (
+        <UnlockedBadgeCard
+          key={badge.id}
+          badge={badge}
+          delayMs={durations.celebration + index * durations.medium}
+        />
       ))}
       {summary.isFirstVisit && (
         <Banner

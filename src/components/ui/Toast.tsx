@@ -1,19 +1,27 @@
 import { atom, useAtom, useSetAtom } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durations, floatingShadow, radius, spacing } from '@/constants';
 import { createThemedStyles } from '@/lib/theme';
+import { Confetti } from './Confetti';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { LIMITED_TEXT_SCALE } from './textScale';
 
 const TOAST_DURATION_MS = 4000;
 
-type ToastTone = 'success' | 'error';
+const TONES = {
+  success: { icon: CircleCheck, color: 'success' },
+  error: { icon: CircleAlert, color: 'danger' },
+  celebration: { icon: Sparkles, color: 'pro' },
+} as const;
+
+type ToastTone = keyof typeof TONES;
 
 const toastAtom = atom<{ message: string; tone: ToastTone } | null>(null);
 
@@ -40,11 +48,17 @@ export function ToastHost() {
   if (!toast) {
     return null;
   }
-  const isError = toast.tone === 'error';
   return (
     <View style={[styles.host, { top: insets.top + spacing.sm }]}>
-      <Animated.View role="alert" entering={FadeIn.duration(durations.short)} style={styles.toast}>
-        <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'danger' : 'success'} />
+      {toast.tone === 'celebration' && (
+        <Confetti color="pro" radius={320} delayMs={durations.short} />
+      )}
+      <Animated.View
+        role="alert"
+        entering={FadeInUp.duration(durations.medium)}
+        style={styles.toast}
+      >
+        <Icon {...TONES[toast.tone]} />
         <Text variant="control" maxFontSizeMultiplier={LIMITED_TEXT_SCALE} style={styles.message}>
           {toast.message}
         </Text>

@@ -1,6 +1,7 @@
 import { createSession, DEFAULT_OUTCOME } from '@dev/memory-api/sessions';
 import { createMemoryReminders } from '@dev/memoryReminders';
 import { queueEndedSession } from '@dev/testing/outboxFixtures';
+import { queryConfetti } from '@dev/testing/queryConfetti';
 import { renderSessionScreen, type SessionRenderOptions } from '@dev/testing/renderSessionScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SessionSummaryScreen } from './SessionSummaryScreen';
@@ -60,4 +61,15 @@ test('a refused notification permission leads to Settings', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Remind me' }));
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+test.each([
+  [5, true],
+  [6, false],
+])('a streak of 6 after one of %i has confetti: %p', async (previousStreak, expected) => {
+  const outcome = { ...DEFAULT_OUTCOME, previousStreak, currentStreak: 6 };
+  await renderSummary({ records: { sessions: [createSession({ id: 'session' })], outcome } });
+  await screen.findByText('day streak');
+
+  expect(queryConfetti() !== null).toBe(expected);
 });

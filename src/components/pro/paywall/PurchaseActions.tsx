@@ -24,7 +24,7 @@ export function PurchaseActions({ plan }: { plan: Plan | undefined }) {
       onError: setError,
       onSuccess() {
         triggerHaptic('success');
-        showToast(successMessage);
+        showToast(successMessage, 'celebration');
         // The rider may have closed the Paywall while the store was working.
         if (navigation.isFocused()) navigation.goBack();
       },
