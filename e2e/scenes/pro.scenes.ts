@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/buttons';
 import { defineScenes, type Scene } from '../support/defineScenes';
 import { expect } from '../support/fixtures';
 
 const STATS_PATH = '/log?view=stats';
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
 async function scrollToTop(page: Page, text: string): Promise<void> {
   await page

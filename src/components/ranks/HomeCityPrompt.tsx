@@ -1,6 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { CityField } from '@/components/places';
 import { EmptyState } from '@/components/ui';
 import { spacing } from '@/constants';
@@ -15,26 +15,29 @@ export function HomeCityPrompt() {
   const { mutate: setHomeCity, error } = useSetHomeCity();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <CityField
-        label={t('homeCity.label')}
-        hint={t('homeCity.hint')}
-        country={homeCountry}
-        value={null}
-        error={error ? getErrorMessage(error) : undefined}
-        onChange={(city) => city && setHomeCity(city.id)}
-      />
-
       <EmptyState
         title={t('homeCity.title')}
         message={t('homeCity.message')}
         sky="ocean"
         terrain="stairs"
         icon={MapPin}
-      />
+      >
+        <View style={styles.field}>
+          <CityField
+            label={t('homeCity.label')}
+            hint={t('homeCity.hint')}
+            country={homeCountry}
+            value={null}
+            error={error ? getErrorMessage(error) : undefined}
+            onChange={(city) => city && setHomeCity(city.id)}
+          />
+        </View>
+      </EmptyState>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { alignSelf: 'stretch', marginTop: spacing.md },
   content: { paddingHorizontal: spacing.screen },
 });

@@ -86,7 +86,12 @@ export function Leaderboard({ selection }: { selection: LeaderboardSelection }) 
         items={rowItems}
         keyExtractor={getItemKey}
         renderItem={({ item }) => (
-          <LeaderboardRow item={item} category={category} isOwn={item.rider?.id === me.id} />
+          <LeaderboardRow
+            item={item}
+            category={category}
+            isOwn={item.rider?.id === me.id}
+            showsCountry={scope === 'global' || scope === 'friends'}
+          />
         )}
         ItemSeparatorComponent={null}
         header={header}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RiderName } from '@/components/friends/RiderName';
-import { Stack, Text } from '@/components/ui';
+import { Stack, Text, useIsLargeText } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useFormat } from '@/hooks/useFormat';
 import type { LeaderboardCategory, LeaderboardItem } from '@/lib/api/leaderboards';
@@ -13,31 +13,39 @@ interface LeaderboardRowProps {
   item: LeaderboardItem;
   category: LeaderboardCategory;
   isOwn: boolean;
+  /** False where every rider is from one country. */
+  showsCountry: boolean;
 }
 
-export const LeaderboardRow = memo(({ item, category, isOwn }: LeaderboardRowProps) => {
-  const { t } = useTranslation(['ranks', 'common']);
-  const { formatCountry, formatNumber } = useFormat();
-  const styles = useStyles();
-  const { rider } = item;
-  return (
-    <RankedItemLink item={item} category={category} style={[styles.row, isOwn && styles.ownRow]}>
-      <Text variant="numeral" color={isOwn ? 'accentText' : 'textSecondary'} style={styles.rank}>
-        {formatNumber(item.rank)}
-      </Text>
-      <RankedAvatar handle={rider?.handle} size={36} />
-      <Stack flex>
-        <RiderName name={rider?.handle ?? t('anonymous')} isPro={rider?.isPro} />
-        {rider && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {t(`common:disciplines.${rider.discipline}`)} · {formatCountry(rider.country)}
-          </Text>
-        )}
-      </Stack>
-      <Text variant="numeral">{formatNumber(item.value)}</Text>
-    </RankedItemLink>
-  );
-});
+export const LeaderboardRow = memo(
+  ({ item, category, isOwn, showsCountry }: LeaderboardRowProps) => {
+    const { t } = useTranslation(['ranks', 'common']);
+    const { formatCountry, formatNumber } = useFormat();
+    const styles = useStyles();
+    const isLargeText = useIsLargeText();
+    const { rider } = item;
+    return (
+      <RankedItemLink item={item} category={category} style={[styles.row, isOwn && styles.ownRow]}>
+        <Text variant="numeral" color={isOwn ? 'accentText' : 'textSecondary'} style={styles.rank}>
+          {formatNumber(item.rank)}
+        </Text>
+        {!isLargeText && <RankedAvatar handle={rider?.handle} size={36} />}
+        <Stack flex>
+          <RiderName name={rider?.handle ?? t('anonymous')} isPro={rider?.isPro} />
+          {rider && (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {t(`common:disciplines.${rider.discipline}`)}
+              {showsCountry && ` · ${formatCountry(rider.country)}`}
+            </Text>
+          )}
+        </Stack>
+        <Text variant="numeral" style={styles.value}>
+          {formatNumber(item.value)}
+        </Text>
+      </RankedItemLink>
+    );
+  },
+);
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
@@ -50,5 +58,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.button,
   },
   ownRow: { backgroundColor: colors.surface },
+  value: { fontSize: 24, lineHeight: 28 },
   rank: { minWidth: 28 },
 }));

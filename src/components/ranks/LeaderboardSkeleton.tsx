@@ -18,7 +18,7 @@ export function LeaderboardSkeleton({ hasPodium }: { hasPodium: boolean }) {
           </Row>
         </SkeletonGroup>
       )}
-      <SkeletonRows count={hasPodium ? 4 : 7} />
+      <SkeletonRows count={hasPodium ? 6 : 10} />
     </Stack>
   );
 }

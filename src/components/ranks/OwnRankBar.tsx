@@ -1,12 +1,14 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { Avatar, FixedBarText, Stack, Text, Touchable } from '@/components/ui';
+import { Avatar, FixedBarText, Stack, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { floatingShadow, radius, spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import { useFormat } from '@/hooks/useFormat';
 import type { LeaderboardCategory, Standing } from '@/lib/api/leaderboards';
 import { getStandingStatus } from '@/lib/ranks/standingStatus';
 import { createThemedStyles } from '@/lib/theme';
+
+const MAX_SHOWN_TOP_PERCENT = 50;
 
 function describeStatus(t: TFunction<'ranks'>, standing: Standing, category: LeaderboardCategory) {
   const status = getStandingStatus(standing);
@@ -36,8 +38,10 @@ export function OwnRankBar({ standing, category, onPress }: OwnRankBarProps) {
   const styles = useStyles();
   const { handle } = useMe();
   const { position, topPercent, currentValue } = standing;
-  // "Top 100%" says nothing, and neither does a share beside first place.
-  const hasShare = topPercent !== null && topPercent < 100 && position?.rank !== 1;
+  const isLargeText = useIsLargeText();
+  // A share in the lower half is no achievement, and one beside first place says nothing.
+  const hasShare =
+    topPercent !== null && topPercent <= MAX_SHOWN_TOP_PERCENT && position?.rank !== 1;
   const title = hasShare ? t('own.youInTop', { percent: topPercent }) : t('own.you');
   const status = describeStatus(t, standing, category);
   const label = t(position ? 'own.rankedLabel' : 'own.unrankedLabel', {
@@ -53,16 +57,16 @@ export function OwnRankBar({ standing, category, onPress }: OwnRankBarProps) {
         <Text variant="numeral" color="onAccent" style={styles.rank}>
           {position ? formatNumber(position.rank) : '–'}
         </Text>
-        <Avatar handle={handle} size={36} />
+        {!isLargeText && <Avatar handle={handle} size={36} />}
         <Stack flex>
           <Text variant="bodyStrong" color="onAccent" numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="caption" color="onAccent" numberOfLines={2}>
+          <Text variant="caption" color="onAccent">
             {status}
           </Text>
         </Stack>
-        <Text variant="numeral" color="onAccent">
+        <Text variant="numeral" color="onAccent" style={styles.value}>
           {formatNumber(currentValue)}
         </Text>
       </FixedBarText>
@@ -84,5 +88,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accent,
     boxShadow: floatingShadow,
   },
+  value: { fontSize: 24, lineHeight: 28 },
   rank: { minWidth: 28 },
 }));

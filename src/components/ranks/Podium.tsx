@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FixedBarText, ProBadge, RiseIn, Row, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useFormat } from '@/hooks/useFormat';
 import type { LeaderboardCategory, LeaderboardItem } from '@/lib/api/leaderboards';
-import { createThemedStyles } from '@/lib/theme';
+import { mixColors, useTheme } from '@/lib/theme';
 import { RankedAvatar } from './RankedAvatar';
 import { RankedItemLink } from './RankedItemLink';
 
 /** From left to right. */
 export const PODIUM_STEPS = [
-  { rank: 2, name: 'second', color: 'silver', height: 84, avatarSize: 52 },
-  { rank: 1, name: 'first', color: 'gold', height: 106, avatarSize: 64 },
-  { rank: 3, name: 'third', color: 'bronze', height: 70, avatarSize: 52 },
+  { rank: 2, name: 'second', color: 'silver', height: 96, avatarSize: 52, delayMs: 80 },
+  { rank: 1, name: 'first', color: 'gold', height: 114, avatarSize: 64, delayMs: 160 },
+  { rank: 3, name: 'third', color: 'bronze', height: 82, avatarSize: 52, delayMs: 0 },
 ] as const;
+
+const MEDAL_TINT_RATIO = 0.1;
 
 interface PodiumStepProps {
   step: (typeof PODIUM_STEPS)[number];
@@ -25,7 +27,9 @@ interface PodiumStepProps {
 function PodiumStep({ step, item, category }: PodiumStepProps) {
   const { t } = useTranslation('ranks');
   const { formatNumber } = useFormat();
-  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = item ? step.color : 'textSecondary';
+  const backgroundColor = mixColors(colors.surface, colors[color], item ? MEDAL_TINT_RATIO : 0);
   const name = item ? (item.rider?.handle ?? t('anonymous')) : t('podium.vacant');
   const content = (
     <>
@@ -45,13 +49,18 @@ function PodiumStep({ step, item, category }: PodiumStepProps) {
       >
         {name}
       </Text>
-      <View style={[styles.block, { minHeight: step.height }]}>
-        <Text variant="heading" color={item ? step.color : 'textSecondary'}>
-          {item ? formatNumber(item.value) : '–'}
-        </Text>
-        <Text variant="caption" color="textSecondary">
+      <View style={[styles.block, { minHeight: step.height, backgroundColor }]}>
+        <Text variant="label" color={color}>
           {t(`podium.${step.name}`)}
         </Text>
+        <Text variant="heading" color={item ? 'text' : 'textSecondary'}>
+          {item ? formatNumber(item.value) : '–'}
+        </Text>
+        {item && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+            {t(`units.${category}`, { count: item.value })}
+          </Text>
+        )}
       </View>
     </>
   );
@@ -71,29 +80,32 @@ interface PodiumProps {
 
 export function Podium({ items, category }: PodiumProps) {
   return (
-    <Row align="flex-end">
-      {PODIUM_STEPS.map((step) => (
-        <PodiumStep
-          key={step.rank}
-          step={step}
-          item={items.find((item) => item.rank === step.rank)}
-          category={category}
-        />
-      ))}
-    </Row>
+    <FixedBarText>
+      <Row align="flex-end">
+        {PODIUM_STEPS.map((step) => (
+          <RiseIn key={step.rank} delayMs={step.delayMs} style={{ flex: 1 }}>
+            <PodiumStep
+              step={step}
+              item={items.find((item) => item.rank === step.rank)}
+              category={category}
+            />
+          </RiseIn>
+        ))}
+      </Row>
+    </FixedBarText>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  step: { flex: 1, gap: 6 },
+const styles = StyleSheet.create({
+  step: { gap: 6 },
   avatar: { alignItems: 'center' },
   proBadge: { position: 'absolute', bottom: -spacing.xs },
   block: {
     alignItems: 'center',
-    paddingVertical: 10,
+    paddingTop: spacing.sm,
+    paddingBottom: 6,
     borderRadius: radius.tag,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
-    backgroundColor: colors.surface,
   },
-}));
+});

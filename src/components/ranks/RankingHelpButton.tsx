@@ -40,7 +40,13 @@ export function RankingHelpButton({ selection }: { selection: LeaderboardSelecti
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <Text variant="caption" color="textSecondary" align="right" style={styles.text}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.text}
+        >
           {updateText}
         </Text>
         <Icon icon={Info} size={18} color="textSecondary" />

@@ -1,4 +1,5 @@
 import { pressButton } from '@dev/testing/pressButton';
+import { queryConfetti } from '@dev/testing/queryConfetti';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { type Billing, BillingError } from '@/lib/billing/billing';
@@ -93,4 +94,13 @@ test('a Pro rider sees their end date and no plans', async () => {
 
   expect(screen.getByText('You have Pro until Jun 15, 2099.')).toBeOnTheScreen();
   expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test('a purchase is celebrated', async () => {
+  await renderPaywall({ purchase: async () => PRO });
+
+  await pressButton(/^Continue/);
+
+  await screen.findByText('Welcome to Pro');
+  expect(queryConfetti()).not.toBeNull();
 });

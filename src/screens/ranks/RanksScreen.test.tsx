@@ -25,8 +25,16 @@ function renderRanks(records: LeaderboardRecords, me?: RenderOptions['me']) {
 
 const findOwnRow = () => screen.findByRole('button', { name: /^Your rank/ });
 
-test('a row shows discipline and country', async () => {
+test('a row of the rider’s own country shows only the discipline', async () => {
   await renderRanks({ items: createLeaderboardItems(4) });
+
+  expect(await screen.findByText('BMX')).toBeOnTheScreen();
+});
+
+test('a global row shows discipline and country', async () => {
+  await renderRanks({ items: createLeaderboardItems(4) });
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Global' }));
 
   expect(await screen.findByText('BMX · Sweden')).toBeOnTheScreen();
 });
@@ -61,6 +69,12 @@ test('the own row shows the share and what passes the next rider', async () => {
 
   expect(await screen.findByText('You · top 12%')).toBeOnTheScreen();
   expect(screen.getByText('2 parks to pass #61')).toBeOnTheScreen();
+});
+
+test('the own row omits a share in the lower half', async () => {
+  await renderRanks({ standing: { ...RANK_62, topPercent: 51 } });
+
+  expect(await screen.findByText('You')).toBeOnTheScreen();
 });
 
 test('passing a streak takes a whole longer streak', async () => {

@@ -3,6 +3,7 @@ import { getTimeAgo } from '@dev/memory-api/time';
 import { queueCheckIn } from '@dev/testing/outboxFixtures';
 import { createTestCamera } from '@dev/testing/photoDevices';
 import { pressButton } from '@dev/testing/pressButton';
+import { queryConfetti } from '@dev/testing/queryConfetti';
 import {
   renderSessionScreen,
   type SessionRenderOptions,
@@ -140,4 +141,21 @@ test('a refused check-in gives its reason', async () => {
   });
 
   expect(await screen.findByText(/This phone’s clock was ahead/)).toBeOnTheScreen();
+});
+
+test('reopening a running session does not repeat the check-in’s confetti', async () => {
+  await renderActiveSession();
+  await screen.findByRole('timer');
+
+  expect(queryConfetti()).toBeNull();
+});
+
+test('a new check-in is celebrated', async () => {
+  // A start in the future keeps the session new however long the render takes.
+  await renderActiveSession({
+    prepareOutbox: (outbox) => queueCheckIn(outbox, 'session', getTimeAgo(-1)),
+  });
+  await screen.findByRole('timer');
+
+  expect(queryConfetti()).not.toBeNull();
 });
