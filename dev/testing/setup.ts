@@ -1,6 +1,8 @@
+import './unmountAfterEach';
+import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import '@/lib/i18n';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -50,8 +52,6 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: (timer) => clearInterval(timer),
 });
-// Cache updates arrive from a timer, outside any act() of a test.
-notifyManager.setNotifyFunction((notify) => act(() => void notify()));
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => AsyncStorage.clear());
