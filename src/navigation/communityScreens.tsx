@@ -12,7 +12,7 @@ import { ReportProblemScreen } from '@/screens/community/ReportProblemScreen';
 import { SubmitParkScreen } from '@/screens/community/SubmitParkScreen';
 import { SuggestEditScreen } from '@/screens/community/SuggestEditScreen';
 import { WriteReviewScreen } from '@/screens/community/WriteReviewScreen';
-import { Stack } from './Stack';
+import { EDGE_SWIPE_ONLY, Stack } from './Stack';
 
 export type CommunityParamList = {
   WriteReview: { parkId: string; stars?: number };
@@ -50,7 +50,7 @@ export const communityScreens = (
       <Stack.Screen name="ModeratePark" component={ModerateParkScreen} />
       <Stack.Screen name="ModerationHistory" component={ModerationHistoryScreen} />
     </Stack.Group>
-    <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+    <Stack.Group screenOptions={{ animation: 'slide_from_bottom', ...EDGE_SWIPE_ONLY }}>
       <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
       <Stack.Screen name="ReportConditions" component={ReportConditionsScreen} />
       <Stack.Screen name="SubmitPark" component={SubmitParkScreen} />

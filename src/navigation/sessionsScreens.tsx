@@ -6,7 +6,7 @@ import { EditSessionScreen } from '@/screens/sessions/EditSessionScreen';
 import { EndSessionScreen } from '@/screens/sessions/EndSessionScreen';
 import { SessionDetailScreen } from '@/screens/sessions/SessionDetailScreen';
 import { SessionSummaryScreen } from '@/screens/sessions/SessionSummaryScreen';
-import { Stack } from './Stack';
+import { EDGE_SWIPE_ONLY, Stack } from './Stack';
 
 export type SessionsParamList = {
   CheckIn: { parkId: string };
@@ -35,6 +35,10 @@ export const sessionsScreens = (
     <Stack.Screen name="SessionSummary" component={SessionSummaryScreen} options={FADE} />
     <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
     <Stack.Screen name="EditSession" component={EditSessionScreen} options={RISE} />
-    <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={FADE} />
+    <Stack.Screen
+      name="PhotoViewer"
+      component={PhotoViewerScreen}
+      options={{ ...FADE, ...EDGE_SWIPE_ONLY }}
+    />
   </Stack.Group>
 );

@@ -1,23 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { palettes, spacing } from '@/constants';
 import type { DisplayPhoto } from '@/hooks/photos/useSessionPhotos';
 import { PhotoImage } from './PhotoImage';
+import { ZoomableView, type ZoomProps } from './ZoomableView';
+import type { Size } from './zoom';
 
-const MAX_ZOOM_SCALE = 4;
-
-interface PhotoPageProps {
+interface PhotoPageProps extends ZoomProps {
   photo: DisplayPhoto;
   label: string;
-  size: { width: number; height: number };
+  size: Size;
 }
 
-/** One page of the viewer. iOS zooms it with a pinch. */
-export function PhotoPage({ photo, label, size }: PhotoPageProps) {
+/** One page of the viewer. */
+export function PhotoPage({ photo, label, size, ...zoom }: PhotoPageProps) {
   const { t } = useTranslation(['sessions', 'common']);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [photoSize, setPhotoSize] = useState(size);
 
   if (status === 'failed') {
     return (
@@ -30,7 +31,7 @@ export function PhotoPage({ photo, label, size }: PhotoPageProps) {
     );
   }
   return (
-    <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} centerContent style={size}>
+    <ZoomableView size={size} contentSize={photoSize} {...zoom}>
       {status === 'loading' && (
         <View style={[styles.centered, StyleSheet.absoluteFill]}>
           <ActivityIndicator aria-hidden color={palettes.dark.textSecondary} />
@@ -41,11 +42,17 @@ export function PhotoPage({ photo, label, size }: PhotoPageProps) {
         label={label}
         size="full"
         contentFit="contain"
-        onLoad={() => setStatus('loaded')}
-        onError={() => setStatus('failed')}
+        onLoad={({ source: { width, height } }) => {
+          setPhotoSize({ width, height });
+          setStatus('loaded');
+        }}
+        onError={() => {
+          if (zoom.isZoomed) zoom.onZoomedChange(false);
+          setStatus('failed');
+        }}
         style={size}
       />
-    </ScrollView>
+    </ZoomableView>
   );
 }
 

@@ -1,8 +1,10 @@
 import { createSession } from '@dev/memory-api/sessions';
 import { queueCheckIn, queuePhoto } from '@dev/testing/outboxFixtures';
 import { renderSessionScreen } from '@dev/testing/renderSessionScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { FlatList } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { PhotoViewerScreen } from './PhotoViewerScreen';
 
 const OWN_PHOTO = { photoIds: ['photo'], ownPhotoIds: ['photo'] };
@@ -69,4 +71,12 @@ test('a photo that fails to load offers Retry', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(screen.getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+});
+
+test('a zoomed photo cannot be paged away', async () => {
+  await renderSessionScreen(PhotoViewerScreen, { params: OWN_PHOTO });
+
+  await act(async () => fireGestureHandler(getByGestureTestId('double-tap'), [{ x: 0, y: 0 }]));
+
+  expect(screen.UNSAFE_getByType(FlatList).props.scrollEnabled).toBe(false);
 });

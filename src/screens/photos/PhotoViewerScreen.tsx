@@ -4,7 +4,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PhotoPage } from '@/components/photos/PhotoPage';
 import { BackButton, ConfirmSheet, IconButton, Row, Text, useToast } from '@/components/ui';
@@ -23,6 +24,7 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
   const queuedPhotos = useOutboxPhotos();
   const deletion = useDeletePhoto();
   const [index, setIndex] = useState(initialIndex);
+  const [zoomedPhotoId, setZoomedPhotoId] = useState<string | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
   const photoId = photoIds[index] ?? '';
   const total = photoIds.length;
@@ -33,14 +35,15 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
   }
 
   return (
-    <View style={styles.screen}>
+    <GestureHandlerRootView style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
       <FlatList
         horizontal
         pagingEnabled
+        scrollEnabled={zoomedPhotoId === null}
         showsHorizontalScrollIndicator={false}
         data={photoIds}
-        extraData={queuedPhotos}
+        extraData={[queuedPhotos, zoomedPhotoId]}
         keyExtractor={(id) => id}
         initialScrollIndex={initialIndex}
         initialNumToRender={1}
@@ -55,6 +58,8 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
             photo={queuedPhotos.find((photo) => photo.id === id) ?? { id }}
             label={t('photos.position', { number: index + 1, total })}
             size={{ width, height }}
+            isZoomed={id === zoomedPhotoId}
+            onZoomedChange={(isZoomed) => setZoomedPhotoId(isZoomed ? id : null)}
           />
         )}
       />
@@ -94,7 +99,7 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
         onClose={() => setIsConfirming(false)}
         onConfirm={() => deletion.mutate(photoId, { onSuccess: handleDeleted })}
       />
-    </View>
+    </GestureHandlerRootView>
   );
 }
 
