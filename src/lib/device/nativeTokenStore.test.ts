@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { nativeTokenStore } from './nativeTokenStore';
 
@@ -23,6 +24,14 @@ test('a deleted token is gone', async () => {
   await nativeTokenStore.deleteToken();
 
   expect(await nativeTokenStore.getToken()).toBeNull();
+});
+
+test('the token of an earlier installation is deleted', async () => {
+  await nativeTokenStore.setToken('token');
+  await AsyncStorage.clear();
+
+  expect(await nativeTokenStore.getToken()).toBeNull();
+  expect(await SecureStore.getItemAsync('rollcall.token')).toBeNull();
 });
 
 test('the token is stored under a valid key, for this device only', async () => {
