@@ -1,6 +1,10 @@
+// Lets Node load the TypeScript plugins.
+import 'tsx/cjs';
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import { withBackupExclusion } from './plugins/withBackupExclusion';
+import { withNotificationIcon } from './plugins/withNotificationIcon';
 
 const BACKGROUND_COLOR = '#121212';
 const ACCENT_COLOR = '#E4FB3C';
@@ -91,8 +95,12 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
       [
         'expo-build-properties',
-        // Notifee ships its core library in a Maven repository inside its npm package.
-        { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } },
+        {
+          // Notifee ships its core library in a Maven repository inside its npm package.
+          android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] },
+          // An app that Xcode 27 builds without the scene life cycle stops at launch.
+          ios: { enableSceneSupport: true },
+        },
       ],
       ['expo-localization', { supportedLocales: ['en', ...TRANSLATED_LANGUAGES] }],
       ['expo-secure-store', { faceIDPermission: false }],
@@ -102,4 +110,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
   };
 }
 
-export default createAppConfig('./assets');
+export default withNotificationIcon(
+  withBackupExclusion(createAppConfig('./assets')),
+  'assets/notification-icon.xml',
+);

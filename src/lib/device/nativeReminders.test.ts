@@ -25,7 +25,7 @@ test('a reminder is a timestamp trigger that opens the app', async () => {
       ...notification,
       android: {
         channelId: 'reminders',
-        smallIcon: 'ic_launcher_monochrome',
+        smallIcon: 'notification_icon',
         pressAction: { id: 'default' },
       },
     },

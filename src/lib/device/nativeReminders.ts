@@ -2,8 +2,8 @@ import notifee, { AuthorizationStatus, TriggerType } from '@notifee/react-native
 import { i18n } from '@/lib/i18n';
 import type { Reminders } from './reminders';
 
-/** Generated from `monochromeImage` in app.config.ts. The status bar draws only an icon's alpha. */
-const SMALL_ICON = 'ic_launcher_monochrome';
+/** The drawable that plugins/withNotificationIcon.ts adds. */
+const SMALL_ICON = 'notification_icon';
 
 export const nativeReminders: Reminders = {
   async requestPermission() {
