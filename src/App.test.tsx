@@ -69,6 +69,14 @@ describe('start', () => {
     expect(await findTabs()).toBeOnTheScreen();
   });
 
+  test('the temporary files of the previous run are deleted', async () => {
+    const { dependencies } = renderApp({ token: null });
+
+    await findSignIn();
+
+    expect(dependencies.temporaryFiles.deleteAll).toHaveBeenCalledTimes(1);
+  });
+
   test('a database that fails to open shows the error screen', async () => {
     const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
 
@@ -119,6 +127,19 @@ test('a sign-out clears the query cache and the image cache', async () => {
   expect(await AsyncStorage.getItem(CACHE_KEY)).toBeNull();
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });
+
+test.each([undefined, 'deleted'] as const)(
+  'a sign-out with the reason %s deletes the temporary files',
+  async (reason) => {
+    const { temporaryFiles } = renderApp().dependencies;
+    await findTabs();
+    jest.mocked(temporaryFiles.deleteAll).mockClear();
+
+    await act(() => endAuthSession(reason));
+
+    expect(temporaryFiles.deleteAll).toHaveBeenCalledTimes(1);
+  },
+);
 
 describe('the time zone', () => {
   test('is sent at start when the server has another', async () => {

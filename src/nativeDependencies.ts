@@ -10,6 +10,7 @@ import { nativeNetwork } from '@/lib/device/nativeNetwork';
 import { nativePhotoLibrary } from '@/lib/device/nativePhotoLibrary';
 import { nativePhotoStore } from '@/lib/device/nativePhotoStore';
 import { nativeReminders } from '@/lib/device/nativeReminders';
+import { nativeTemporaryFiles } from '@/lib/device/nativeTemporaryFiles';
 import { nativeTileStore } from '@/lib/device/nativeTileStore';
 import { nativeTokenStore } from '@/lib/device/nativeTokenStore';
 import { nativeViewSharer } from '@/lib/device/nativeViewSharer';
@@ -23,6 +24,7 @@ export const nativeDependencies: Dependencies = {
   camera: nativeCamera,
   photoLibrary: nativePhotoLibrary,
   photoStore: nativePhotoStore,
+  temporaryFiles: nativeTemporaryFiles,
   reminders: nativeReminders,
   connectRealtime: connectSocket,
   billing: serverBilling,

@@ -41,6 +41,8 @@ export const previewDependencies: Dependencies = {
   // A browser has no cache directory to delete the original from.
   photoLibrary: { ...nativePhotoLibrary, convertPhoto: convertToJpeg },
   photoStore: previewPhotoStore,
+  // A page's object URLs end with the page.
+  temporaryFiles: { deleteFile: (uri) => URL.revokeObjectURL(uri), deleteAll() {} },
   reminders: createMemoryReminders(),
   connectRealtime: connectSocket,
   billing: fakeBilling,

@@ -9,5 +9,4 @@ export const previewFileSharer: FileSharer = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
-  deleteSharedFiles() {},
 };

@@ -10,6 +10,7 @@ import type { NetworkMonitor } from '@/lib/device/network';
 import type { PhotoLibrary } from '@/lib/device/photoLibrary';
 import type { PhotoStore } from '@/lib/device/photoStore';
 import type { Reminders } from '@/lib/device/reminders';
+import type { TemporaryFiles } from '@/lib/device/temporaryFiles';
 import type { TileStore } from '@/lib/device/tileStore';
 import type { TokenStore } from '@/lib/device/tokenStore';
 import type { ViewSharer } from '@/lib/device/viewSharer';
@@ -25,6 +26,7 @@ export interface Dependencies {
   camera: Camera;
   photoLibrary: PhotoLibrary;
   photoStore: PhotoStore;
+  temporaryFiles: TemporaryFiles;
   reminders: Reminders;
   connectRealtime: ConnectRealtime;
   billing: Billing;

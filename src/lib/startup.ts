@@ -10,6 +10,7 @@ import { getSettings, restoreSettings } from '@/lib/stores/settings';
 export async function loadDeviceState(dependencies: Dependencies): Promise<Databases> {
   configureTransport(dependencies.api);
   setOffline(false);
+  dependencies.temporaryFiles.deleteAll();
   const [databases] = await Promise.all([
     openDatabases(dependencies.openDatabase),
     restoreAuthSession(dependencies.tokenStore),

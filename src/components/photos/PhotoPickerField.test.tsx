@@ -11,10 +11,11 @@ function PhotoForm() {
   return <PhotoPickerField photos={photos} onChange={setPhotos} />;
 }
 
-async function pickFromLibrary(photoLibrary: PhotoLibrary): Promise<void> {
-  await renderScreen(PhotoForm, { dependencies: { photoLibrary } });
+async function pickFromLibrary(photoLibrary: PhotoLibrary) {
+  const { dependencies } = await renderScreen(PhotoForm, { dependencies: { photoLibrary } });
   fireEvent.press(screen.getByRole('button', { name: 'Add photo' }));
   fireEvent.press(screen.getByRole('button', { name: 'Choose from library' }));
+  return dependencies;
 }
 
 test('a picked photo can be removed', async () => {
@@ -23,6 +24,23 @@ test('a picked photo can be removed', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Remove photo 1' }));
 
   expect(screen.queryByLabelText('Photo 1 of 1')).toBeNull();
+});
+
+test('the file of a removed photo is deleted', async () => {
+  const { temporaryFiles } = await pickFromLibrary(createTestPhotoLibrary({ uris: ['a', 'b'] }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Remove photo 2' }));
+
+  expect(jest.mocked(temporaryFiles.deleteFile).mock.calls).toEqual([['b.jpg']]);
+});
+
+test('the files of an abandoned form are deleted', async () => {
+  const { temporaryFiles } = await pickFromLibrary(createTestPhotoLibrary({ uris: ['a', 'b'] }));
+  await screen.findByLabelText('Photo 2 of 2');
+
+  screen.unmount();
+
+  expect(jest.mocked(temporaryFiles.deleteFile).mock.calls).toEqual([['a.jpg'], ['b.jpg']]);
 });
 
 test('an unreadable image is reported and the others are kept', async () => {

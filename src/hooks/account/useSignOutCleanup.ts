@@ -13,7 +13,7 @@ import { deleteExploreState } from '@/lib/stores/explore';
  * or the token was revoked. The outbox stays, and syncs when they return.
  */
 export function useSignOutCleanup(userId: string): void {
-  const { fileSharer } = useDependencies();
+  const { temporaryFiles } = useDependencies();
   const queryClient = useQueryClient();
   const { parks } = useDatabases();
 
@@ -26,8 +26,8 @@ export function useSignOutCleanup(userId: string): void {
       void deleteExploreState();
       void Image.clearMemoryCache();
       void Image.clearDiskCache();
-      fileSharer.deleteSharedFiles();
+      temporaryFiles.deleteAll();
     },
-    [userId, fileSharer, parks, queryClient],
+    [userId, temporaryFiles, parks, queryClient],
   );
 }

@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { nativePhotoLibrary } from './nativePhotoLibrary';
+import { nativeTemporaryFiles } from './nativeTemporaryFiles';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
@@ -10,11 +11,21 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 function mockImage(width: number, height: number) {
-  const saveAsync = jest.fn(async () => ({ uri: 'file:///cache/result.jpg' }));
+  const saveAsync = jest.fn(async () => {
+    const result = new File(Paths.cache, 'result.jpg');
+    result.write('jpeg');
+    return { uri: result.uri };
+  });
   const image = { width, height, saveAsync, release: jest.fn() };
   const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
   return { context, image };
+}
+
+function createCachedOriginal(): File {
+  const original = new File(Paths.cache, 'original.heic');
+  original.write('heic');
+  return original;
 }
 
 test.each([
@@ -35,20 +46,34 @@ test('a small PNG is still saved as JPEG', async () => {
   const uri = await nativePhotoLibrary.convertPhoto('file:///cache/screenshot.png');
 
   expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
-  expect(uri).toBe('file:///cache/result.jpg');
+  expect(await new File(uri).text()).toBe('jpeg');
 });
 
-test.each([
-  ['cache', false],
-  ['document', true],
-] as const)('an original in the %s directory is kept: %s', async (directory, expected) => {
+test('the result is deleted with the temporary files', async () => {
   mockImage(400, 200);
-  const original = new File(Paths[directory], 'original.heic');
-  original.write('heic');
+  const uri = await nativePhotoLibrary.convertPhoto('file:///cache/screenshot.png');
+
+  nativeTemporaryFiles.deleteAll();
+
+  expect(new File(uri).exists).toBe(false);
+});
+
+test('the cached original is deleted', async () => {
+  mockImage(400, 200);
+  const original = createCachedOriginal();
 
   await nativePhotoLibrary.convertPhoto(original.uri);
 
-  expect(original.exists).toBe(expected);
+  expect(original.exists).toBe(false);
+});
+
+test('the cached original is also deleted when the conversion fails', async () => {
+  mockImage(400, 200).image.saveAsync.mockRejectedValue(new Error('Disk full.'));
+  const original = createCachedOriginal();
+
+  await expect(nativePhotoLibrary.convertPhoto(original.uri)).rejects.toThrow('Disk full.');
+
+  expect(original.exists).toBe(false);
 });
 
 test('a cancelled picker gives no photos', async () => {

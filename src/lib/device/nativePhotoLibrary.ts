@@ -1,16 +1,10 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { getTemporaryFile, nativeTemporaryFiles } from './nativeTemporaryFiles';
 import { MAX_PHOTO_EDGE_PIXELS, type PhotoLibrary } from './photoLibrary';
 
 const JPEG_QUALITY = 0.85;
-
-/** The camera and the picker leave a full-size copy, which may hold the position in its EXIF. */
-function deleteCachedOriginal(uri: string): void {
-  if (!uri.startsWith(Paths.cache.uri)) return;
-  const file = new File(uri);
-  if (file.exists) file.delete();
-}
 
 export async function convertToJpeg(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
@@ -41,8 +35,14 @@ export const nativePhotoLibrary: PhotoLibrary = {
     return (assets ?? []).map((asset) => asset.uri);
   },
   async convertPhoto(uri) {
-    const jpegUri = await convertToJpeg(uri);
-    deleteCachedOriginal(uri);
-    return jpegUri;
+    try {
+      const jpeg = new File(await convertToJpeg(uri));
+      const destination = getTemporaryFile(jpeg.name);
+      await jpeg.move(destination, { overwrite: true });
+      return destination.uri;
+    } finally {
+      // The camera and the picker leave a full-size copy, which may hold the position in its EXIF.
+      nativeTemporaryFiles.deleteFile(uri);
+    }
   },
 };

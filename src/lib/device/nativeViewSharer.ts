@@ -1,13 +1,15 @@
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
+import { getTemporaryFile } from './nativeTemporaryFiles';
 import type { ViewSharer } from './viewSharer';
 
 export const nativeViewSharer: ViewSharer = {
-  // The capture is not released: on Android the receiving app reads it after the sheet closes.
   async shareAsImage(view, fileName) {
-    const location = await captureRef(view, { format: 'png', result: 'tmpfile', fileName });
-    // iOS returns a path and Android a file URL.
-    const url = location.startsWith('/') ? `file://${location}` : location;
-    await shareAsync(url, { mimeType: 'image/png', UTI: 'public.png' });
+    // A `tmpfile` result has a random name, and lies in a directory that no cleanup covers.
+    const content = await captureRef(view, { format: 'png', result: 'base64' });
+    const file = getTemporaryFile(`${fileName}.png`);
+    file.create({ overwrite: true });
+    file.write(content, { encoding: 'base64' });
+    await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
   },
 };
