@@ -24,7 +24,7 @@ export function TargetPreview({ type, id, content }: TargetPreviewProps) {
   if (!author) return park && <ParkLink park={park} />;
   return (
     <>
-      <RiderRow rider={author} subtitle={parkName}>
+      <RiderRow rider={author} subtitle={parkName ?? undefined}>
         {stars !== null && <StarRating stars={stars} />}
       </RiderRow>
       {text && <Text>{text}</Text>}

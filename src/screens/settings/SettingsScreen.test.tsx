@@ -1,7 +1,7 @@
 import { queueEndedSession } from '@dev/testing/outboxFixtures';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { renderSessionScreen } from '@dev/testing/renderSessionScreen';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getAuthToken } from '@/lib/auth/authSession';
 import { getSettings, restoreSettings } from '@/lib/stores/settings';
 import { SettingsScreen } from './SettingsScreen';
@@ -11,7 +11,9 @@ const pressRow = (name: RegExp) => fireEvent.press(screen.getByRole('button', { 
 async function confirmSignOut() {
   pressRow(/Sign out/);
   await screen.findByText('Sign out?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  fireEvent.press(
+    within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }),
+  );
 }
 
 test('the chosen theme survives a restart', async () => {
