@@ -6,7 +6,7 @@ from email import message_from_bytes, policy
 import pytest
 from aiosmtpd.controller import Controller
 
-from rollcall.core.mail import init_mail
+from rollcall.mail.smtp import init_mail
 
 
 class Mailbox:

@@ -10,13 +10,13 @@ from rollcall.core.database import init_database
 from rollcall.core.errors import build_validation_response, init_error_handlers
 from rollcall.core.jobs import init_celery
 from rollcall.core.json_provider import DepthLimitedJsonProvider
-from rollcall.core.mail import init_mail
 from rollcall.core.rate_limits import init_rate_limits
 from rollcall.core.request_log import init_request_log
 from rollcall.core.routing import apply_route_options, register_routers
 from rollcall.core.settings import Settings
 from rollcall.core.storage import init_storage
 from rollcall.features import import_feature_modules
+from rollcall.mail.smtp import init_mail
 from rollcall.models.base import load_metadata
 from rollcall.realtime.events import init_event_publisher
 from rollcall.sessions.auto_close import close_overdue_session_of_viewer

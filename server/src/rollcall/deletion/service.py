@@ -2,12 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, union
+from sqlalchemy import Uuid, bindparam, delete, select, union
 
-from rollcall.accounts.service import revoke_user_tokens
 from rollcall.core.database import db
-from rollcall.core.mail import queue_mail
 from rollcall.leaderboards.service import delete_leaderboard_entries
+from rollcall.mail.service import queue_mail
 from rollcall.models.accounts import User
 from rollcall.models.parks import Park
 from rollcall.models.photos import Photo
@@ -24,29 +23,35 @@ CONFIRMATION_PARAGRAPHS = (
     "Thanks for riding with us.",
 )
 
+USER_ID = bindparam("user_id", type_=Uuid())
+
+# FOR UPDATE also blocks inserts that refer to the user, so no photo or review is missed.
+LOCK_USER = select(User.email).where(User.id == USER_ID).with_for_update()
+_affected_park_ids = union(
+    select(Photo.park_id).where(Photo.owner_id == USER_ID),
+    select(Review.park_id).where(Review.user_id == USER_ID),
+    select(Park.id).where(Park.submitted_by_id == USER_ID),
+)
+# The parks are locked up front and in one order, so that two deletions cannot deadlock.
+LOCK_PARKS = (
+    select(Park.id)
+    .where(Park.id.in_(_affected_park_ids))
+    .order_by(Park.id)
+    .with_for_update(key_share=True)
+)
+DELETE_REVIEWS = delete(Review).where(Review.user_id == USER_ID).returning(Review.park_id)
+DELETE_USER = delete(User).where(User.id == USER_ID)
+
 
 def delete_account(user_id: UUID) -> None:
-    # FOR UPDATE also blocks inserts that refer to the user, so no photo or review is missed.
-    user = db.scalar(select(User).where(User.id == user_id).with_for_update())
+    connection, parameters = db.connection(), {"user_id": user_id}
+    user = connection.execute(LOCK_USER, parameters).one_or_none()
     if user is None:
         return
-    _lock_affected_parks(user_id)
+    connection.execute(LOCK_PARKS, parameters)
 
-    revoke_user_tokens(user_id)
     delete_photos(Photo.owner_id == user_id)
-    reviews = delete(Review).where(Review.user_id == user_id)
-    refresh_park_ratings(db.scalars(reviews.returning(Review.park_id)))
+    refresh_park_ratings(connection.scalars(DELETE_REVIEWS, parameters))
     delete_leaderboard_entries(user_id)
     queue_mail(user.email, CONFIRMATION_SUBJECT, CONFIRMATION_PARAGRAPHS)
-    db.execute(delete(User).where(User.id == user_id))
-
-
-def _lock_affected_parks(user_id: UUID) -> None:
-    """Lock the parks in one order up front, so that two deletions cannot deadlock."""
-    park_ids = union(
-        select(Photo.park_id).where(Photo.owner_id == user_id),
-        select(Review.park_id).where(Review.user_id == user_id),
-        select(Park.id).where(Park.submitted_by_id == user_id),
-    )
-    parks = select(Park.id).where(Park.id.in_(park_ids)).order_by(Park.id)
-    db.execute(parks.with_for_update(key_share=True))
+    connection.execute(DELETE_USER, parameters)

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from rollcall.core.database import db
-from rollcall.core.mail import queue_mail
+from rollcall.mail.service import queue_mail
 from rollcall.models.accounts import User
 from rollcall.models.conditions import ConditionReport
 from rollcall.models.parks import Park

@@ -1,5 +1,13 @@
+from datetime import timedelta
+
+import pytest
+
 from rollcall.core.database import db
-from rollcall.core.mail import init_mail, queue_mail
+from rollcall.mail.delivery import MAX_AGE, MIN_RETRY_DELAY
+from rollcall.mail.service import queue_mail
+from rollcall.mail.smtp import init_mail
+from rollcall.mail.tasks import send_due_mail
+from tests.concurrency import run_concurrently
 from tests.mailbox import get_body
 
 
@@ -53,10 +61,48 @@ def test_rollback_sends_nothing(mailbox):
     assert mailbox.messages == []
 
 
-def test_temporary_refusal_is_retried(mailbox):
-    mailbox.failure_count = 2
+@pytest.fixture
+def refused_message(mailbox):
+    mailbox.failure_count = 1
+    send_message(subject="Refused")
 
+
+@pytest.mark.usefixtures("refused_message")
+@pytest.mark.parametrize(
+    ("delay", "expected_count"),
+    [(timedelta(seconds=1), 0), (MIN_RETRY_DELAY, 1), (MAX_AGE + timedelta(seconds=1), 0)],
+    ids=["too early", "due", "expired"],
+)
+def test_refused_message_is_retried_while_it_is_due(mailbox, clock, delay, expected_count):
+    clock.shift(delay)
+
+    send_due_mail()
+
+    assert len(mailbox.messages) == expected_count
+
+
+@pytest.mark.usefixtures("refused_message")
+def test_refused_message_does_not_block_the_next(mailbox):
+    send_message(subject="Next")
+
+    assert [message["Subject"] for message in mailbox.messages] == ["Next"]
+
+
+@pytest.mark.usefixtures("refused_message")
+def test_concurrent_workers_send_a_message_once(mailbox, clock, app):
+    task = app.extensions["celery"].tasks[send_due_mail.name]
+    clock.shift(MIN_RETRY_DELAY)
+
+    run_concurrently(task, task)
+
+    assert len(mailbox.messages) == 1
+
+
+def test_delivered_message_is_not_sent_again(mailbox, clock):
     send_message()
+    clock.shift(MIN_RETRY_DELAY)
+
+    send_due_mail()
 
     assert len(mailbox.messages) == 1
 

@@ -1,19 +1,15 @@
-"""Transactional mail, sent over SMTP from a Celery task."""
+"""Renders a message and hands it to the SMTP server."""
 
 import smtplib
 import ssl
-from collections.abc import Sequence
 
-from celery import shared_task
-from celery.exceptions import SoftTimeLimitExceeded
 from flask import Flask, current_app, render_template
 from flask_mail import Connection, Mail, Message
 
-from rollcall.core.jobs import enqueue_after_commit
 from rollcall.core.settings import Settings
+from rollcall.models.mail import PendingMail
 
 SMTP_TIMEOUT_SECONDS = 15
-TASK_TIME_LIMIT_SECONDS = 60
 
 
 class VerifiedConnection(Connection):
@@ -40,33 +36,11 @@ def init_mail(app: Flask, settings: Settings) -> None:
     Mail(app)
 
 
-def queue_mail(
-    recipient: str | None, subject: str, paragraphs: Sequence[str], quote: str | None = None
-) -> None:
-    """Send a message after the transaction commits, unless `recipient` is None.
-
-    Pass `User.email`, which holds only a verified address. All arguments are plain text.
-    `quote` is set apart after the first paragraph.
-    """
-    if recipient is not None:
-        single_line_subject = " ".join(subject.split())
-        enqueue_after_commit(send_mail, recipient, single_line_subject, list(paragraphs), quote)
-
-
-# SMTPException is an OSError. The retries span up to about three hours.
-@shared_task(
-    autoretry_for=(OSError, SoftTimeLimitExceeded),
-    max_retries=12,
-    retry_backoff=5,
-    retry_backoff_max=3600,
-    soft_time_limit=TASK_TIME_LIMIT_SECONDS,
-    time_limit=TASK_TIME_LIMIT_SECONDS + SMTP_TIMEOUT_SECONDS,
-)
-def send_mail(recipient: str, subject: str, paragraphs: list[str], quote: str | None) -> None:
-    context = {"subject": subject, "paragraphs": paragraphs, "quote": quote}
+def send_message(mail: PendingMail) -> None:
+    context = {"subject": mail.subject, "paragraphs": mail.paragraphs, "quote": mail.quote}
     message = Message(
-        subject=subject,
-        recipients=[recipient],
+        subject=mail.subject,
+        recipients=[mail.recipient],
         body=render_template("mail.txt", **context),
         html=render_template("mail.html", **context),
         extra_headers={"Auto-Submitted": "auto-generated"},

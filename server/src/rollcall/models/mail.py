@@ -1,0 +1,19 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from rollcall.models.base import Base, CreatedAt, UuidPrimaryKey
+
+
+class PendingMail(Base):
+    """A message that the SMTP server has not accepted yet. It outlives its recipient's account."""
+
+    __tablename__ = "pending_mail"
+
+    id: Mapped[UuidPrimaryKey]
+    recipient: Mapped[str]
+    subject: Mapped[str]
+    paragraphs: Mapped[list[str]]
+    quote: Mapped[str | None]
+    created_at: Mapped[CreatedAt]
+    next_attempt_at: Mapped[datetime] = mapped_column(index=True)
