@@ -8,8 +8,9 @@ from rollcall.core.database import db
 from rollcall.core.errors import InvalidFieldError
 from rollcall.models.moderation import IS_FLAG_OPEN, ActionType, Flag, FlagStatus, ModerationAction
 from rollcall.moderation.decisions import DECISIONS_BY_MODEL, require_expected_state
+from rollcall.moderation.locking import lock_target
 from rollcall.moderation.schemas import ActionRequest
-from rollcall.moderation.targets import Target, get_park_id, get_rider_id, lock_target
+from rollcall.moderation.targets import Target, get_park_id, get_rider_id
 
 FLAG_RESOLVING_TYPES = (
     ActionType.DISMISS,
@@ -22,7 +23,7 @@ FLAG_RESOLVING_TYPES = (
 
 def perform_action(action_id: UUID, request: ActionRequest, moderator_id: UUID) -> None:
     """Does nothing when `action_id` is already recorded, so a retry succeeds."""
-    target = lock_target(request)
+    target = lock_target(request, moderator_id)
     if db.get(ModerationAction, action_id) is not None:
         return
 
