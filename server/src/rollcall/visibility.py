@@ -27,13 +27,18 @@ def require_in_history(viewer: Viewer, local_date: date) -> None:
         viewer.require_pro()
 
 
+def build_is_suspended(user_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Reads only the small index of suspended users."""
+    suspended = aliased(User, name="suspended")
+    return exists().where(suspended.id == user_id, suspended.suspended_at.is_not(None))
+
+
 def select_friend_ids(user_id: SQLColumnExpression[UUID] = VIEWER_ID) -> Select[UUID]:
     """The friends who are not suspended. A block ends a friendship, so none is blocked."""
-    friend = aliased(User, name="friend")
     return select(Friendship.from_user_id).where(
         Friendship.to_user_id == user_id,
         Friendship.status == build_constant(FriendshipStatus.ACCEPTED),
-        ~exists().where(friend.id == Friendship.from_user_id, friend.suspended_at.is_not(None)),
+        ~build_is_suspended(Friendship.from_user_id),
     )
 
 

@@ -23,12 +23,13 @@ from rollcall.models.accounts import User
 from rollcall.models.activity import Cheer
 from rollcall.realtime.events import emit_to_user
 from rollcall.realtime.schemas import CheerEvent
+from rollcall.visibility import build_is_suspended
 
 IS_ITEM_CHEER = Cheer.activity_id == ACTIVITY_ID
 
 INSERT_CHEER = insert(Cheer).on_conflict_do_nothing().returning(Cheer.user_id)
 DELETE_CHEER = delete(Cheer).where(IS_ITEM_CHEER, Cheer.user_id == VIEWER_ID)
-SELECT_CHEER_COUNT = select(func.count()).where(IS_ITEM_CHEER)
+SELECT_CHEER_COUNT = select(func.count()).where(IS_ITEM_CHEER, ~build_is_suspended(Cheer.user_id))
 
 _cheerers = select_page(
     select(Cheer.created_at, User.id, RIDER_SUMMARY.label("rider"))

@@ -10,7 +10,6 @@ from sqlalchemy.dialects.postgresql import insert
 
 from rollcall.core.database import db
 from rollcall.models.activity import ActivityItem, ActivityType
-from rollcall.models.reviews import Review
 from rollcall.models.sessions import RideSession
 from rollcall.realtime.events import emit_to_friends
 from rollcall.realtime.schemas import ActivityEvent
@@ -51,11 +50,8 @@ def republish_session(session: RideSession, badge_ids: Sequence[str]) -> None:
     publish_session(session, badge_ids)
 
 
-def publish_review(review: Review) -> None:
-    if not review.hidden:
-        db.flush()
-        item = {"type": ActivityType.REVIEW, "review_id": review.id}
-        _publish_items(review.user_id, review.created_at, [item])
+def publish_review(review_id: UUID, author_id: UUID, created_at: datetime) -> None:
+    _publish_items(author_id, created_at, [{"type": ActivityType.REVIEW, "review_id": review_id}])
 
 
 def _publish_items(actor_id: UUID, created_at: datetime, items: list[dict[str, Any]]) -> None:

@@ -41,7 +41,7 @@ from rollcall.models.photos import Photo
 from rollcall.models.reviews import Review
 from rollcall.models.sessions import RideSession
 from rollcall.photos.queries import select_session_photo_ids
-from rollcall.visibility import select_friend_ids
+from rollcall.visibility import build_is_suspended, select_friend_ids
 
 MAX_CHEERER_HANDLES = 3
 
@@ -90,7 +90,7 @@ def _select_feed_items(items: FromClause) -> Select[*tuple[Any, ...]]:
             func.count().label("cheer_count"),
             func.bool_or(Cheer.user_id == VIEWER_ID).is_(True).label("is_cheered_by_viewer"),
         )
-        .where(Cheer.activity_id == items.c.id)
+        .where(Cheer.activity_id == items.c.id, ~build_is_suspended(Cheer.user_id))
         .lateral("totals")
     )
     return (
