@@ -96,10 +96,17 @@ defineScenes('explore', {
     await getButton(page, 'Kid-friendly').click();
     await expect(getButton(page, 'Show them')).toBeVisible();
   },
+  'list-unconfirmed': async (fixtures) => {
+    await showList(fixtures);
+    await searchParks(fixtures.page, 'El Segundo');
+    await fixtures.page.keyboard.press('Enter');
+    await getButton(fixtures.page, 'Free').click();
+    await expect(fixtures.page.getByText(/^No confirmed match yet/)).toBeVisible();
+  },
   search: async (fixtures) => {
     await showList(fixtures);
     await searchParks(fixtures.page, 'san');
-    await expect(fixtures.page.getByRole('heading', { name: 'Cities' })).toBeVisible();
+    await expect(fixtures.page.getByRole('heading', { name: 'Places' })).toBeVisible();
   },
   'search-empty': async (fixtures) => {
     await showList(fixtures);

@@ -55,7 +55,11 @@ def test_tile_is_drawn_in_the_palette(tile, expected):
 
 
 def test_largest_city_of_a_tile_is_labelled():
-    assert list_labels(Tile(8, 43, 102))[0].text == "Los Angeles"
+    assert list_labels(Tile(7, 21, 51))[0].text == "Los Angeles"
+
+
+def test_tiles_of_the_deepest_zoom_have_no_labels():
+    assert list_labels(Tile(8, 43, 102)) == []
 
 
 def test_mbtiles_file_adds_the_street_tiles_around_parks(packs, refresh_packs, use_mbtiles):

@@ -8,7 +8,6 @@ import {
   Card,
   DividedList,
   Icon,
-  QueryContent,
   Row,
   SectionHeader,
   Skeleton,
@@ -24,6 +23,7 @@ import type { ParkCondition } from '@/lib/api/conditions';
 import type { ParkDetail } from '@/lib/api/parks';
 import { getConditionColor } from '@/lib/community/conditions';
 import { CONDITION_ICONS } from './conditionIcons';
+import { ParkSectionContent } from './ParkSectionContent';
 import { ReportButton } from './ReportButton';
 
 const skeleton = (
@@ -109,9 +109,13 @@ export function ParkConditionsSection({ park }: { park: ParkDetail }) {
         actionLabel={t('conditions.title')}
         onAction={() => navigation.navigate('ReportConditions', { parkId: park.id })}
       />
-      <QueryContent compact query={query} skeleton={skeleton}>
+      <ParkSectionContent
+        offlineMessage={t('conditions.offline')}
+        query={query}
+        skeleton={skeleton}
+      >
         {({ reports }) => <ConditionList reports={reports} />}
-      </QueryContent>
+      </ParkSectionContent>
     </>
   );
 }

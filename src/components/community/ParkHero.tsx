@@ -7,7 +7,7 @@ import { FlatList, Pressable, StyleSheet, useWindowDimensions, View } from 'reac
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ParkCover } from '@/components/explore/ParkCover';
 import { PhotoImage } from '@/components/photos/PhotoImage';
-import { Button, Row } from '@/components/ui';
+import { Button, FixedBarText, Row } from '@/components/ui';
 import { palettes, radius, spacing } from '@/constants';
 import { type GalleryPhoto, useParkPhotos } from '@/hooks/community/useParkPhotos';
 import type { ParkDetail } from '@/lib/api/parks';
@@ -100,26 +100,28 @@ export function ParkHero({ park, height }: { park: ParkDetail; height: number })
         onOpen={openViewer}
       />
       <View style={styles.action}>
-        {photoCount > 0 ? (
-          <Button
-            variant="overlay"
-            size="small"
-            icon={Images}
-            label={t('photos.count', { count: photoCount })}
-            onPress={() => navigation.navigate('ParkGallery', { parkId: park.id })}
-          />
-        ) : (
-          park.status !== 'rejected' && (
+        <FixedBarText>
+          {photoCount > 0 ? (
             <Button
               variant="overlay"
               size="small"
-              icon={Camera}
-              label={t('photos.addFirst')}
-              loading={picker.isConverting}
-              onPress={picker.openMenu}
+              icon={Images}
+              label={t('photos.count', { count: photoCount })}
+              onPress={() => navigation.navigate('ParkGallery', { parkId: park.id })}
             />
-          )
-        )}
+          ) : (
+            park.status !== 'rejected' && (
+              <Button
+                variant="overlay"
+                size="small"
+                icon={Camera}
+                label={t('photos.addFirst')}
+                loading={picker.isConverting}
+                onPress={picker.openMenu}
+              />
+            )
+          )}
+        </FixedBarText>
       </View>
       {picker.overlay}
     </View>

@@ -4,7 +4,6 @@ import {
   Button,
   Card,
   ErrorState,
-  QueryContent,
   SectionHeader,
   Stack,
   StarRatingInput,
@@ -14,6 +13,7 @@ import { useMe } from '@/hooks/account/useMe';
 import { useParkRating, useReviewPreview } from '@/hooks/community/useReviews';
 import type { ParkDetail } from '@/lib/api/parks';
 import type { OwnReview, ParkRating } from '@/lib/api/reviews';
+import { ParkSectionContent } from './ParkSectionContent';
 import { RatingCard } from './RatingCard';
 import { ReviewCard, ReviewSkeletons } from './ReviewCard';
 
@@ -87,9 +87,13 @@ function Reviews({ parkId }: { parkId: string }) {
         actionLabel={t(query.data?.ownReview ? 'reviews.edit' : 'reviews.write')}
         onAction={() => navigation.navigate('WriteReview', { parkId })}
       />
-      <QueryContent compact query={query} skeleton={<ReviewSkeletons count={2} />}>
+      <ParkSectionContent
+        offlineMessage={t('reviews.offline')}
+        query={query}
+        skeleton={<ReviewSkeletons count={2} />}
+      >
         {(rating) => <ReviewPreview parkId={parkId} rating={rating} />}
-      </QueryContent>
+      </ParkSectionContent>
     </>
   );
 }

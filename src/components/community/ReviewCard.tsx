@@ -15,6 +15,7 @@ import {
 import { radius, spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { ParkReview } from '@/lib/api/reviews';
 import { createRange } from '@/lib/createRange';
 import { ReportButton } from './ReportButton';
@@ -27,6 +28,7 @@ interface ReviewCardProps {
 export function ReviewCard({ review, maxLineCount }: ReviewCardProps) {
   const { t } = useTranslation(['community', 'common']);
   const { formatRelativeTime } = useFormat();
+  const isNarrow = useIsNarrowWindow();
   const isOwn = review.author.id === useMe().id;
   const isEdited = Date.parse(review.updatedAt) > Date.parse(review.createdAt);
   const caption = [
@@ -34,22 +36,30 @@ export function ReviewCard({ review, maxLineCount }: ReviewCardProps) {
     formatRelativeTime(review.createdAt),
     isEdited && t('reviews.edited'),
   ];
+  const stars = <StarRating stars={review.stars} />;
+  const reportButton = !isOwn && (
+    <ReportButton
+      label={t('reviews.report', { handle: review.author.handle })}
+      targetType="review"
+      targetId={review.id}
+    />
+  );
   return (
     <Card testID="review-card" style={styles.card}>
       <RiderRow rider={review.author} subtitle={caption.filter(Boolean).join(' · ')}>
-        <StarRating stars={review.stars} />
+        {!isNarrow && stars}
       </RiderRow>
+      {isNarrow && (
+        <Row justify="space-between">
+          {stars}
+          {reportButton}
+        </Row>
+      )}
       <Row align="flex-end">
         <Text numberOfLines={maxLineCount} style={styles.text}>
           {review.text}
         </Text>
-        {!isOwn && (
-          <ReportButton
-            label={t('reviews.report', { handle: review.author.handle })}
-            targetType="review"
-            targetId={review.id}
-          />
-        )}
+        {!isNarrow && reportButton}
       </Row>
       {review.hidden && <Banner tone="warning" icon={EyeOff} message={t('reviews.hidden')} />}
     </Card>

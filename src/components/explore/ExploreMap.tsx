@@ -1,11 +1,21 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { PositionDot } from '@/components/map/MapPin';
 import { MyLocationButton } from '@/components/map/MyLocationButton';
-import { Banner, ErrorState, FillContext, QueryContent, SkeletonCards } from '@/components/ui';
-import { spacing } from '@/constants';
+import {
+  Banner,
+  ErrorState,
+  FillContext,
+  FixedBarText,
+  QueryContent,
+  SkeletonCards,
+} from '@/components/ui';
+import { durations, spacing } from '@/constants';
 import { usePark } from '@/hooks/explore/usePark';
+import { useParkCount } from '@/hooks/explore/useParkList';
 import { useParkPins } from '@/hooks/explore/useParkPins';
 import { useTargetRegion } from '@/hooks/explore/useTargetRegion';
 import { useOfflineTiles } from '@/hooks/offline/usePacks';
@@ -14,10 +24,10 @@ import type { ParkPin } from '@/lib/api/parks';
 import { useDependencies } from '@/lib/dependencies';
 import type { MapMarker } from '@/lib/device/mapView';
 import { createRegion, type Region, spans } from '@/lib/geo/region';
+import { triggerHaptic } from '@/lib/haptics';
 import { type ParkFilters, toFilterQuery } from '@/lib/parks/filters';
 import { createPinMarker } from './createPinMarker';
 import { ParkCard } from './ParkCard';
-import { StoredDataNotice } from './StoredDataNotice';
 
 const CLUSTER_ZOOM_FACTOR = 4;
 
@@ -30,12 +40,24 @@ function SelectedPark({ parkId }: { parkId: string }) {
   );
 }
 
+function NoPinsBanner({ filters, query, onShowList }: ExploreMapProps) {
+  const { t } = useTranslation('explore');
+  const { unknownCount = 0 } = useParkCount(toFilterQuery(filters, query)).data ?? {};
+  return unknownCount > 0 ? (
+    <Banner message={t('map.noneConfirmed')} actionLabel={t('view.list')} onAction={onShowList} />
+  ) : (
+    <Banner message={t('map.empty')} />
+  );
+}
+
 interface ExploreMapProps {
   filters: ParkFilters;
   query: string;
+  onShowList: () => void;
 }
 
-export const ExploreMap = memo(function ExploreMap({ filters, query }: ExploreMapProps) {
+export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
+  const { filters, query } = props;
   const { t } = useTranslation('explore');
   const { MapView } = useDependencies();
   const { position } = useLocation();
@@ -51,6 +73,7 @@ export const ExploreMap = memo(function ExploreMap({ filters, query }: ExploreMa
   const offlineTiles = useOfflineTiles(region);
 
   function pressPin(pin: ParkPin) {
+    triggerHaptic('selection');
     setSelectedParkId(pin.parkId);
     if (pin.parkId === null) {
       moveTo(createRegion(pin, region.lngSpan / CLUSTER_ZOOM_FACTOR));
@@ -85,10 +108,18 @@ export const ExploreMap = memo(function ExploreMap({ filters, query }: ExploreMa
           />
         </View>
         <FillContext value="floating">
-          {error && <ErrorState compact error={error} onRetry={refetch} />}
-          {isStored && !selectedPinId && <StoredDataNotice />}
-          {isEmpty && !isStored && <Banner message={t('map.empty')} />}
-          {selectedPinId && <SelectedPark parkId={selectedPinId} />}
+          <FixedBarText>
+            {error && <ErrorState compact error={error} onRetry={refetch} />}
+            {isStored && !selectedPinId && (
+              <Banner icon={CloudDownload} message={t('storedData')} />
+            )}
+            {isEmpty && !isStored && <NoPinsBanner {...props} />}
+            {selectedPinId && (
+              <Animated.View key={selectedPinId} entering={FadeInDown.duration(durations.medium)}>
+                <SelectedPark parkId={selectedPinId} />
+              </Animated.View>
+            )}
+          </FixedBarText>
         </FillContext>
       </View>
     </>

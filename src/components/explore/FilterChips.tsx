@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { Chip, type IconComponent } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { triggerHaptic } from '@/lib/haptics';
 import { FILTER_SWITCHES, type ParkFilters } from '@/lib/parks/filters';
 
 interface RemovableChipProps {
@@ -44,7 +45,12 @@ export function FilterChips({
   const { t } = useTranslation('explore');
   const { formatCountry } = useFormat();
   const { place, features, surfaces } = filters;
-  const update = (changes: Partial<ParkFilters>) => onChange({ ...filters, ...changes });
+
+  function update(changes: Partial<ParkFilters>) {
+    triggerHaptic('selection');
+    onChange({ ...filters, ...changes });
+  }
+
   return (
     <>
       {place ? (

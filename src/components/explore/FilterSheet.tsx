@@ -38,12 +38,15 @@ export function FilterSheet({
   const closePicker = () => setOpenLevel(null);
   const effectiveDraft = applyDefaultCountry(draft, defaultCountry);
   const counts = useParkCount(toFilterQuery(effectiveDraft, query));
-  const count = counts.isPlaceholderData ? undefined : counts.data?.count;
   const update = (changes: Partial<ParkFilters>) => setDraft({ ...draft, ...changes });
 
   function getApplyLabel(): string {
-    if (count === undefined) return t('filters.showParks');
-    return count === 0 ? t('filters.showNone') : t('filters.show', { count });
+    if (!counts.data || counts.isPlaceholderData) return t('filters.showParks');
+    const { count, unknownCount } = counts.data;
+    if (count > 0) return t('filters.show', { count });
+    return unknownCount > 0
+      ? t('filters.showPossible', { count: unknownCount })
+      : t('filters.showNone');
   }
 
   return (

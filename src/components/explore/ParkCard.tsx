@@ -6,7 +6,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ConditionSummary } from '@/components/community/ConditionSummary';
-import { Card, Icon, Row, Stack, Tag, Text } from '@/components/ui';
+import { Card, Icon, Row, Stack, Tag, Text, useIsLargeText } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
 import { useFormat } from '@/hooks/useFormat';
@@ -59,59 +59,79 @@ function arePropsEqual(previous: ParkCardProps, next: ParkCardProps): boolean {
   return replaceEqualDeep(previous, next) === previous;
 }
 
-/** A park's summary, which opens Park Detail. */
-export const ParkCard = memo(function ParkCard({ park, origin }: ParkCardProps) {
+function ParkSummary({ park, origin }: ParkCardProps) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
-  const navigation = useNavigation();
   const { formatDistance } = useFormat();
   const formatPlace = useFormatPlace();
   const { fontScale } = useWindowDimensions();
   const tagLabels = getTagLabels(park, t);
+  return (
+    <>
+      <Text variant="caption" color="textSecondary" numberOfLines={fontScale > 1 ? 2 : 1}>
+        {origin && (
+          <>
+            <Text variant="captionStrong">{formatDistance(getDistanceMeters(origin, park))}</Text>
+            {' · '}
+          </>
+        )}
+        {formatPlace(park)}
+      </Text>
+      <Row wrap style={styles.status}>
+        {park.avgRating === null ? (
+          <Text variant="caption" color="textSecondary">
+            {t('card.noReviews')}
+          </Text>
+        ) : (
+          <RatingSummary park={park} />
+        )}
+        {park.latestCondition && <ConditionSummary condition={park.latestCondition} />}
+      </Row>
+      {tagLabels.length > 0 && (
+        <Row wrap gap="xs" style={styles.tags}>
+          {tagLabels.map((label) => (
+            <Tag key={label} label={label} />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
+/** A park's summary, which opens Park Detail. Large text runs under the thumbnail. */
+export const ParkCard = memo(function ParkCard({ park, origin }: ParkCardProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const summary = <ParkSummary park={park} origin={origin} />;
   return (
     <Card
       testID="park-card"
       style={styles.card}
       onPress={() => navigation.navigate('ParkDetail', { parkId: park.id })}
     >
-      <Thumbnail park={park} />
-      <Stack flex gap="xxs">
-        <Text variant="subheading" align="left" numberOfLines={2} style={styles.name}>
-          {park.name}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={fontScale > 1 ? 2 : 1}>
-          {origin && (
-            <>
-              <Text variant="captionStrong">{formatDistance(getDistanceMeters(origin, park))}</Text>
-              {' · '}
-            </>
-          )}
-          {formatPlace(park)}
-        </Text>
-        <Row wrap style={styles.status}>
-          {park.avgRating === null ? (
-            <Text variant="caption" color="textSecondary">
-              {t('card.noReviews')}
-            </Text>
-          ) : (
-            <RatingSummary park={park} />
-          )}
-          {park.latestCondition && <ConditionSummary condition={park.latestCondition} />}
-        </Row>
-        {tagLabels.length > 0 && (
-          <Row wrap gap="xs" style={styles.tags}>
-            {tagLabels.map((label) => (
-              <Tag key={label} label={label} />
-            ))}
-          </Row>
-        )}
-      </Stack>
+      <Row style={styles.row}>
+        <Thumbnail park={park} />
+        <Stack flex gap="xxs">
+          <Text
+            variant="subheading"
+            align="left"
+            numberOfLines={isLargeText ? 3 : 2}
+            style={styles.name}
+          >
+            {park.name}
+          </Text>
+          {!isLargeText && summary}
+        </Stack>
+      </Row>
+      {isLargeText && summary}
     </Card>
   );
 }, arePropsEqual);
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: spacing.md },
+  card: { gap: spacing.xs, padding: spacing.md },
+  row: { gap: 14 },
   thumbnail: { alignSelf: 'flex-start', overflow: 'hidden', borderRadius: radius.thumbnail },
   visitedMark: {
     position: 'absolute',

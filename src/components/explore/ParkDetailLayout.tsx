@@ -2,12 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton, Row, ScreenBanner, Text, useRefreshControl } from '@/components/ui';
-import { MIN_TOUCH_TARGET, spacing } from '@/constants';
+import { durations, MIN_TOUCH_TARGET, spacing } from '@/constants';
 import { createThemedStyles } from '@/lib/theme';
 
 const HERO_HEIGHT_RATIO = 0.33;
+const fadeIn = FadeIn.duration(durations.short);
 
 export type BarButtonVariant = 'default' | 'overlay';
 
@@ -40,22 +42,23 @@ export function ParkDetailLayout({
   return (
     <View style={styles.screen}>
       {isFocused && !isHeroHidden && <StatusBar style="light" />}
-      <Row
-        style={[
-          styles.bar,
-          { paddingTop: insets.top + spacing.sm },
-          isHeroHidden && styles.solidBar,
-        ]}
-      >
+      <Row style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
+        {isHeroHidden && <Animated.View entering={fadeIn} style={styles.barBackground} />}
         <BackButton variant={buttonVariant} />
-        <Text variant="subheading" numberOfLines={1} style={styles.title}>
-          {isHeroHidden && title}
-        </Text>
+        <View style={styles.title}>
+          {isHeroHidden && (
+            <Animated.View entering={fadeIn}>
+              <Text variant="numeral" numberOfLines={1}>
+                {title}
+              </Text>
+            </Animated.View>
+          )}
+        </View>
         {renderActions?.(buttonVariant)}
       </Row>
       <ScrollView
         tabIndex={0}
-        refreshControl={useRefreshControl(onRefresh)}
+        refreshControl={useRefreshControl(onRefresh, insets.top)}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsHeroHidden(nativeEvent.contentOffset.y > heroHeight - barHeight)
@@ -84,13 +87,13 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  solidBar: {
+  barBackground: {
+    ...StyleSheet.absoluteFill,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
     backgroundColor: colors.background,
-    pointerEvents: 'auto',
   },
-  title: { flex: 1, marginLeft: spacing.xs },
+  title: { flex: 1, marginLeft: spacing.xs, pointerEvents: 'none' },
   content: {
     gap: spacing.md,
     paddingTop: spacing.lg,

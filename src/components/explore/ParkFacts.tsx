@@ -12,8 +12,6 @@ import {
   ChipGroup,
   Icon,
   type IconComponent,
-  ListGroup,
-  ListRow,
   Row,
   SectionHeader,
   Stack,
@@ -47,9 +45,16 @@ function Fact({ icon, label, value }: FactProps) {
   );
 }
 
-/** Surface, admission, hours and features. Facts wrap, so a long hours note gets its own line. */
+const AMENITIES = [
+  { name: 'kidFriendly', icon: Baby },
+  { name: 'indoor', icon: Warehouse },
+  { name: 'lit', icon: Lightbulb },
+] as const;
+
+/** Surface, admission and hours, which wrap if long, then the features and confirmed amenities. */
 export function ParkFacts({ park }: { park: ParkDetail }) {
   const { t } = useTranslation('explore');
+  const amenities = AMENITIES.filter(({ name }) => park[name]);
   return (
     <>
       <Card style={styles.facts}>
@@ -65,10 +70,13 @@ export function ParkFacts({ park }: { park: ParkDetail }) {
         />
         <Fact icon={Clock} label={t('detail.hours')} value={park.hoursNote} />
       </Card>
-      {park.features.length > 0 && (
+      {park.features.length + amenities.length > 0 && (
         <ChipGroup role="group" aria-label={t('filters.features')}>
           {park.features.map((feature) => (
             <Chip key={feature} label={t(`features.${feature}`)} />
+          ))}
+          {amenities.map(({ name, icon }) => (
+            <Chip key={name} icon={icon} label={t(`filters.chips.${name}`)} />
           ))}
         </ChipGroup>
       )}
@@ -78,38 +86,23 @@ export function ParkFacts({ park }: { park: ParkDetail }) {
 
 export function ParkAmenities({ park }: { park: ParkDetail }) {
   const { t } = useTranslation('explore');
-
-  function formatAnswer(value: boolean | null): string {
-    if (value === null) return t('detail.unknown');
-    return value ? t('detail.yes') : t('detail.no');
-  }
-
+  const formatAnswer = (value: boolean) => t(value ? 'detail.yes' : 'detail.no');
   return (
     <>
       <SectionHeader title={t('detail.goodToKnow')} />
-      <ListGroup>
+      <Card style={styles.facts}>
+        {AMENITIES.map(({ name, icon }) => (
+          <Fact
+            key={name}
+            icon={icon}
+            label={t(`filters.switches.${name}`)}
+            value={park[name] === null ? null : formatAnswer(park[name])}
+          />
+        ))}
         {park.admissionNote && (
-          <ListRow icon={Ticket} title={t('detail.admission')} subtitle={park.admissionNote} />
+          <Fact icon={Ticket} label={t('detail.admission')} value={park.admissionNote} />
         )}
-        {park.features.length === 0 && (
-          <ListRow icon={Layers} title={t('filters.features')} value={t('detail.unknown')} />
-        )}
-        <ListRow
-          icon={Baby}
-          title={t('filters.switches.kidFriendly')}
-          value={formatAnswer(park.kidFriendly)}
-        />
-        <ListRow
-          icon={Warehouse}
-          title={t('filters.switches.indoor')}
-          value={formatAnswer(park.indoor)}
-        />
-        <ListRow
-          icon={Lightbulb}
-          title={t('filters.switches.lit')}
-          value={formatAnswer(park.lit)}
-        />
-      </ListGroup>
+      </Card>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Row, Stack, Text } from '@/components/ui';
+import { Banner, Row, Stack, Text, useIsLargeText } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
 import { useFormat } from '@/hooks/useFormat';
@@ -18,6 +18,8 @@ export function ParkHeading({ park }: { park: ParkDetail }) {
   const formatPlace = useFormatPlace();
   const { position } = useLocation();
   const { status } = park;
+  const isLongName = park.name.length > LONG_NAME_LENGTH;
+  const isRatingBelow = useIsLargeText() || isLongName;
   const details = [
     formatPlace(park),
     position && formatDistance(getDistanceMeters(position, park)),
@@ -30,15 +32,18 @@ export function ParkHeading({ park }: { park: ParkDetail }) {
             role="heading"
             variant="title"
             align="left"
-            style={[styles.name, park.name.length > LONG_NAME_LENGTH && styles.longName]}
+            style={[styles.name, isLongName && styles.longName]}
           >
             {park.name}
           </Text>
-          <View style={styles.rating}>
-            <RatingSummary park={park} />
-          </View>
+          {!isRatingBelow && (
+            <View style={styles.rating}>
+              <RatingSummary park={park} />
+            </View>
+          )}
         </Row>
         <Text color="textSecondary">{details.filter(Boolean).join(' · ')}</Text>
+        {isRatingBelow && <RatingSummary park={park} />}
       </Stack>
       {(status === 'pending' || status === 'rejected' || status === 'closed') && (
         <Banner tone="warning" icon={CircleAlert} message={t(`detail.status.${status}`)} />

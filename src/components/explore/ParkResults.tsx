@@ -1,113 +1,118 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NearbyCheckInCard } from '@/components/sessions/NearbyCheckInCard';
 import { Banner, PagedList, SectionHeader, SkeletonCards } from '@/components/ui';
-import { useParkCount, useParkList } from '@/hooks/explore/useParkList';
 import { useLocation } from '@/hooks/useLocation';
-import type { CityFacet } from '@/lib/api/parks';
 import {
   applyDefaultCountry,
   countActiveFilters,
   getUnknownAttribute,
   type ParkFilters,
+  type Place,
   toFilterQuery,
 } from '@/lib/parks/filters';
-import { CityMatches } from './CityMatches';
 import { LocationBanner } from './LocationBanner';
 import { NoParksFound } from './NoParksFound';
+import { PlaceMatches } from './PlaceMatches';
 import { StoredDataNotice } from './StoredDataNotice';
+import { useParkResults } from './useParkResults';
 import { type ParkRow, useParkRows } from './useParkRows';
+
+function MatchesHeader({ count }: { count?: number }) {
+  const { t } = useTranslation('explore');
+  const navigation = useNavigation();
+  const { position } = useLocation();
+  const summary = [
+    count !== undefined && t('parkCount', { count }),
+    position ? t('list.nearestFirst') : t('list.byName'),
+  ];
+  return (
+    <SectionHeader
+      title={summary.filter(Boolean).join(' · ')}
+      actionLabel={t('list.saved')}
+      onAction={() => navigation.navigate('SavedParks')}
+    />
+  );
+}
+
+function UnknownsHeader({ count, onShowMatches }: { count?: number; onShowMatches: () => void }) {
+  const { t } = useTranslation('explore');
+  return (
+    <>
+      {count ? (
+        <Banner
+          icon={CircleCheck}
+          message={t('unknown.confirmedCount', { count })}
+          actionLabel={t('unknown.show')}
+          onAction={onShowMatches}
+        />
+      ) : (
+        <Banner icon={CircleQuestionMark} message={t('unknown.noneConfirmed')} />
+      )}
+      <SectionHeader title={t('unknown.header')} />
+    </>
+  );
+}
 
 interface ParkResultsProps {
   filters: ParkFilters;
   query: string;
   defaultCountry?: string;
-  onSelectCity: (city: CityFacet) => void;
+  onSelectPlace: (place: Place) => void;
   onClearFilters: () => void;
 }
 
-/** The confirmed matches, followed on request by the parks whose filtered values are unknown. */
 export const ParkResults = memo(function ParkResults({
   filters,
   query,
   defaultCountry,
-  onSelectCity,
+  onSelectPlace,
   onClearFilters,
 }: ParkResultsProps) {
   const { t } = useTranslation('explore');
-  const navigation = useNavigation();
-  const { position, isLocating, refresh: refreshLocation } = useLocation();
-  const filterQuery = toFilterQuery(applyDefaultCountry(filters, defaultCountry), query);
-  const resultKey = JSON.stringify(filterQuery);
-  const [expandedResultKey, setExpandedResultKey] = useState<string | null>(null);
-  const isExpanded = expandedResultKey === resultKey;
-
-  const matches = useParkList(filterQuery, { keepPrevious: true });
-  const unknowns = useParkList({ ...filterQuery, unknownOnly: true }, { enabled: isExpanded });
-  const counts = useParkCount(filterQuery, { enabled: !isLocating });
-  const { count, unknownCount = 0 } = counts.data ?? {};
-  const showsUnknowns = isExpanded && !matches.hasNextPage;
-
-  const rows = useMemo<ParkRow[]>(
-    () =>
-      showsUnknowns
-        ? [...matches.items, { id: 'unknown', heading: t('unknown.header') }, ...unknowns.items]
-        : matches.items,
-    [showsUnknowns, matches.items, unknowns.items, t],
+  const results = useParkResults(
+    toFilterQuery(applyDefaultCountry(filters, defaultCountry), query),
   );
+  const { rows, count, offeredCount, isLong, isStored, showsMatches } = results;
 
   const listRef = useRef<FlashListRef<ParkRow>>(null);
   // biome-ignore lint/correctness/useExhaustiveDependencies: a new result starts at the top.
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [resultKey]);
+  }, [results.scrollKey]);
 
-  const unknownOffer = unknownCount > 0 && !isExpanded && (
+  const unknownOffer = offeredCount > 0 && rows.length > 0 && (
     <Banner
       icon={CircleQuestionMark}
-      message={t(`unknown.offer.${getUnknownAttribute(filters)}`, { count: unknownCount })}
+      message={t(`unknown.offer.${getUnknownAttribute(filters)}`, { count: offeredCount })}
       actionLabel={t('unknown.show')}
-      onAction={() => setExpandedResultKey(resultKey)}
+      onAction={results.showUnknowns}
     />
   );
-  const summary = [
-    count !== undefined && t('parkCount', { count }),
-    position ? t('list.nearestFirst') : t('list.byName'),
-  ];
-  const isStored = matches.firstPage?.isStored ?? false;
-  const hasMatches = matches.items.length > 0;
 
   return (
     <PagedList
       {...useParkRows()}
       ref={listRef}
       items={rows}
-      query={{
-        ...(showsUnknowns ? unknowns : matches),
-        refresh: () => Promise.all([matches.refresh(), counts.refetch(), refreshLocation()]),
-      }}
+      query={results.query}
       header={
         <>
-          {isStored && hasMatches && <StoredDataNotice />}
           {!query && <NearbyCheckInCard />}
-          {query ? <CityMatches query={query} onSelect={onSelectCity} /> : <LocationBanner />}
-          {hasMatches ? (
-            <SectionHeader
-              title={summary.filter(Boolean).join(' · ')}
-              actionLabel={t('list.saved')}
-              onAction={() => navigation.navigate('SavedParks')}
-            />
-          ) : (
-            unknownOffer
-          )}
+          {isStored && rows.length > 0 && <StoredDataNotice />}
+          {query ? <PlaceMatches query={query} onSelect={onSelectPlace} /> : <LocationBanner />}
+          {isLong && unknownOffer}
+          {showsMatches && rows.length > 0 && <MatchesHeader count={count} />}
+          {!showsMatches && <UnknownsHeader count={count} onShowMatches={results.hideUnknowns} />}
         </>
       }
-      footer={hasMatches && unknownOffer}
+      footer={!isLong && unknownOffer}
       empty={
-        matches.isPlaceholderData ? (
+        results.isOutdated ? (
           <SkeletonCards />
         ) : (
           <NoParksFound

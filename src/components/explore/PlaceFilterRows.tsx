@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DividedList, Divider, Icon, Text, Touchable } from '@/components/ui';
+import { DividedList, Divider, Icon, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useCountryFacets, useStateFacets } from '@/hooks/explore/useFacets';
 import { useFormat } from '@/hooks/useFormat';
@@ -19,6 +19,7 @@ interface LevelRowProps {
 function LevelRow({ level, name, parkCount, disabled, onOpen }: LevelRowProps) {
   const { t } = useTranslation('explore');
   const { formatNumber } = useFormat();
+  const isLargeText = useIsLargeText();
   const value = name ?? t('places.any');
   return (
     <Touchable
@@ -27,12 +28,14 @@ function LevelRow({ level, name, parkCount, disabled, onOpen }: LevelRowProps) {
       onPress={() => onOpen(level)}
       style={styles.row}
     >
-      <Text color="textSecondary" style={styles.level}>
-        {t(`places.${level}`)}
-      </Text>
-      <Text variant="bodyStrong" style={styles.value}>
-        {value}
-      </Text>
+      <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
+        <Text color="textSecondary" style={styles.level}>
+          {t(`places.${level}`)}
+        </Text>
+        <Text variant="bodyStrong" style={styles.value}>
+          {value}
+        </Text>
+      </View>
       {parkCount !== undefined && (
         <Text variant="caption" color="textSecondary">
           {formatNumber(parkCount)}
@@ -75,7 +78,6 @@ export function PlaceFilterRows({ place, onOpen }: PlaceFilterRowsProps) {
           level="city"
           name={place?.city?.name}
           parkCount={place?.city?.parkCount}
-          disabled={!place}
           onOpen={onOpen}
         />
       </DividedList>
@@ -91,6 +93,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  level: { minWidth: 64 },
-  value: { flex: 1 },
+  texts: { flex: 1 },
+  inlineTexts: { flexDirection: 'row', gap: spacing.sm },
+  level: { minWidth: '30%' },
+  value: { flexShrink: 1 },
 });

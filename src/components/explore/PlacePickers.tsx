@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LocalPickerSheet, PickerSheet } from '@/components/ui';
-import { useCityFacets, useCountryFacets, useStateFacets } from '@/hooks/explore/useFacets';
+import { useCityFacets, useStateFacets } from '@/hooks/explore/useFacets';
+import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useFormat } from '@/hooks/useFormat';
 import { createCityPlace, type Place } from '@/lib/parks/filters';
+import { useCountryOptions } from './useCountryOptions';
 
 export type PlaceLevel = 'country' | 'state' | 'city';
 
@@ -17,19 +18,11 @@ interface PlacePickerProps<Current> {
 
 export function CountryFacetPicker({ place, onChange, onClose }: PlacePickerProps<Place | null>) {
   const { t } = useTranslation('explore');
-  const { formatCountry, formatNumber } = useFormat();
-  const facets = useCountryFacets();
   return (
     <LocalPickerSheet
+      {...useCountryOptions()}
       visible
       title={t('places.country')}
-      query={facets}
-      options={(facets.data?.items ?? []).map(({ country, parkCount }) => ({
-        key: country,
-        value: { country },
-        label: formatCountry(country),
-        detail: formatNumber(parkCount),
-      }))}
       selectedKey={place?.country}
       onSelect={onChange}
       onClear={() => onChange(null)}
@@ -40,7 +33,6 @@ export function CountryFacetPicker({ place, onChange, onClose }: PlacePickerProp
 
 function StateFacetPicker({ place, onChange, onClose }: PlacePickerProps<Place>) {
   const { t } = useTranslation('explore');
-  const { formatNumber } = useFormat();
   const { country } = place;
   const facets = useStateFacets(country);
   return (
@@ -52,7 +44,7 @@ function StateFacetPicker({ place, onChange, onClose }: PlacePickerProps<Place>)
         key: state.id,
         value: { country, state },
         label: state.name,
-        detail: formatNumber(state.parkCount),
+        detail: t('parkCount', { count: state.parkCount }),
       }))}
       selectedKey={place.state?.id}
       onSelect={onChange}
@@ -62,12 +54,12 @@ function StateFacetPicker({ place, onChange, onClose }: PlacePickerProps<Place>)
   );
 }
 
-function CityFacetPicker({ place, onChange, onClose }: PlacePickerProps<Place>) {
+function CityFacetPicker({ place, onChange, onClose }: PlacePickerProps<Place | null>) {
+  const formatPlace = useFormatPlace();
   const { t } = useTranslation('explore');
-  const { formatNumber } = useFormat();
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim()) || undefined;
-  const facets = useCityFacets({ country: place.country, stateId: place.state?.id, query });
+  const facets = useCityFacets({ country: place?.country, stateId: place?.state?.id, query });
   return (
     <PickerSheet
       visible
@@ -79,12 +71,12 @@ function CityFacetPicker({ place, onChange, onClose }: PlacePickerProps<Place>) 
         key: String(city.id),
         value: createCityPlace(city),
         label: city.name,
-        subtitle: place.state ? undefined : city.state?.name,
-        detail: formatNumber(city.parkCount),
+        subtitle: place?.state ? undefined : formatPlace(city),
+        detail: t('parkCount', { count: city.parkCount }),
       }))}
-      selectedKey={place.city?.id.toString()}
+      selectedKey={place?.city?.id.toString()}
       onSelect={onChange}
-      onClear={() => onChange({ ...place, city: null })}
+      onClear={() => onChange(place && { ...place, city: null })}
       onClose={onClose}
     />
   );
@@ -95,9 +87,7 @@ export function PlacePicker({
   place,
   ...picker
 }: PlacePickerProps<Place | null> & { level: PlaceLevel }) {
-  if (level === 'country' || !place) {
-    return <CountryFacetPicker {...picker} place={place} />;
-  }
-  const Picker = level === 'state' ? StateFacetPicker : CityFacetPicker;
-  return <Picker {...picker} place={place} />;
+  if (level === 'city') return <CityFacetPicker {...picker} place={place} />;
+  if (level === 'state' && place) return <StateFacetPicker {...picker} place={place} />;
+  return <CountryFacetPicker {...picker} place={place} />;
 }

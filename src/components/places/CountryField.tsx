@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FieldProps, LocalPickerSheet, SelectField } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { COUNTRY_CODES } from '@/lib/format/countries';
+import { COUNTRY_CODES, listCountryAliases } from '@/lib/format/countries';
 
 interface CountryFieldProps extends FieldProps {
   /** An ISO 3166-1 alpha-2 code. */
@@ -30,6 +30,7 @@ export function CountryField({ value, onChange, ...field }: CountryFieldProps) {
             key: code,
             value: code,
             label: formatCountry(code),
+            aliases: listCountryAliases(code),
           }))}
           selectedKey={value}
           onSelect={onChange}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ActionSheet, Button, Card, Row, Stack, Text } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useNearestParks } from '@/hooks/explore/useParkList';
@@ -11,6 +11,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useLocation } from '@/hooks/useLocation';
 import { getDistanceMeters } from '@/lib/geo/distance';
 import { CHECK_IN_RADIUS_METERS } from '@/lib/sessions/limits';
+
+const MIN_TEXT_WIDTH = 90;
 
 function useParksInRange() {
   const { position } = useLocation();
@@ -26,6 +28,7 @@ export function NearbyCheckInCard() {
   const { t } = useTranslation('sessions');
   const navigation = useNavigation();
   const { formatDistance } = useFormat();
+  const { fontScale } = useWindowDimensions();
   const activeSession = useActiveSession();
   const parksInRange = useParksInRange();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -37,11 +40,11 @@ export function NearbyCheckInCard() {
   return (
     <Card outline="accentText" style={styles.card}>
       <Row gap="md" wrap>
-        <Stack gap="xxs" style={styles.texts}>
+        <Stack gap="xxs" style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="label" color="accentText">
             {t('nearby.title')}
           </Text>
-          <Text variant="subheading" numberOfLines={2}>
+          <Text variant="numeral" numberOfLines={2}>
             {hasChoice ? t('nearby.parkCount', { count: parksInRange.length }) : nearestPark.name}
           </Text>
         </Stack>
@@ -71,5 +74,5 @@ export function NearbyCheckInCard() {
 
 const styles = StyleSheet.create({
   card: { marginTop: spacing.xs, paddingVertical: spacing.md, paddingRight: spacing.md },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { radius, type SkyName, spacing } from '@/constants';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { createThemedStyles } from '@/lib/theme';
 import { CoverArt } from './art/CoverArt';
 import type { TerrainName } from './art/terrains';
@@ -10,7 +11,7 @@ import { Text } from './Text';
 
 /** A list gives its empty state no height to fill, so this keeps it near the screen's centre. */
 const MIN_HEIGHT_RATIO = 0.55;
-const MAX_ILLUSTRATION_SIZE = 168;
+const ILLUSTRATION_SIZES = { regular: 168, compact: 96 };
 
 interface EmptyStateProps {
   title: string;
@@ -37,10 +38,17 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const size = Math.min(height / 5, MAX_ILLUSTRATION_SIZE);
+  const isCompact = !useIsTallWindow();
+  const size = ILLUSTRATION_SIZES[isCompact ? 'compact' : 'regular'];
   return (
-    <View style={[styles.container, { minHeight: height * MIN_HEIGHT_RATIO }]}>
-      <View style={styles.illustration}>
+    <View
+      style={[
+        styles.container,
+        isCompact && styles.compact,
+        { minHeight: height * MIN_HEIGHT_RATIO },
+      ]}
+    >
+      <View style={!isCompact && styles.illustration}>
         <CoverArt
           seed={sky}
           sky={sky}
@@ -48,7 +56,7 @@ export function EmptyState({
           style={{ width: size, height: size, borderRadius: radius.pill }}
         />
         {icon && (
-          <View style={styles.badge}>
+          <View style={[styles.badge, isCompact && styles.compactBadge]}>
             <Icon icon={icon} color="onAccent" />
           </View>
         )}
@@ -74,6 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xxl,
     paddingHorizontal: spacing.lg,
   },
+  compact: { paddingVertical: spacing.sm, paddingHorizontal: 0 },
   illustration: { marginBottom: spacing.lg },
   badge: {
     position: 'absolute',
@@ -85,6 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.accent,
   },
+  compactBadge: { right: -spacing.sm, padding: 6 },
   message: { maxWidth: 300 },
   action: { marginTop: spacing.md, paddingHorizontal: 28 },
 }));

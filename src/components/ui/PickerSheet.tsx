@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants';
-import { filterByLabel } from '@/lib/format/filterByLabel';
+import { filterByLabel, type SearchableOption } from '@/lib/format/filterByLabel';
 import { Icon } from './Icon';
 import { Divider, ListRow } from './ListRow';
 import { type ListQuery, PagedList } from './PagedList';
@@ -13,10 +13,9 @@ import { SkeletonRows } from './Skeleton';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
-interface PickerOption<Value> {
+interface PickerOption<Value> extends SearchableOption {
   key: string;
   value: Value;
-  label: string;
   subtitle?: string;
   /** Trailing text, such as a count. */
   detail?: string;
@@ -98,6 +97,12 @@ export function PickerSheet<Value>({
   );
 }
 
+function pinSelected<Value>(options: readonly PickerOption<Value>[], selectedKey?: string | null) {
+  return options.map((option) =>
+    option.key === selectedKey ? { ...option, isPinned: true } : option,
+  );
+}
+
 /** A `PickerSheet` that receives all its `options` and searches them on the device. */
 export function LocalPickerSheet<Value>({
   options,
@@ -108,7 +113,7 @@ export function LocalPickerSheet<Value>({
   return (
     <PickerSheet
       {...picker}
-      options={filterByLabel(options, searchText)}
+      options={filterByLabel(pinSelected(options, picker.selectedKey), searchText)}
       searchText={searchText}
       onSearchTextChange={setSearchText}
       onClose={() => {

@@ -8,6 +8,7 @@ import { createThemedStyles, useTheme } from '@/lib/theme';
 import { useFillStyle } from './FillContext';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { LIMITED_TEXT_SCALE } from './textScale';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -32,6 +33,7 @@ export function SearchField(input: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
         maxLength={MAX_QUERY_LENGTH}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textSecondary}

@@ -1,6 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
+import StarHalf from 'lucide-react-native/icons/star-half';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
@@ -13,13 +14,30 @@ function RatingStar({ isFilled, size }: { isFilled: boolean; size: number }) {
   );
 }
 
+function HalfStar({ size }: { size: number }) {
+  return (
+    <View>
+      <Icon icon={Star} size={size} color="star" />
+      <View style={StyleSheet.absoluteFill}>
+        <Icon icon={StarHalf} size={size} color="star" filled />
+      </View>
+    </View>
+  );
+}
+
+/** Draws `stars` to the nearest half. */
 export function StarRating({ stars, size = 14 }: { stars: number; size?: number }) {
   const { t } = useTranslation('ui');
+  const roundedStars = Math.round(stars * 2) / 2;
   return (
     <Row accessible role="img" aria-label={t('rating', { stars })} gap="xxs">
-      {STAR_COUNTS.map((count) => (
-        <RatingStar key={count} isFilled={count <= Math.round(stars)} size={size} />
-      ))}
+      {STAR_COUNTS.map((count) =>
+        count - 0.5 === roundedStars ? (
+          <HalfStar key={count} size={size} />
+        ) : (
+          <RatingStar key={count} isFilled={count <= roundedStars} size={size} />
+        ),
+      )}
     </Row>
   );
 }

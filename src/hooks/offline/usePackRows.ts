@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useMe } from '@/hooks/account/useMe';
 import { useFormat } from '@/hooks/useFormat';
+import { listCountryAliases } from '@/lib/format/countries';
 import { filterByLabel } from '@/lib/format/filterByLabel';
 import { buildPackRows, type PackRow } from '@/lib/offline/packs/packRows';
 import { useCanOpenPacks } from './useCanOpenPacks';
@@ -23,12 +24,14 @@ export function usePackRows(searchText: string, startedCountries: readonly strin
 
   const offered = canOpenPacks ? (query.data ?? []) : [];
   const labelledRows = buildPackRows({ ...stored, offered, downloads, canOpenPacks }).map(
-    (row) => ({ ...row, label: formatCountry(row.country) }),
+    (row) => ({
+      ...row,
+      label: formatCountry(row.country),
+      aliases: listCountryAliases(row.country),
+      isPinned: row.country === homeCountry,
+    }),
   );
-  const rows = filterByLabel(labelledRows, searchText).sort(
-    (first, second) =>
-      Number(second.country === homeCountry) - Number(first.country === homeCountry),
-  );
+  const rows = filterByLabel(labelledRows, searchText);
   const isAvailable = ({ country, status, downloadedAt }: PackRow) =>
     status === 'available' || (startedCountries.includes(country) && !downloadedAt);
 

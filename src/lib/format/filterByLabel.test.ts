@@ -23,3 +23,15 @@ test('lists prefix matches first', () => {
 test('sorts accented labels with their base letter', () => {
   expect(search(['Zambia', 'Åland', 'Brazil'], '')).toEqual(['Åland', 'Brazil', 'Zambia']);
 });
+
+test('finds an option by the start of an alias', () => {
+  const option = { label: 'United States', aliases: ['USA'] };
+
+  expect(filterByLabel([{ label: 'Spain' }, option], 'u.s.a.')).toEqual([option]);
+});
+
+test('lists a pinned option first', () => {
+  const pinned = { label: 'Zambia', isPinned: true };
+
+  expect(filterByLabel([{ label: 'Brazil' }, pinned], '')[0]).toBe(pinned);
+});

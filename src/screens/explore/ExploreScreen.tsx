@@ -16,6 +16,7 @@ import { RecentParks } from '@/components/explore/RecentParks';
 import {
   ChipGroup,
   FillContext,
+  FixedBarText,
   IconButton,
   Row,
   ScreenBanner,
@@ -30,12 +31,11 @@ import { useMe } from '@/hooks/account/useMe';
 import { useParkSearch } from '@/hooks/explore/useParkSearch';
 import { useRecentParks } from '@/hooks/explore/useRecentParks';
 import { useLocation } from '@/hooks/useLocation';
-import type { CityFacet } from '@/lib/api/parks';
 import {
   countActiveFilters,
-  createCityPlace,
   EMPTY_FILTERS,
   type ParkFilters,
+  type Place,
 } from '@/lib/parks/filters';
 import { filtersAtom } from '@/lib/stores/explore';
 import { createThemedStyles } from '@/lib/theme';
@@ -64,9 +64,10 @@ function Explore({ filters, setFilters }: ExploreProps) {
   const defaultCountry = isSortedByName && !query ? homeCountry : undefined;
 
   const clearFilters = useCallback(() => setFilters(EMPTY_FILTERS), [setFilters]);
-  const selectCity = useCallback(
-    (city: CityFacet) => {
-      setFilters({ ...filters, place: createCityPlace(city) });
+  const showList = useCallback(() => setView('list'), []);
+  const selectPlace = useCallback(
+    (place: Place) => {
+      setFilters({ ...filters, place });
       endSearch();
     },
     [filters, setFilters, endSearch],
@@ -77,60 +78,62 @@ function Explore({ filters, setFilters }: ExploreProps) {
       {view === 'map' && (
         // If `aria-hidden` decided whether this view is flattened, a search would detach the map.
         <View collapsable={false} aria-hidden={showsList} style={StyleSheet.absoluteFill}>
-          <ExploreMap filters={filters} query={query} />
+          <ExploreMap filters={filters} query={query} onShowList={showList} />
         </View>
       )}
       <View
         style={[styles.top, { paddingTop: insets.top + spacing.sm }, showsList && styles.opaque]}
       >
         <FillContext value={showsList ? 'surface' : 'floating'}>
-          {view === 'list' && !isSearching && (
-            <ScreenHeader
-              header="large"
-              title={t('title')}
-              action={
-                <IconButton
-                  icon={Plus}
-                  label={t('addPark')}
-                  variant="accent"
-                  onPress={() => navigation.navigate('SubmitPark')}
+          <FixedBarText>
+            {view === 'list' && !isSearching && (
+              <ScreenHeader
+                header="large"
+                title={t('title')}
+                action={
+                  <IconButton
+                    icon={Plus}
+                    label={t('addPark')}
+                    variant="accent"
+                    onPress={() => navigation.navigate('SubmitPark')}
+                  />
+                }
+              />
+            )}
+            <ScreenBanner />
+            <Row>
+              <Stack flex>
+                <SearchField placeholder={t('search.placeholder')} {...fieldProps} />
+              </Stack>
+              {isSearching ? (
+                <TextButton label={t('common:cancel')} color="textSecondary" onPress={endSearch} />
+              ) : (
+                <FilterButton
+                  count={countActiveFilters(filters)}
+                  onPress={() => setIsFilterSheetOpen(true)}
                 />
-              }
-            />
-          )}
-          <ScreenBanner />
-          <Row>
-            <Stack flex>
-              <SearchField placeholder={t('search.placeholder')} {...fieldProps} />
-            </Stack>
-            {isSearching ? (
-              <TextButton label={t('common:cancel')} color="textSecondary" onPress={endSearch} />
-            ) : (
-              <FilterButton
-                count={countActiveFilters(filters)}
-                onPress={() => setIsFilterSheetOpen(true)}
+              )}
+            </Row>
+            <ChipGroup scroll style={styles.chips}>
+              {!isSearching && (
+                <SegmentedControl
+                  label={t('view.label')}
+                  options={[
+                    { value: 'map', label: t('view.map'), icon: MapIcon },
+                    { value: 'list', label: t('view.list'), icon: List },
+                  ]}
+                  value={view}
+                  onChange={setView}
+                />
+              )}
+              <FilterChips
+                filters={filters}
+                defaultCountry={defaultCountry}
+                onChange={setFilters}
+                onChoosePlace={() => setIsFilterSheetOpen(true)}
               />
-            )}
-          </Row>
-          <ChipGroup scroll style={styles.chips}>
-            {!isSearching && (
-              <SegmentedControl
-                label={t('view.label')}
-                options={[
-                  { value: 'map', label: t('view.map'), icon: MapIcon },
-                  { value: 'list', label: t('view.list'), icon: List },
-                ]}
-                value={view}
-                onChange={setView}
-              />
-            )}
-            <FilterChips
-              filters={filters}
-              defaultCountry={defaultCountry}
-              onChange={setFilters}
-              onChoosePlace={() => setIsFilterSheetOpen(true)}
-            />
-          </ChipGroup>
+            </ChipGroup>
+          </FixedBarText>
         </FillContext>
       </View>
       {showsList && (
@@ -142,7 +145,7 @@ function Explore({ filters, setFilters }: ExploreProps) {
               filters={filters}
               query={query}
               defaultCountry={defaultCountry}
-              onSelectCity={selectCity}
+              onSelectPlace={selectPlace}
               onClearFilters={clearFilters}
             />
           )}

@@ -41,6 +41,12 @@ test('shows unknown facts as unknown', async () => {
   expect(screen.queryByText('No')).toBeNull();
 });
 
+test('lists a confirmed amenity with the features', async () => {
+  await renderPark({ kidFriendly: true, indoor: false });
+
+  expect(screen.getByLabelText('Features')).toHaveTextContent('Kid-friendly');
+});
+
 test('gives the distance and the compass direction', async () => {
   await renderPark({ lat: 34.087, lng: -118.4751 });
 

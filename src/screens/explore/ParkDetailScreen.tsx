@@ -46,8 +46,8 @@ function LoadedPark({ park, isStored }: { park: ParkDetail; isStored?: boolean }
         })
       }
     >
-      {isStored && <StoredDataNotice />}
       <ParkHeading park={park} />
+      {isStored && <StoredDataNotice />}
       <ParkFacts park={park} />
       <ParkConditionsSection park={park} />
       <ParkFriendsSection parkId={park.id} />

@@ -78,3 +78,25 @@ test('a park that the server no longer has leaves the device', async () => {
 
   expect(await act(() => openStore(databases).getPark(park.id))).toBeNull();
 });
+
+test('the server’s count is not shown over a stored list', async () => {
+  api.on('get', '/parks/count', () => ({ count: 27_000, unknownCount: 0 }));
+  const { queryClient } = await renderScreen(ExploreScreen, { api });
+  await screen.findByText('27,000 parks · Nearest first');
+  api.isReachable = false;
+
+  await act(() =>
+    queryClient.refetchQueries({ predicate: ({ queryKey }) => queryKey.includes('list') }),
+  );
+
+  expect(await screen.findByText('Nearest first')).toBeOnTheScreen();
+});
+
+test('Park Detail has one Retry with no signal', async () => {
+  api.isReachable = false;
+
+  await renderScreen(ParkDetailScreen, { api, params, prepareDatabases });
+
+  await screen.findByText('Reviews need a connection.');
+  expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+});

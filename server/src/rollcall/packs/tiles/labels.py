@@ -18,7 +18,8 @@ FONT_SIZE = 11
 # An estimate that errs on the wide side, because measuring every name is slow.
 CHARACTER_WIDTH = 6.5
 SPACING = 14
-MIN_POPULATION_BY_ZOOM = {3: 2_000_000, 4: 700_000, 5: 250_000, 6: 80_000, 7: 30_000, 8: 10_000}
+# Zoom 8 has no labels: the map enlarges its tiles for every closer view, which would blur them.
+MIN_POPULATION_BY_ZOOM = {3: 2_000_000, 4: 700_000, 5: 250_000, 6: 80_000, 7: 30_000}
 
 
 class Label(NamedTuple):

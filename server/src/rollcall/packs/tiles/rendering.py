@@ -12,7 +12,7 @@ from rollcall.packs.tiles.grid import TILE_SIZE, Tile, project
 from rollcall.packs.tiles.labels import get_font, list_labels
 
 # Raise this when the drawing or the bundled data changes, so that packs get new tiles.
-STYLE_VERSION = 1
+STYLE_VERSION = 2
 
 WATER = "#0E1C26"
 LAND = "#19191C"
