@@ -12,6 +12,7 @@ from sqlalchemy import exists, select, update
 
 from dev.server.databases import DatabaseCluster, get_database_name, require_disposable_database
 from dev.server.records import get_or_create_rider
+from dev.server.sample_merging import merge_sample_parks
 from dev.server.seeds import seed_database
 from dev.server.templates import install_schema, restore_empty_database
 from rollcall.accounts.schemas import Handle
@@ -92,6 +93,9 @@ def run_park_import(*arguments: str) -> None:
     command = [sys.executable, "-m", "flask", "--app", "rollcall.app", "parks", "import"]
     if exit_status := run([*command, *arguments], check=False).returncode:
         sys.exit(exit_status)
+    if merged_count := merge_sample_parks():
+        db.commit()
+        click.echo(f"Replaced: {merged_count} sample parks, by their real records")
 
 
 if __name__ == "__main__":
