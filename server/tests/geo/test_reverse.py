@@ -14,6 +14,9 @@ from rollcall.geo.reverse import reverse_geocode
         pytest.param(40.6400, -74.0305, ("US", "New York", "New York City"), id="Brooklyn"),
         pytest.param(48.8675, 2.3638, ("FR", "Île-de-France", "Paris"), id="region of France"),
         pytest.param(34.0222, -118.4790, ("US", "California", "Santa Monica"), id="enclave"),
+        pytest.param(34.0385, -118.4538, ("US", "California", "Los Angeles"), id="by an enclave"),
+        pytest.param(33.9585, -118.4155, ("US", "California", "Los Angeles"), id="far outskirts"),
+        pytest.param(34.0145, -118.3880, ("US", "California", "Culver City"), id="small enclave"),
         pytest.param(41.4500, 2.2474, ("ES", "Catalonia", "Badalona"), id="adjoining city"),
         pytest.param(44.9521, 34.1024, ("UA", "Crimea", "Simferopol"), id="ISO country"),
         pytest.param(-20.8789, 55.4481, ("RE", "Réunion", "Saint-Denis"), id="territory"),
@@ -23,6 +26,10 @@ def test_point_gets_the_places_that_a_rider_would_name(lat, lng, expected):
     address = reverse_geocode(lat, lng)
 
     assert (address.country, address.state.name, address.city.name) == expected
+
+
+def test_nearest_locality_is_never_a_postal_area():
+    assert reverse_geocode(34.0447, -118.4487).locality.name == "Westwood"
 
 
 def test_point_far_from_any_town_has_no_city():

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from tzfpy import get_tz
 
-from rollcall.geo.localities import Locality, get_locality_index
+from rollcall.geo.localities import Locality, find_surroundings
 from rollcall.geo.states import StateShape, find_state
 
 CELL_DEGREES = 5
@@ -39,7 +39,7 @@ def reverse_geocode(lat: float, lng: float) -> Address | None:
     state = find_state(lat, lng)
     if state is None:
         return None
-    surroundings = get_locality_index(state.id).find_surroundings(lat, lng)
+    surroundings = find_surroundings(state.id, lat, lng)
     return Address(
         state=state,
         city=surroundings.city if surroundings else None,

@@ -3,7 +3,6 @@
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from functools import cache, lru_cache
-from threading import Lock
 
 import shapely
 from shapely.geometry.base import BaseGeometry
@@ -12,10 +11,7 @@ from rollcall.geo.layers import read_packed_layer
 
 # The coastline is generalized, so beaches, piers and islets lie outside every polygon.
 MAX_OFFSHORE_DEGREES = 0.25
-MAX_CACHED_STATE_COUNT = 128
-
-# A prepared GEOS geometry builds its index on first use, which is not thread-safe.
-_prepared_geometry_lock = Lock()
+MAX_CACHED_STATE_COUNT = 16
 
 
 @dataclass(frozen=True)
@@ -39,7 +35,6 @@ def get_state_country(state_id: str) -> str:
 def _build_state_shape(index: int) -> StateShape:
     layer = read_packed_layer("states")
     [geometry] = layer.build_geometries(index, index + 1)
-    shapely.prepare(geometry)
     return StateShape(
         str(layer.attributes["id"][index]), str(layer.attributes["name"][index]), geometry
     )
@@ -66,16 +61,15 @@ def _find_candidates(point: shapely.Point, margin_degrees: float) -> Iterator[St
 def find_state(lat: float, lng: float) -> StateShape | None:
     """Return the state that contains the point, else the nearest within MAX_OFFSHORE_DEGREES."""
     point = shapely.Point(lng, lat)
-    with _prepared_geometry_lock:
-        for state in _find_candidates(point, 0):
-            if state.geometry.intersects(point):
-                return state
-        nearby_states = [
-            state
-            for state in _find_candidates(point, MAX_OFFSHORE_DEGREES)
-            if state.geometry.dwithin(point, MAX_OFFSHORE_DEGREES)
-        ]
-        return min(nearby_states, key=lambda state: state.geometry.distance(point), default=None)
+    for state in _find_candidates(point, 0):
+        if state.geometry.intersects(point):
+            return state
+    nearby_states = [
+        state
+        for state in _find_candidates(point, MAX_OFFSHORE_DEGREES)
+        if state.geometry.dwithin(point, MAX_OFFSHORE_DEGREES)
+    ]
+    return min(nearby_states, key=lambda state: state.geometry.distance(point), default=None)
 
 
 def list_state_outlines(country: str, tolerance_degrees: float) -> list[StateShape]:
