@@ -86,7 +86,8 @@ def _convert_to_srgb(image: Image.Image) -> Image.Image:
             image = (
                 ImageCms.profileToProfile(image, BytesIO(profile), srgb, outputMode="RGB") or image
             )
-    return image.convert("RGB")
+    # `convert` would copy an image that already is RGB.
+    return image if image.mode == "RGB" else image.convert("RGB")
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:

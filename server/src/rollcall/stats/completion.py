@@ -6,40 +6,29 @@ from sqlalchemy import Float, bindparam, cast, func, select
 
 from rollcall.core.database import fetch_rows
 from rollcall.models.geo import State
+from rollcall.models.park_totals import StateTotal
 from rollcall.models.parks import IS_LISTED, Park
-from rollcall.models.sessions import RideSession
-from rollcall.stats.history import IS_VIEWERS_SESSION
+from rollcall.parks.visits import SELECT_VISITED_PARK_IDS
 from rollcall.stats.schemas import CountryCompletion
 
-_park_counts = (
-    select(Park.state_id, func.count().label("count"))
-    .where(
-        Park.country == bindparam("country"),
-        IS_LISTED,
-    )
+_visits = (
+    select(Park.state_id, func.count().label("park_count"))
+    .where(IS_LISTED, Park.id.in_(SELECT_VISITED_PARK_IDS))
     .group_by(Park.state_id)
+    .subquery()
 )
-_all = _park_counts.subquery()
-_visited = _park_counts.where(
-    Park.id.in_(select(RideSession.park_id).where(IS_VIEWERS_SESSION))
-).subquery()
-_visited_count = func.coalesce(_visited.c["count"], 0)
+_visited_count = func.coalesce(_visits.c.park_count, 0)
+_visited_share = cast(_visited_count, Float) / StateTotal.park_count
 
 SELECT_COMPLETION = (
-    select(
-        State.id,
-        State.name,
-        _all.c["count"].label("park_count"),
-        _visited_count.label("visited_count"),
-    )
-    .join(_all, _all.c.state_id == State.id)
-    .outerjoin(_visited, _visited.c.state_id == State.id)
-    .order_by(
-        (cast(_visited_count, Float) / _all.c["count"]).desc(), _all.c["count"].desc(), State.name
-    )
+    select(State.id, State.name, StateTotal.park_count, _visited_count.label("visited_count"))
+    .join_from(StateTotal, State, State.id == StateTotal.state_id)
+    .outerjoin(_visits, _visits.c.state_id == State.id)
+    .where(StateTotal.country == bindparam("country"))
+    .order_by(_visited_share.desc(), StateTotal.park_count.desc(), State.name)
 )
 
 
 def get_country_completion(viewer_id: UUID, country: str) -> CountryCompletion:
     rows = fetch_rows(SELECT_COMPLETION, {"viewer_id": viewer_id, "country": country})
-    return CountryCompletion.model_validate({"items": rows})
+    return CountryCompletion(items=rows)
