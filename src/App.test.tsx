@@ -1,5 +1,7 @@
 import { createUser } from '@dev/memory-api/account';
 import { createMemoryApi, MemoryApiError } from '@dev/memory-api/core';
+import { createPark, mountParks } from '@dev/memory-api/parks';
+import { createSimulatedDevice } from '@dev/simulatedDevice';
 import { renderApp } from '@dev/testing/renderApp';
 import { createToken } from '@dev/testing/tokens';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -55,6 +57,20 @@ describe('start', () => {
     renderApp({ api });
 
     expect(await screen.findByText('Skateboard · Los Angeles')).toBeOnTheScreen();
+  });
+
+  test('a warm start lists the cached parks before the position is known', async () => {
+    const api = createMemoryApi();
+    mountParks(api, [createPark()]);
+    renderApp({ api });
+    await waitFor(async () => expect(await AsyncStorage.getItem(CACHE_KEY)).toContain('Venice'));
+    screen.unmount();
+    const getRecentPosition = () => new Promise<never>(() => {});
+    const location = { ...createSimulatedDevice().location, getRecentPosition };
+
+    renderApp({ dependencies: { location } });
+
+    expect(await screen.findByText('Venice Skatepark')).toBeOnTheScreen();
   });
 
   test('with no cache and no connection, Retry loads the account', async () => {

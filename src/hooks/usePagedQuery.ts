@@ -1,9 +1,4 @@
-import {
-  type InfiniteData,
-  keepPreviousData,
-  type QueryKey,
-  useInfiniteQuery,
-} from '@tanstack/react-query';
+import { type InfiniteData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import type { Page } from '@/lib/api/types';
 
@@ -13,6 +8,8 @@ interface PagedQueryOptions<P> {
   enabled?: boolean;
   /** Shows the previous key's rows while a new key loads, as a search box needs. */
   keepPrevious?: boolean;
+  /** With `keepPrevious`, gives the rows to show while the first key loads. */
+  getPlaceholder?: () => InfiniteData<P, string | null> | undefined;
   staleTime?: number;
   meta?: { persist?: boolean };
 }
@@ -34,6 +31,7 @@ export interface PagedQuery<P extends Page<unknown>> {
 export function usePagedQuery<P extends Page<unknown>>({
   fetchPage,
   keepPrevious,
+  getPlaceholder,
   ...options
 }: PagedQueryOptions<P>): PagedQuery<P> {
   const query = useInfiniteQuery<P, Error, InfiniteData<P>, QueryKey, string | null>({
@@ -41,7 +39,7 @@ export function usePagedQuery<P extends Page<unknown>>({
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    placeholderData: keepPrevious ? (previous) => previous ?? getPlaceholder?.() : undefined,
   });
   const { data, hasNextPage, fetchNextPage } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);

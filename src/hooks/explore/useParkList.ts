@@ -1,4 +1,11 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import {
+  hashKey,
+  keepPreviousData,
+  type QueryClient,
+  type QueryKey,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useLocation } from '@/hooks/useLocation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { ParkFilterQuery } from '@/lib/api/parks';
@@ -12,20 +19,33 @@ function roundDegrees(degrees: number): number {
   return Number(degrees.toFixed(ORIGIN_DECIMAL_COUNT));
 }
 
+/** The most recently fetched data among the queries whose key is `listKey` and an origin. */
+function getLatestData<Data>(queryClient: QueryClient, listKey: QueryKey): Data | undefined {
+  const [latestQuery] = queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ queryKey }) => hashKey(queryKey.slice(0, -1)) === hashKey(listKey) })
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  return latestQuery && queryClient.getQueryData<Data>(latestQuery.queryKey);
+}
+
 /** The parks that match `filterQuery`: nearest first, or by name without a position. */
 export function useParkList(
   filterQuery: ParkFilterQuery & { unknownOnly?: boolean },
   { enabled = true, keepPrevious = false } = {},
 ) {
+  const queryClient = useQueryClient();
   const directory = useParkDirectory();
   const { position, isLocating } = useLocation();
   const origin = position && { lat: roundDegrees(position.lat), lng: roundDegrees(position.lng) };
   const query = { ...filterQuery, ...origin };
-  return usePagedQuery({
-    queryKey: parkQueryKeys.read('list', query, directory),
+  const listKey = parkQueryKeys.read('list', filterQuery, directory);
+  return usePagedQuery<Awaited<ReturnType<typeof directory.listParks>>>({
+    queryKey: [...listKey, origin],
     fetchPage: (cursor, signal) => directory.listParks({ ...query, cursor }, signal),
     enabled: enabled && !isLocating,
     keepPrevious,
+    // At a start, the position is unknown at first and then rarely equals the stored one.
+    getPlaceholder: () => getLatestData(queryClient, listKey),
     meta: { persist: !query.query },
   });
 }
