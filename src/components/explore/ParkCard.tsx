@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { replaceEqualDeep } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ConditionSummary } from '@/components/community/ConditionSummary';
@@ -12,6 +10,7 @@ import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
 import { useFormat } from '@/hooks/useFormat';
 import type { Park } from '@/lib/api/parks';
 import { type Coordinates, getDistanceMeters } from '@/lib/geo/distance';
+import { memoByValue } from '@/lib/query/memoByValue';
 import { createThemedStyles } from '@/lib/theme';
 import { ParkPicture } from './ParkPicture';
 import { RatingSummary } from './RatingSummary';
@@ -54,52 +53,8 @@ interface ParkCardProps {
   origin?: Coordinates;
 }
 
-/** Each search returns new objects, so a park that stays in the results is compared by value. */
-function arePropsEqual(previous: ParkCardProps, next: ParkCardProps): boolean {
-  return replaceEqualDeep(previous, next) === previous;
-}
-
-function ParkSummary({ park, origin }: ParkCardProps) {
-  const { t } = useTranslation('explore');
-  const styles = useStyles();
-  const { formatDistance } = useFormat();
-  const formatPlace = useFormatPlace();
-  const { fontScale } = useWindowDimensions();
-  const tagLabels = getTagLabels(park, t);
-  return (
-    <>
-      <Text variant="caption" color="textSecondary" numberOfLines={fontScale > 1 ? 2 : 1}>
-        {origin && (
-          <>
-            <Text variant="captionStrong">{formatDistance(getDistanceMeters(origin, park))}</Text>
-            {' · '}
-          </>
-        )}
-        {formatPlace(park)}
-      </Text>
-      <Row wrap style={styles.status}>
-        {park.avgRating === null ? (
-          <Text variant="caption" color="textSecondary">
-            {t('card.noReviews')}
-          </Text>
-        ) : (
-          <RatingSummary park={park} />
-        )}
-        {park.latestCondition && <ConditionSummary condition={park.latestCondition} />}
-      </Row>
-      {tagLabels.length > 0 && (
-        <Row wrap gap="xs" style={styles.tags}>
-          {tagLabels.map((label) => (
-            <Tag key={label} label={label} />
-          ))}
-        </Row>
-      )}
-    </>
-  );
-}
-
 /** A park's summary, which opens Park Detail. Large text runs under the thumbnail. */
-export const ParkCard = memo(function ParkCard({ park, origin }: ParkCardProps) {
+export const ParkCard = memoByValue(function ParkCard({ park, origin }: ParkCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -127,7 +82,7 @@ export const ParkCard = memo(function ParkCard({ park, origin }: ParkCardProps) 
       {isLargeText && summary}
     </Card>
   );
-}, arePropsEqual);
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.xs, padding: spacing.md },

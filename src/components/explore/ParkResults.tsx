@@ -25,10 +25,10 @@ import { type ParkRow, useParkRows } from './useParkRows';
 function MatchesHeader({ count }: { count?: number }) {
   const { t } = useTranslation('explore');
   const navigation = useNavigation();
-  const { position } = useLocation();
+  const { position, isLocating } = useLocation();
   const summary = [
     count !== undefined && t('parkCount', { count }),
-    position ? t('list.nearestFirst') : t('list.byName'),
+    position || isLocating ? t('list.nearestFirst') : t('list.byName'),
   ];
   return (
     <SectionHeader

@@ -3,7 +3,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ParkCover } from '@/components/explore/ParkCover';
@@ -14,6 +13,7 @@ import { useSessionPhotos } from '@/hooks/photos/useSessionPhotos';
 import { useClockValue } from '@/hooks/useClockValue';
 import { useFormat } from '@/hooks/useFormat';
 import { translateErrorCode } from '@/lib/i18n/errorMessage';
+import { memoByValue } from '@/lib/query/memoByValue';
 import type { LoggedSession } from '@/lib/sessions/logRows';
 import { addDays, getDurationSeconds, getToday } from '@/lib/sessions/time';
 
@@ -61,7 +61,11 @@ function SessionTags({
   );
 }
 
-export const SessionCard = memo(function SessionCard({ session }: { session: LoggedSession }) {
+export const SessionCard = memoByValue(function SessionCard({
+  session,
+}: {
+  session: LoggedSession;
+}) {
   const navigation = useNavigation();
   const { formatDuration, formatTime } = useFormat();
   const { park, refusal, notes } = session;

@@ -9,13 +9,21 @@ import { useMe } from '@/hooks/account/useMe';
 import { useRiderSearch } from '@/hooks/friends/useRiders';
 import { useShareProfile } from '@/hooks/friends/useShareProfile';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import type { RiderListItem } from '@/lib/api/friends';
 import { HANDLE_MAX_LENGTH } from '@/lib/auth/profileSchema';
+import { memoByValue } from '@/lib/query/memoByValue';
 
 /** Accepts a handle with or without "@", or a pasted profile link. */
 function extractHandle(text: string): string {
   const linkedHandle = /riders\/(\w+)/.exec(text)?.[1];
   return (linkedHandle ?? text).trim().replace(/^@/, '').slice(0, HANDLE_MAX_LENGTH);
 }
+
+const ResultRow = memoByValue(({ rider }: { rider: RiderListItem }) => (
+  <RiderRow rider={rider}>
+    <RequestControls rider={rider} />
+  </RiderRow>
+));
 
 function SearchResults({ handle, onShare }: { handle: string; onShare: () => void }) {
   const { t } = useTranslation('friends');
@@ -25,11 +33,7 @@ function SearchResults({ handle, onShare }: { handle: string; onShare: () => voi
       query={search}
       items={search.items}
       keyExtractor={(rider) => rider.id}
-      renderItem={({ item }) => (
-        <RiderRow rider={item}>
-          <RequestControls rider={item} />
-        </RiderRow>
-      )}
+      renderItem={({ item }) => <ResultRow rider={item} />}
       automaticallyAdjustKeyboardInsets
       skeleton={<SkeletonRows />}
       empty={
