@@ -1,5 +1,6 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import type { FlagTargetType } from '@/lib/api/contributions';
+import type { Coordinates } from '@/lib/geo/distance';
 import { CommunityRulesScreen } from '@/screens/community/CommunityRulesScreen';
 import { ModerateParkScreen } from '@/screens/community/ModerateParkScreen';
 import { ModerationHistoryScreen } from '@/screens/community/ModerationHistoryScreen';
@@ -24,8 +25,13 @@ export type CommunityParamList = {
   SuggestEdit: { parkId: string };
   ReportProblem: { targetType: FlagTargetType; targetId: string };
   Moderation: undefined;
-  /** With `flagId` the park was reported; without it, it awaits approval. */
-  ModeratePark: { parkId: string; flagId?: string };
+  ModeratePark: {
+    parkId: string;
+    /** Lets the nearby parks load without waiting for the park. */
+    position?: Coordinates;
+    /** With it the park was reported; without it, it awaits approval. */
+    flagId?: string;
+  };
   ModerationHistory: undefined;
   CommunityRules: undefined;
 };

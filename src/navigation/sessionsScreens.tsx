@@ -12,7 +12,7 @@ export type SessionsParamList = {
   CheckIn: { parkId: string };
   ActiveSession: undefined;
   EndSession: undefined;
-  SessionSummary: { sessionId: string };
+  SessionSummary: { sessionId: string; parkId: string };
   SessionDetail: { sessionId: string };
   EditSession: { sessionId: string };
   /** A photo in `ownPhotoIds` can be deleted; any other can be reported. */

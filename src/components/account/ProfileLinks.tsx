@@ -47,7 +47,7 @@ export function ProfileLinks() {
           icon={Sparkles}
           title={t('profile.yearInReview')}
           value={proNote ?? reviewYear?.toString()}
-          onPress={() => navigate('YearInReview')}
+          onPress={() => navigate('YearInReview', { year: reviewYear })}
         />
       </ListGroup>
       <ListGroup>

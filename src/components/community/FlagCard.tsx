@@ -19,7 +19,8 @@ function FlagActions({ target: { id, type, content, flags }, decisions }: FlagCa
   const navigation = useNavigation();
   const flagId = flags[0]?.id;
   const target = { targetType: type, targetId: id, flagId };
-  const { author } = content;
+  const { author, park } = content;
+  const position = park ? { lat: park.lat, lng: park.lng } : undefined;
   return (
     <Row wrap>
       <DecisionButton decisions={decisions} request={{ type: 'dismiss', ...target }} />
@@ -47,7 +48,7 @@ function FlagActions({ target: { id, type, content, flags }, decisions }: FlagCa
         <Button
           size="small"
           label={t('moderation.inspectPark')}
-          onPress={() => navigation.navigate('ModeratePark', { parkId: id, flagId })}
+          onPress={() => navigation.navigate('ModeratePark', { parkId: id, position, flagId })}
           style={styles.button}
         />
       )}

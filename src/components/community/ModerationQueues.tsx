@@ -36,9 +36,10 @@ function PendingParkCard({ item: { park, submitter, createdAt } }: { item: Pendi
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const { formatRelativeTime } = useFormat();
+  const position = { lat: park.lat, lng: park.lng };
   const handle = submitter?.handle ?? t('moderation.deletedRider');
   return (
-    <Card onPress={() => navigation.navigate('ModeratePark', { parkId: park.id })}>
+    <Card onPress={() => navigation.navigate('ModeratePark', { parkId: park.id, position })}>
       <Row>
         <Stack flex>
           <ParkLine park={park}>

@@ -6,7 +6,7 @@ import { useParkPhotos } from '@/hooks/community/useParkPhotos';
 import { useNearbyParks } from '@/hooks/community/useSubmissions';
 import { useFormat } from '@/hooks/useFormat';
 import type { Park, ParkDetail } from '@/lib/api/parks';
-import { getDistanceMeters } from '@/lib/geo/distance';
+import { type Coordinates, getDistanceMeters } from '@/lib/geo/distance';
 import { ComparisonMap } from './ComparisonMap';
 import { DecisionButton } from './DecisionButton';
 import { ParkLink } from './ParkLine';
@@ -45,6 +45,13 @@ function NearbyParkCard({
       </Stack>
     </Card>
   );
+}
+
+/** Starts the requests of `ParkInspection` without waiting for the park. */
+export function ParkInspectionPreloader(props: { parkId: string; position?: Coordinates }) {
+  useParkPhotos(props.parkId);
+  useNearbyParks(props.position, NEARBY_RADIUS_METERS);
+  return null;
 }
 
 /** What a moderator weighs: the park's position, its possible duplicates, photos and facts. */

@@ -2,7 +2,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 import { DecisionButton } from '@/components/community/DecisionButton';
 import { ModeratorScreen } from '@/components/community/ModeratorScreen';
-import { ParkInspection } from '@/components/community/ParkInspection';
+import { ParkInspection, ParkInspectionPreloader } from '@/components/community/ParkInspection';
 import { type Decisions, useDecisions } from '@/components/community/useDecisions';
 import { IconButton, QueryContent, Row, SkeletonCards } from '@/components/ui';
 import { usePark } from '@/hooks/explore/usePark';
@@ -48,7 +48,7 @@ function ParkDecisions({ park: { id, name, status }, flagId, decisions }: ParkDe
 
 export function ModerateParkScreen({ route, navigation }: RootScreenProps<'ModeratePark'>) {
   const { t } = useTranslation('community');
-  const { parkId, flagId } = route.params;
+  const { parkId, position, flagId } = route.params;
   const query = usePark(parkId);
   const { decisions, sheet } = useDecisions(navigation.goBack);
   return (
@@ -71,6 +71,7 @@ export function ModerateParkScreen({ route, navigation }: RootScreenProps<'Moder
       <QueryContent query={query} skeleton={<SkeletonCards />}>
         {(park) => <ParkInspection park={park} flagId={flagId} decisions={decisions} />}
       </QueryContent>
+      <ParkInspectionPreloader parkId={parkId} position={position} />
       {sheet}
     </ModeratorScreen>
   );

@@ -32,7 +32,7 @@ export function ReportConditionsScreen({ route }: RootScreenProps<'ReportConditi
       onSubmit={handleSubmit((values) => report.mutate(values))}
     >
       {park && <ParkLine park={park} caption={t('conditions.anonymous')} />}
-      {park && !report.isSuccess && <ConditionNotice park={park} />}
+      {!report.isSuccess && <ConditionNotice parkId={parkId} />}
       <ConditionTiles control={control} name="crowd" values={CROWD_LEVELS} />
       <ConditionTiles control={control} name="vibe" values={VIBES} />
       <ConditionTiles control={control} name="surface" values={SURFACE_CONDITIONS} />

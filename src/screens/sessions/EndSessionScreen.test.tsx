@@ -1,4 +1,4 @@
-import { queueCheckIn, queuePhoto } from '@dev/testing/outboxFixtures';
+import { queueCheckIn, queuePhoto, SESSION_PARK } from '@dev/testing/outboxFixtures';
 import { createTestPhotoLibrary } from '@dev/testing/photoDevices';
 import { pressButton } from '@dev/testing/pressButton';
 import { renderSessionScreen, type SessionRenderOptions } from '@dev/testing/renderSessionScreen';
@@ -28,7 +28,10 @@ test('saving sends the details and opens the summary', async () => {
       { state: 'completed', notes: 'Cleared the hip', trickTags: ['ollie'], isPrivate: true },
     ]),
   );
-  expect(onNavigate).toHaveBeenCalledWith('SessionSummary', { sessionId: 'session' });
+  expect(onNavigate).toHaveBeenCalledWith('SessionSummary', {
+    sessionId: 'session',
+    parkId: SESSION_PARK.id,
+  });
 });
 
 test('500 emoji are within the limit', async () => {

@@ -1,6 +1,6 @@
 import { createSession, DEFAULT_OUTCOME } from '@dev/memory-api/sessions';
 import { createMemoryReminders } from '@dev/memoryReminders';
-import { queueEndedSession } from '@dev/testing/outboxFixtures';
+import { queueEndedSession, SESSION_PARK } from '@dev/testing/outboxFixtures';
 import { queryConfetti } from '@dev/testing/queryConfetti';
 import { renderSessionScreen, type SessionRenderOptions } from '@dev/testing/renderSessionScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -8,7 +8,7 @@ import { SessionSummaryScreen } from './SessionSummaryScreen';
 
 function renderSummary(options: SessionRenderOptions = {}) {
   return renderSessionScreen(SessionSummaryScreen, {
-    params: { sessionId: 'session' },
+    params: { sessionId: 'session', parkId: SESSION_PARK.id },
     records: { sessions: [createSession({ id: 'session' })] },
     ...options,
   });

@@ -6,19 +6,24 @@ import { SessionSkeleton } from '@/components/sessions/SessionLoadingScreen';
 import { SyncedSummary } from '@/components/sessions/SyncedSummary';
 import { ActionBar, Button, QueryContent, Row, ScreenBanner } from '@/components/ui';
 import { spacing } from '@/constants';
+import { useOwnEdits } from '@/hooks/community/useSubmissions';
+import { usePark } from '@/hooks/explore/usePark';
 import { useOutboxSession } from '@/hooks/sessions/useOutbox';
 import { useSessionSummary } from '@/hooks/sessions/useSession';
 import { createThemedStyles } from '@/lib/theme';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function SessionSummaryScreen({ navigation, route }: RootScreenProps<'SessionSummary'>) {
-  const { sessionId } = route.params;
+  const { sessionId, parkId } = route.params;
   const { t } = useTranslation(['sessions', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const queuedSession = useOutboxSession(sessionId);
   const query = useSessionSummary(sessionId, { enabled: !queuedSession });
   const summary = query.data;
+  // The question about the park then needs no request after the summary.
+  usePark(parkId);
+  useOwnEdits();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
