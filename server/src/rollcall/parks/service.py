@@ -31,7 +31,7 @@ def resolve_park(park_id: UUID, viewer: Viewer) -> Park:
     park = db.get(Park, park_id)
     if park is not None and park.merged_into_id is not None:
         return resolve_park(park.merged_into_id, viewer)
-    if park is None or not _is_visible(park.status, park.submitted_by_id, viewer):
+    if park is None or not is_visible(park.status, park.submitted_by_id, viewer):
         raise NotFoundError("park", park_id)
     return park
 
@@ -40,10 +40,10 @@ def get_park_detail(park_id: UUID, viewer: Viewer) -> ParkDetail:
     row = fetch_row(SELECT_DETAIL, {"park_id": park_id, "viewer_id": viewer.id})
     if row is not None and row["merged_into_id"] is not None:
         return get_park_detail(row["merged_into_id"], viewer)
-    if row is None or not _is_visible(row["status"], row["submitted_by_id"], viewer):
+    if row is None or not is_visible(row["status"], row["submitted_by_id"], viewer):
         raise NotFoundError("park", park_id)
     return ParkDetail.model_validate(row)
 
 
-def _is_visible(status: ParkStatus, submitted_by_id: UUID | None, viewer: Viewer) -> bool:
+def is_visible(status: ParkStatus, submitted_by_id: UUID | None, viewer: Viewer) -> bool:
     return status in PUBLIC_STATUSES or submitted_by_id == viewer.id or viewer.is_moderator
