@@ -53,6 +53,45 @@ interface ParkCardProps {
   origin?: Coordinates;
 }
 
+function ParkSummary({ park, origin }: ParkCardProps) {
+  const { t } = useTranslation('explore');
+  const styles = useStyles();
+  const { formatDistance } = useFormat();
+  const formatPlace = useFormatPlace();
+  const { fontScale } = useWindowDimensions();
+  const tagLabels = getTagLabels(park, t);
+  return (
+    <>
+      <Text variant="caption" color="textSecondary" numberOfLines={fontScale > 1 ? 2 : 1}>
+        {origin && (
+          <>
+            <Text variant="captionStrong">{formatDistance(getDistanceMeters(origin, park))}</Text>
+            {' · '}
+          </>
+        )}
+        {formatPlace(park)}
+      </Text>
+      <Row wrap style={styles.status}>
+        {park.avgRating === null ? (
+          <Text variant="caption" color="textSecondary">
+            {t('card.noReviews')}
+          </Text>
+        ) : (
+          <RatingSummary park={park} />
+        )}
+        {park.latestCondition && <ConditionSummary condition={park.latestCondition} />}
+      </Row>
+      {tagLabels.length > 0 && (
+        <Row wrap gap="xs" style={styles.tags}>
+          {tagLabels.map((label) => (
+            <Tag key={label} label={label} />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
 /** A park's summary, which opens Park Detail. Large text runs under the thumbnail. */
 export const ParkCard = memoByValue(function ParkCard({ park, origin }: ParkCardProps) {
   const styles = useStyles();
