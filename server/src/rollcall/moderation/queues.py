@@ -1,6 +1,6 @@
 """What moderators read: the queues, oldest first, and the audit record, newest first."""
 
-from sqlalchemy import exists, func, select, tuple_
+from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
 
 from rollcall.contributions.columns import PARK_REFERENCE, select_rider_summary
@@ -51,34 +51,26 @@ SELECT_PENDING_PARKS = select_page(
     "oldest_first",
 )
 
-# A target's place in the queue is that of its first open flag.
+# A target's position in the queue is that of its first open flag.
 _first = aliased(Flag, name="first_flag")
 _is_targets_flag = IS_FLAG_OPEN & (Flag.target_id == _first.target_id)
-_has_earlier_flag = exists().where(
-    _is_targets_flag, tuple_(Flag.created_at, Flag.id) < tuple_(_first.created_at, _first.id)
-)
-_listed_flags = (
-    select(
-        build_json_object(
-            id=Flag.id,
-            reason=Flag.reason,
-            note=Flag.note,
-            reporter_handle=select(User.handle)
-            .where(User.id == Flag.reporter_id)
-            .scalar_subquery(),
-        )
+_ordered_flags = select(Flag.id).where(_is_targets_flag).order_by(Flag.created_at, Flag.id)
+_is_first = _first.id == _ordered_flags.limit(build_constant(1)).scalar_subquery()
+_listed_flags = _ordered_flags.with_only_columns(
+    build_json_object(
+        id=Flag.id,
+        reason=Flag.reason,
+        note=Flag.note,
+        reporter_handle=select(User.handle).where(User.id == Flag.reporter_id).scalar_subquery(),
     )
-    .where(_is_targets_flag)
-    .order_by(Flag.created_at, Flag.id)
-    .limit(build_constant(MAX_LISTED_FLAGS))
-)
+).limit(build_constant(MAX_LISTED_FLAGS))
 _flagged_targets = select(
     _first.target_id.label("id"),
     _first.target_type.label("type"),
     _first.created_at,
     select(func.count()).where(_is_targets_flag).label("flag_count"),
     build_json_array(_listed_flags).label("flags"),
-).where(_first.status == build_constant(FlagStatus.OPEN), ~_has_earlier_flag)
+).where(_first.status == build_constant(FlagStatus.OPEN), _is_first)
 SELECT_FLAGGED_TARGETS = select_page(
     add_content_columns(_flagged_targets.select_from(_first), _first.target_type, _first.target_id),
     "oldest_first",
