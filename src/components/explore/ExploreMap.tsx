@@ -2,7 +2,6 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
 import { PositionDot } from '@/components/map/MapPin';
 import { MyLocationButton } from '@/components/map/MyLocationButton';
 import {
@@ -11,9 +10,10 @@ import {
   FillContext,
   FixedBarText,
   QueryContent,
+  RiseIn,
   SkeletonCards,
 } from '@/components/ui';
-import { durations, spacing } from '@/constants';
+import { spacing } from '@/constants';
 import { usePark } from '@/hooks/explore/usePark';
 import { useParkCount } from '@/hooks/explore/useParkList';
 import { useParkPins } from '@/hooks/explore/useParkPins';
@@ -115,9 +115,9 @@ export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
             )}
             {isEmpty && !isStored && <NoPinsBanner {...props} />}
             {selectedPinId && (
-              <Animated.View key={selectedPinId} entering={FadeInDown.duration(durations.medium)}>
+              <RiseIn key={selectedPinId}>
                 <SelectedPark parkId={selectedPinId} />
-              </Animated.View>
+              </RiseIn>
             )}
           </FixedBarText>
         </FillContext>

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Banner, Row, Stack, Text, useIsLargeText } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Banner, Row, Stack, Text } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
 import { useFormat } from '@/hooks/useFormat';
@@ -18,8 +18,6 @@ export function ParkHeading({ park }: { park: ParkDetail }) {
   const formatPlace = useFormatPlace();
   const { position } = useLocation();
   const { status } = park;
-  const isLongName = park.name.length > LONG_NAME_LENGTH;
-  const isRatingBelow = useIsLargeText() || isLongName;
   const details = [
     formatPlace(park),
     position && formatDistance(getDistanceMeters(position, park)),
@@ -27,23 +25,13 @@ export function ParkHeading({ park }: { park: ParkDetail }) {
   return (
     <>
       <Stack>
-        <Row align="flex-start" gap="md">
-          <Text
-            role="heading"
-            variant="title"
-            align="left"
-            style={[styles.name, isLongName && styles.longName]}
-          >
-            {park.name}
-          </Text>
-          {!isRatingBelow && (
-            <View style={styles.rating}>
-              <RatingSummary park={park} />
-            </View>
-          )}
+        <Text role="heading" variant="title" align="left" style={park.name.length > LONG_NAME_LENGTH ? styles.longName : styles.name}>
+          {park.name}
+        </Text>
+        <Row wrap justify="space-between" style={styles.details}>
+          <Text color="textSecondary" style={styles.place}>{details.filter(Boolean).join(' · ')}</Text>
+          <RatingSummary park={park} />
         </Row>
-        <Text color="textSecondary">{details.filter(Boolean).join(' · ')}</Text>
-        {isRatingBelow && <RatingSummary park={park} />}
       </Stack>
       {(status === 'pending' || status === 'rejected' || status === 'closed') && (
         <Banner tone="warning" icon={CircleAlert} message={t(`detail.status.${status}`)} />
@@ -53,7 +41,8 @@ export function ParkHeading({ park }: { park: ParkDetail }) {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1, fontSize: 32, lineHeight: 37 },
+  name: { fontSize: 32, lineHeight: 37 },
   longName: { fontSize: 26, lineHeight: 31 },
-  rating: { paddingTop: spacing.md },
+  details: { rowGap: spacing.xxs },
+  place: { flexShrink: 1 },
 });

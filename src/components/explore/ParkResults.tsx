@@ -77,7 +77,7 @@ export const ParkResults = memo(function ParkResults({
   const results = useParkResults(
     toFilterQuery(applyDefaultCountry(filters, defaultCountry), query),
   );
-  const { rows, count, offeredCount, isLong, isStored, showsMatches } = results;
+  const { rows, count, offeredCount, isOfferFirst, isStored, showsMatches } = results;
 
   const listRef = useRef<FlashListRef<ParkRow>>(null);
   // biome-ignore lint/correctness/useExhaustiveDependencies: a new result starts at the top.
@@ -105,12 +105,12 @@ export const ParkResults = memo(function ParkResults({
           {!query && <NearbyCheckInCard />}
           {isStored && rows.length > 0 && <StoredDataNotice />}
           {query ? <PlaceMatches query={query} onSelect={onSelectPlace} /> : <LocationBanner />}
-          {isLong && unknownOffer}
+          {isOfferFirst && unknownOffer}
           {showsMatches && rows.length > 0 && <MatchesHeader count={count} />}
           {!showsMatches && <UnknownsHeader count={count} onShowMatches={results.hideUnknowns} />}
         </>
       }
-      footer={!isLong && unknownOffer}
+      footer={!isOfferFirst && unknownOffer}
       empty={
         results.isOutdated ? (
           <SkeletonCards />

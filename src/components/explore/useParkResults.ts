@@ -47,7 +47,8 @@ export function useParkResults(filterQuery: ParkFilterQuery) {
     scrollKey: `${resultKey}:${showsMatches}`,
     count,
     offeredCount: isExpanded ? 0 : unknownCount,
-    isLong,
+    /** The offer would go unseen at the end of the list, and holds most of the parks. */
+    isOfferFirst: isLong && unknownCount > (count ?? 0),
     isStored,
     /** The previous filters' result is still shown. */
     isOutdated: matches.isPlaceholderData || counts.isPlaceholderData,
