@@ -1,6 +1,6 @@
-import { textSchema } from './validation';
+import { createTextSchema } from './validation';
 
-const schema = textSchema({ min: 2, max: 3 });
+const schema = createTextSchema({ min: 2, max: 3 });
 
 test('an emoji counts as one character', () => {
   expect(schema.isValidSync('🛹🛹🛹')).toBe(true);

@@ -7,7 +7,7 @@ export function countCharacters(text: string): number {
 }
 
 /** A trimmed string of `min` to `max` code points, with messages in the rider's language. */
-export function textSchema({ min = 0, max }: { min?: number; max: number }) {
+export function createTextSchema({ min = 0, max }: { min?: number; max: number }) {
   return string()
     .trim()
     .default('')

@@ -27,7 +27,7 @@ export function usePackDownloads() {
       atoms.set(packDownloadsAtom, (states) => ({ ...states, [country]: state }));
 
     /** Publishes `state` once the stored packs are read again, so that no stale row shows. */
-    async function settle(country: string, state?: DownloadState): Promise<void> {
+    async function publishState(country: string, state?: DownloadState): Promise<void> {
       await queryClient.invalidateQueries({ queryKey: packQueryKeys.stored });
       setState(country, state);
     }
@@ -47,20 +47,20 @@ export function usePackDownloads() {
       onProgress(0);
       try {
         await downloadPack(storage, country, { signal: controller.signal, onProgress });
-        await settle(country);
+        await publishState(country);
         triggerHaptic('success');
         reloadDependentQueries();
         return true;
       } catch (error) {
         if (controller.signal.aborted) await discard(country);
-        else await settle(country, { status: 'failed', error });
+        else await publishState(country, { status: 'failed', error });
         return false;
       }
     }
 
     async function discard(country: string): Promise<void> {
       await discardDownload(storage, country);
-      await settle(country);
+      await publishState(country);
     }
 
     async function cancel(country: string): Promise<void> {
@@ -71,7 +71,7 @@ export function usePackDownloads() {
 
     async function remove(country: string): Promise<void> {
       await deletePack(storage, country);
-      await settle(country);
+      await publishState(country);
       reloadDependentQueries();
     }
 

@@ -2,10 +2,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { array, boolean, type InferType, object, string } from 'yup';
 import { MAX_NOTES_LENGTH } from '@/lib/sessions/limits';
-import { textSchema } from '@/lib/validation';
+import { createTextSchema } from '@/lib/validation';
 
 const sessionSchema = object({
-  notes: textSchema({ max: MAX_NOTES_LENGTH }),
+  notes: createTextSchema({ max: MAX_NOTES_LENGTH }),
   trickTags: array(string().required()).required(),
   isPrivate: boolean().required(),
   sharesPhotosWithPark: boolean().required(),

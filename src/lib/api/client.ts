@@ -25,7 +25,7 @@ function formatPath(route: string, values: Record<string, unknown> = {}): string
   return route.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(String(values[name])));
 }
 
-function send<Data>(request: AxiosRequestConfig, shouldRetry: boolean): Promise<Data> {
+function dispatchRequest<Data>(request: AxiosRequestConfig, shouldRetry: boolean): Promise<Data> {
   const userId = getAuthSession()?.userId;
   const sendOnce = () =>
     userId ? sendAsUser<Data>(request, userId) : sendRequest<Data>(request, undefined);
@@ -34,7 +34,7 @@ function send<Data>(request: AxiosRequestConfig, shouldRetry: boolean): Promise<
 
 function createMethod<M extends Method>(method: M) {
   return <R extends RouteOf<M>>(route: R, options: RequestOptions<R, M> = {}) =>
-    send<ResponseOf<R, M>>(
+    dispatchRequest<ResponseOf<R, M>>(
       {
         method,
         url: formatPath(route, options.path as Record<string, unknown>),
@@ -53,7 +53,7 @@ function upload<R extends RouteOf<'post'>>(route: R, data: FormData, signal?: Ab
   // Without this header, apisauce's JSON default would serialize the form.
   const headers = { 'Content-Type': 'multipart/form-data' };
   const request = { method: 'post', url: route, data, headers, signal, timeout: UPLOAD_TIMEOUT_MS };
-  return send<ResponseOf<R, 'post'>>(request, false);
+  return dispatchRequest<ResponseOf<R, 'post'>>(request, false);
 }
 
 /** The typed API client. Each call resolves to the response body or throws an `ApiError`. */

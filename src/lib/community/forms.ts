@@ -4,7 +4,7 @@ import type { FlagReason } from '@/lib/api/contributions';
 import type { ParkDetail } from '@/lib/api/parks';
 import type { Coordinates } from '@/lib/geo/distance';
 import { i18n } from '@/lib/i18n';
-import { textSchema } from '@/lib/validation';
+import { createTextSchema } from '@/lib/validation';
 
 /** In code points, as on the server. */
 export const textLimits = {
@@ -15,7 +15,7 @@ export const textLimits = {
   moderationNote: { max: 300 },
 } as const;
 
-type TextLimits = Parameters<typeof textSchema>[0];
+type TextLimits = Parameters<typeof createTextSchema>[0];
 
 function createChoiceSchema<Value extends string>() {
   return mixed<Value>().required(() => i18n.t('community:validation.choice'));
@@ -29,50 +29,54 @@ export const reviewSchema = object({
   stars: number()
     .defined()
     .min(1, () => i18n.t('community:validation.stars')),
-  text: textSchema(textLimits.review),
+  text: createTextSchema(textLimits.review),
 });
 
 export const conditionSchema = object({
   crowd: createChoiceSchema<ParkCondition['crowd']>(),
   vibe: createChoiceSchema<ParkCondition['vibe']>(),
   surface: createChoiceSchema<ParkCondition['surface']>(),
-  note: textSchema(textLimits.conditionNote),
+  note: createTextSchema(textLimits.conditionNote),
 });
 
 export const flagSchema = object({
   reason: createChoiceSchema<FlagReason>(),
-  note: textSchema(textLimits.moderationNote).when('reason', ([reason], schema) =>
-    reason === 'other' ? textSchema({ ...textLimits.moderationNote, min: 1 }) : schema,
+  note: createTextSchema(textLimits.moderationNote).when('reason', ([reason], schema) =>
+    reason === 'other' ? createTextSchema({ ...textLimits.moderationNote, min: 1 }) : schema,
   ),
 });
 
 export function createReasonSchema(isRequired: boolean) {
-  return object({ reason: textSchema({ ...textLimits.moderationNote, min: isRequired ? 1 : 0 }) });
+  return object({
+    reason: createTextSchema({ ...textLimits.moderationNote, min: isRequired ? 1 : 0 }),
+  });
 }
 
 /** The form of Submit Park and of Suggest an edit. Only the latter shows `note`. */
 export const parkSchema = object({
-  name: textSchema(textLimits.parkName),
+  name: createTextSchema(textLimits.parkName),
   pin: mixed<Coordinates>().required(() => i18n.t('community:validation.pin')),
   surface: createNullableChoiceSchema<NonNullable<ParkDetail['surface']>>(),
   features: array(mixed<ParkDetail['features'][number]>().defined()).defined(),
   admission: createNullableChoiceSchema<NonNullable<ParkDetail['admission']>>(),
-  admissionNote: textSchema(textLimits.parkNote),
-  hoursNote: textSchema(textLimits.parkNote),
+  admissionNote: createTextSchema(textLimits.parkNote),
+  hoursNote: createTextSchema(textLimits.parkNote),
   kidFriendly: boolean().nullable().defined(),
   indoor: boolean().nullable().defined(),
   lit: boolean().nullable().defined(),
-  note: textSchema(textLimits.moderationNote),
+  note: createTextSchema(textLimits.moderationNote),
 });
 
 /** Imported text may exceed the limits, so text that the rider left as it was is not checked. */
 export function createEditSchema(initial: ParkValues) {
-  const createTextSchema = (name: 'name' | 'admissionNote' | 'hoursNote', limits: TextLimits) =>
-    lazy((text) => (text === initial[name] ? string().defined() : textSchema(limits)));
+  const createChangedTextSchema = (
+    name: 'name' | 'admissionNote' | 'hoursNote',
+    limits: TextLimits,
+  ) => lazy((text) => (text === initial[name] ? string().defined() : createTextSchema(limits)));
   return parkSchema.shape({
-    name: createTextSchema('name', textLimits.parkName),
-    admissionNote: createTextSchema('admissionNote', textLimits.parkNote),
-    hoursNote: createTextSchema('hoursNote', textLimits.parkNote),
+    name: createChangedTextSchema('name', textLimits.parkName),
+    admissionNote: createChangedTextSchema('admissionNote', textLimits.parkNote),
+    hoursNote: createChangedTextSchema('hoursNote', textLimits.parkNote),
   });
 }
 

@@ -41,7 +41,7 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
   const readState = () => readOutboxState(database, photoStore, userId);
 
   /** Runs one statement and returns whether it changed a row. */
-  async function write(sql: string, params: SqlValue[]): Promise<boolean> {
+  async function runStatement(sql: string, params: SqlValue[]): Promise<boolean> {
     const { changes } = await database.runAsync(sql, params);
     if (changes > 0) onChange?.(await readState());
     return changes > 0;
@@ -49,7 +49,7 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
 
   /** Returns false, and stores nothing, if the id exists or another session is active. */
   function startSession({ id, park, startedAt, position }: NewSession) {
-    return write(
+    return runStatement(
       `INSERT OR IGNORE INTO outbox_sessions
          (id, user_id, park_json, started_at, position_json, status, details_json)
        VALUES (?, ?, ?, ?, ?, 'active', ?)`,
@@ -66,7 +66,7 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
 
   /** Merges `changes` in SQL, so that two quick edits of different fields both last. */
   function saveDraft(id: string, changes: Partial<SessionDetails>) {
-    return write(
+    return runStatement(
       `UPDATE outbox_sessions SET details_json = json_patch(details_json, ?)
        WHERE id = ? AND status = 'active'`,
       [JSON.stringify(changes), id],
@@ -74,7 +74,7 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
   }
 
   function endSession(id: string, endedAt: string, changes: Partial<SessionDetails> = {}) {
-    return write(
+    return runStatement(
       `UPDATE outbox_sessions
        SET status = 'ended', ended_at = ?, details_json = json_patch(details_json, ?)
        WHERE id = ? AND status IN ('active', 'expired')`,
@@ -84,7 +84,7 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
 
   /** Closes a session that has no end from the rider on this device. */
   function expireSession({ id }: OutboxSession) {
-    return write(
+    return runStatement(
       `UPDATE outbox_sessions SET status = 'expired' WHERE id = ? AND status = 'active'`,
       [id],
     );
@@ -93,23 +93,26 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
   /** Queues a deletion even if nothing was acknowledged, because a response may have been lost. */
   async function discardSession(id: string): Promise<void> {
     await removeSessionPhotos(id);
-    await write(
+    await runStatement(
       `UPDATE outbox_sessions SET status = 'discarded', refusal_json = NULL WHERE id = ?`,
       [id],
     );
   }
 
   function acknowledgeCheckIn(id: string) {
-    return write('UPDATE outbox_sessions SET position_json = NULL WHERE id = ?', [id]);
+    return runStatement('UPDATE outbox_sessions SET position_json = NULL WHERE id = ?', [id]);
   }
 
   function setVisitNumber(id: string, visitNumber: number | null) {
-    return write('UPDATE outbox_sessions SET visit_number = ? WHERE id = ?', [visitNumber, id]);
+    return runStatement('UPDATE outbox_sessions SET visit_number = ? WHERE id = ?', [
+      visitNumber,
+      id,
+    ]);
   }
 
   /** A null `refusal` queues the session again. */
   function setSessionRefusal({ id, status }: OutboxSession, refusal: Refusal | null) {
-    return write('UPDATE outbox_sessions SET refusal_json = ? WHERE id = ? AND status = ?', [
+    return runStatement('UPDATE outbox_sessions SET refusal_json = ? WHERE id = ? AND status = ?', [
       refusal && JSON.stringify(refusal),
       id,
       status,
@@ -117,7 +120,7 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
   }
 
   function removeSession({ id, status }: OutboxSession) {
-    return write('DELETE FROM outbox_sessions WHERE id = ? AND status = ?', [id, status]);
+    return runStatement('DELETE FROM outbox_sessions WHERE id = ? AND status = ?', [id, status]);
   }
 
   /** Removes a refused session and its photos from this device only. */
@@ -128,7 +131,7 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
 
   async function addPhoto({ id, uri }: LocalPhoto, { parkId, sessionId }: PhotoTarget) {
     await photoStore.savePhoto(id, uri);
-    await write(
+    await runStatement(
       'INSERT OR IGNORE INTO outbox_photos (id, user_id, park_id, session_id) VALUES (?, ?, ?, ?)',
       [id, userId, parkId, sessionId ?? null],
     );
@@ -140,27 +143,26 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
    */
   async function discardPhoto(id: string): Promise<boolean> {
     const sql = 'UPDATE outbox_photos SET is_discarded = 1, refusal_json = NULL WHERE id = ?';
-    const isQueued = await write(sql, [id]);
+    const isQueued = await runStatement(sql, [id]);
     await photoStore.deletePhoto(id);
     return isQueued;
   }
 
   function setPhotoRefusal({ id, isDiscarded }: SentPhoto, refusal: Refusal) {
-    return write('UPDATE outbox_photos SET refusal_json = ? WHERE id = ? AND is_discarded = ?', [
-      JSON.stringify(refusal),
-      id,
-      Number(isDiscarded),
-    ]);
+    return runStatement(
+      'UPDATE outbox_photos SET refusal_json = ? WHERE id = ? AND is_discarded = ?',
+      [JSON.stringify(refusal), id, Number(isDiscarded)],
+    );
   }
 
   async function acknowledgePhoto({ id, isDiscarded }: SentPhoto): Promise<void> {
     const sql = 'DELETE FROM outbox_photos WHERE id = ? AND is_discarded = ?';
-    if (await write(sql, [id, Number(isDiscarded)])) await photoStore.deletePhoto(id);
+    if (await runStatement(sql, [id, Number(isDiscarded)])) await photoStore.deletePhoto(id);
   }
 
   /** Removes a photo from this device only. */
   async function removePhoto(id: string): Promise<void> {
-    await write('DELETE FROM outbox_photos WHERE id = ?', [id]);
+    await runStatement('DELETE FROM outbox_photos WHERE id = ?', [id]);
     await photoStore.deletePhoto(id);
   }
 
@@ -173,7 +175,7 @@ export function createOutbox({ database, photoStore, userId, onChange }: OutboxO
   /** For account deletion. A sign-out keeps the outbox. */
   async function deleteAll(): Promise<void> {
     for (const photo of (await readState()).photos) await removePhoto(photo.id);
-    await write('DELETE FROM outbox_sessions WHERE user_id = ?', [userId]);
+    await runStatement('DELETE FROM outbox_sessions WHERE user_id = ?', [userId]);
   }
 
   return {
