@@ -106,7 +106,10 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ['expo-secure-store', { faceIDPermission: false }],
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
     ],
-    extra: { apiUrl },
+    extra: {
+      apiUrl,
+      links: { support: process.env.SUPPORT_URL, privacyPolicy: process.env.PRIVACY_POLICY_URL },
+    },
   };
 }
 

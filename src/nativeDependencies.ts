@@ -18,6 +18,7 @@ import { connectSocket } from '@/lib/realtime/connectSocket';
 
 export const nativeDependencies: Dependencies = {
   api: { baseUrl: buildConfig.apiUrl },
+  links: buildConfig.links,
   location: nativeLocation,
   MapView: NativeMapView,
   fileSharer: nativeFileSharer,

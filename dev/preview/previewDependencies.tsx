@@ -34,6 +34,7 @@ export const previewDependencies: Dependencies = {
     baseUrl: window.rollcallPreviewConfig?.apiUrl ?? String(process.env.EXPO_PUBLIC_API_URL),
     adapter: sendUnlessOffline,
   },
+  links: { support: 'https://example.com/support', privacyPolicy: 'https://example.com/privacy' },
   location: previewDevice.location,
   MapView: (props) => <PreviewMapView {...props} TileLayer={PreviewTileLayer} />,
   fileSharer: previewFileSharer,

@@ -18,6 +18,7 @@ export function createTestDependencies(
 ): Dependencies {
   return {
     api: { baseUrl: 'https://api.rollcall.test', adapter: api.adapter },
+    links: {},
     location: device.location,
     MapView: TestMapView,
     fileSharer: { shareFile: jest.fn(async () => {}) },

@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 import type { ApiConfig } from '@/lib/api/transport';
 import type { Billing } from '@/lib/billing/billing';
+import type { OperatorLinks } from '@/lib/buildConfig';
 import type { Camera } from '@/lib/device/camera';
 import type { OpenDatabase } from '@/lib/device/database';
 import type { FileSharer } from '@/lib/device/fileSharer';
@@ -20,6 +21,7 @@ import { useRequiredContext } from '@/lib/useRequiredContext';
 /** Everything outside JavaScript that the app uses. The entry point supplies it. */
 export interface Dependencies {
   api: ApiConfig;
+  links: OperatorLinks;
   location: LocationProvider;
   MapView: MapView;
   fileSharer: FileSharer;

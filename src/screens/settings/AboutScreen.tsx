@@ -1,16 +1,6 @@
-import { openBrowserAsync } from 'expo-web-browser';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
-import {
-  Icon,
-  ListGroup,
-  ListRow,
-  Logo,
-  Screen,
-  SectionHeader,
-  Stack,
-  Text,
-} from '@/components/ui';
+import { WebLinkRow } from '@/components/settings/WebLinkRow';
+import { ListGroup, Logo, Screen, SectionHeader, Stack, Text } from '@/components/ui';
 import { spacing } from '@/constants';
 import { appVersion } from '@/lib/buildConfig';
 
@@ -46,14 +36,7 @@ export function AboutScreen() {
       <SectionHeader title={t('about.creditsTitle')} />
       <ListGroup>
         {CREDITS.map(({ key, name, url }) => (
-          <ListRow
-            key={key}
-            role="link"
-            title={name}
-            subtitle={t(`about.credits.${key}`)}
-            trailing={<Icon icon={ExternalLink} size={18} color="textSecondary" />}
-            onPress={() => openBrowserAsync(url)}
-          />
+          <WebLinkRow key={key} title={name} subtitle={t(`about.credits.${key}`)} url={url} />
         ))}
       </ListGroup>
       <Text variant="caption" color="textSecondary" align="center">

@@ -2,9 +2,12 @@ import { queueEndedSession } from '@dev/testing/outboxFixtures';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { renderSessionScreen } from '@dev/testing/renderSessionScreen';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
 import { getAuthToken } from '@/lib/auth/authSession';
 import { getSettings, restoreSettings } from '@/lib/stores/settings';
 import { SettingsScreen } from './SettingsScreen';
+
+jest.mock('expo-web-browser');
 
 const pressRow = (name: RegExp) => fireEvent.press(screen.getByRole('button', { name }));
 
@@ -75,4 +78,13 @@ test('signing out warns of a session that has not synced', async () => {
   pressRow(/Sign out/);
 
   expect(await screen.findByText(/1 session or photo hasn’t synced yet/)).toBeOnTheScreen();
+});
+
+test('only the operator’s pages that are set are listed, and they open', async () => {
+  const links = { support: 'https://rollcall.test/support' };
+  await renderScreen(SettingsScreen, { dependencies: { links } });
+
+  fireEvent.press(screen.getByRole('link'));
+
+  expect(openBrowserAsync).toHaveBeenCalledWith(links.support);
 });
