@@ -9,16 +9,22 @@ import {
   SOUTHBANK,
   waitUntilRiderIsPersisted,
 } from './support/offline';
+import type { PreviewApp } from './support/PreviewApp';
+import type { TestServer } from './support/TestServer';
+
+async function downloadPackAndDisconnect(app: PreviewApp, server: TestServer): Promise<void> {
+  await openOfflineMaps({ app, server });
+  await downloadPack(app.page);
+  await waitUntilRiderIsPersisted(app.page);
+  await app.setOffline(true);
+}
 
 test('a downloaded country can be browsed and ridden after a restart with no signal', async ({
   app,
   page,
   server,
 }) => {
-  await openOfflineMaps({ app, server });
-  await downloadPack(page);
-  await waitUntilRiderIsPersisted(page);
-  await app.setOffline(true);
+  await downloadPackAndDisconnect(app, server);
   await app.setPosition(SOUTHBANK);
   await page.goto('/');
 
@@ -58,10 +64,7 @@ test('a pack locks when Pro lapses offline, and opens on renewal', async ({
   page,
   server,
 }) => {
-  await openOfflineMaps({ app, server });
-  await downloadPack(page);
-  await waitUntilRiderIsPersisted(page);
-  await app.setOffline(true);
+  await downloadPackAndDisconnect(app, server);
 
   await reopenAfterLapse(app);
   await expect(page.getByText('Your maps are locked')).toBeVisible();
