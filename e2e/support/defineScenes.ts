@@ -14,11 +14,12 @@ const screenshotVariants: Variant[] | null = JSON.parse(process.env.SCREENSHOT_V
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
   const { theme, size, textScale = 1, language = 'en' } = variant;
   await page.setViewportSize(VIEWPORTS[size]);
-  await page.emulateMedia({ colorScheme: theme });
   if (screenshotVariants) {
     await page.evaluate((value) => window.rollcallPreview.setLanguage(value), language);
     await page.evaluate((value) => window.rollcallPreview.setTextScale(value), textScale);
   }
+  // Last, because Chromium drops the change event if a render reads the media query first.
+  await page.emulateMedia({ colorScheme: theme });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
 import { useQueueCounts } from '@/hooks/community/useModeration';
+import { useSavedParks } from '@/hooks/explore/useSavedParks';
 import { useShareProfile } from '@/hooks/friends/useShareProfile';
 import { usePackStorageBytes } from '@/hooks/offline/usePacks';
 import { useBasicStats } from '@/hooks/pro/useStats';
@@ -23,7 +24,9 @@ export function ProfileLinks() {
   const shareProfile = useShareProfile(handle);
   const queueCounts = useQueueCounts().data;
   const waitingCount = queueCounts && queueCounts.parks + queueCounts.edits + queueCounts.flags;
-  const { formatBytes } = useFormat();
+  const { formatBytes, formatNumber } = useFormat();
+  const savedParks = useSavedParks();
+  const savedCount = formatNumber(savedParks.items.length) + (savedParks.hasNextPage ? '+' : '');
   const packBytes = usePackStorageBytes();
   const reviewYear = useBasicStats().data?.reviewYears[0];
   const proNote = isPro ? undefined : t('profile.withPro');
@@ -35,6 +38,7 @@ export function ProfileLinks() {
         <ListRow
           icon={Bookmark}
           title={t('profile.savedParks')}
+          value={savedParks.items.length > 0 ? savedCount : undefined}
           onPress={() => navigate('SavedParks')}
         />
         <ListRow

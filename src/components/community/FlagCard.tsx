@@ -6,6 +6,7 @@ import { Button, Card, Divider, Row, Stack, Tag, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { FlaggedTarget } from '@/lib/api/moderation';
 import { DecisionButton } from './DecisionButton';
+import { FlagReasons } from './FlagReasons';
 import { TargetPreview } from './TargetPreview';
 import type { Decisions } from './useDecisions';
 
@@ -60,7 +61,7 @@ function FlagActions({ target: { id, type, content, flags }, decisions }: FlagCa
 export function FlagCard({ target, decisions }: FlagCardProps) {
   const { t } = useTranslation('community');
   const { formatRelativeTime } = useFormat();
-  const { flagCount, flags } = target;
+  const { flagCount } = target;
   return (
     <Card testID="flag-card">
       <Stack gap="md">
@@ -72,24 +73,7 @@ export function FlagCard({ target, decisions }: FlagCardProps) {
         </Row>
         <TargetPreview {...target} />
         <Divider />
-        {flags.map(({ id, reason, note, reporterHandle }) => (
-          <Stack key={id}>
-            <Text variant="caption" color="textSecondary">
-              <Text variant="captionStrong">{t(`report.reasons.${reason}`)}</Text>
-              {` · ${reporterHandle}`}
-            </Text>
-            {note && (
-              <Text variant="caption" color="textSecondary">
-                {t('quote', { text: note })}
-              </Text>
-            )}
-          </Stack>
-        ))}
-        {flagCount > flags.length && (
-          <Text variant="caption" color="textSecondary">
-            {t('moderation.moreFlags', { count: flagCount - flags.length })}
-          </Text>
-        )}
+        <FlagReasons target={target} />
         <FlagActions target={target} decisions={decisions} />
       </Stack>
     </Card>

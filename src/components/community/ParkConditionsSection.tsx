@@ -8,6 +8,7 @@ import {
   Card,
   DividedList,
   Icon,
+  RiseIn,
   Row,
   SectionHeader,
   Skeleton,
@@ -78,7 +79,9 @@ function ConditionList({ reports }: { reports: ParkCondition[] }) {
     <Card style={styles.card}>
       <DividedList>
         {(isExpanded ? reports : reports.slice(0, 1)).map((report) => (
-          <ConditionRow key={report.id} report={report} />
+          <RiseIn key={report.id}>
+            <ConditionRow report={report} />
+          </RiseIn>
         ))}
         {reports.length > 1 && (
           <TextButton

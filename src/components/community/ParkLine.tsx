@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ParkPicture } from '@/components/explore/ParkPicture';
-import { Row, Stack, Text, Touchable } from '@/components/ui';
+import { Row, Stack, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { radius } from '@/constants';
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
 import type { ParkReference } from '@/lib/api/contributions';
@@ -16,14 +16,17 @@ interface ParkLineProps {
   children?: ReactNode;
 }
 
-/** A park's thumbnail beside its name and place. */
+/** A park's thumbnail beside its name and place. Large text takes the thumbnail's room. */
 export function ParkLine({ park, caption, children }: ParkLineProps) {
+  const isLargeText = useIsLargeText();
   const formatPlace = useFormatPlace();
   return (
     <Row gap="md">
-      <View style={styles.thumbnail}>
-        <ParkPicture park={park} />
-      </View>
+      {!isLargeText && (
+        <View style={styles.thumbnail}>
+          <ParkPicture park={park} />
+        </View>
+      )}
       <Stack flex gap="xxs">
         <Text variant="subheading" numberOfLines={2}>
           {park.name}

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, Chip, ChipGroup, Icon, Row, Stack, Text } from '@/components/ui';
+import { Banner, Card, Chip, ChipGroup, Icon, PopIn, Row, Stack, Text } from '@/components/ui';
 import { useOwnEdits, useSuggestEdit } from '@/hooks/community/useSubmissions';
 import { usePark } from '@/hooks/explore/usePark';
 import { listUnknownChoiceFacts } from '@/lib/community/parkValues';
@@ -21,7 +21,9 @@ export function ParkQuestionCard({ parkId }: { parkId: string }) {
     return (
       <Card role="status">
         <Row gap="md">
-          <Icon icon={CircleCheck} color="success" />
+          <PopIn>
+            <Icon icon={CircleCheck} color="success" />
+          </PopIn>
           <Stack flex>
             <Text>{t('question.thanks')}</Text>
           </Stack>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, ProgressBar, Row, Stack, StarRating, Text } from '@/components/ui';
+import { Card, ProgressBar, Row, Stack, StarRating, Text, useIsLargeText } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useFormat } from '@/hooks/useFormat';
 import type { ParkRating } from '@/lib/api/reviews';
@@ -12,17 +12,18 @@ export function RatingCard({ rating }: { rating: ParkRating }) {
   const { t } = useTranslation('community');
   const { formatNumber } = useFormat();
   const { avgRating, reviewCount, starCounts } = rating;
+  const isLargeText = useIsLargeText();
   if (avgRating === null) return null;
   return (
-    <Card style={styles.card}>
-      <Stack align="center" gap="xs" style={styles.average}>
+    <Card style={isLargeText ? styles.stackedCard : styles.card}>
+      <Stack align="center" gap="xs" style={!isLargeText && styles.average}>
         <Text variant="display">{formatNumber(avgRating, 1)}</Text>
         <StarRating stars={Number(avgRating.toFixed(1))} />
         <Text variant="caption" color="textSecondary" align="center">
           {t('reviews.count', { count: reviewCount })}
         </Text>
       </Stack>
-      <Stack flex gap="xxs">
+      <Stack flex={!isLargeText} gap="xxs">
         {STARS_DESCENDING.map((stars) => {
           const count = starCounts[stars - 1] ?? 0;
           return (
@@ -48,6 +49,7 @@ export function RatingCard({ rating }: { rating: ParkRating }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  stackedCard: { gap: spacing.md },
   average: { maxWidth: '45%' },
   stars: { fontVariant: ['tabular-nums'] },
 });

@@ -5,6 +5,7 @@ import { RiderRow } from '@/components/friends/RiderRow';
 import { RemotePhoto } from '@/components/photos/RemotePhoto';
 import { StarRating, Text, Touchable } from '@/components/ui';
 import { radius } from '@/constants';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { ActionRecord, FlaggedTarget } from '@/lib/api/moderation';
 import { createThemedStyles } from '@/lib/theme';
 import { ParkLink } from './ParkLine';
@@ -21,12 +22,15 @@ export function TargetPreview({ type, id, content }: TargetPreviewProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { author, park, parkName, stars, text } = content;
+  const isNarrow = useIsNarrowWindow();
+  const rating = stars !== null && <StarRating stars={stars} />;
   if (!author) return park && <ParkLink park={park} />;
   return (
     <>
       <RiderRow rider={author} subtitle={parkName ?? undefined}>
-        {stars !== null && <StarRating stars={stars} />}
+        {!isNarrow && rating}
       </RiderRow>
+      {isNarrow && rating}
       {text && <Text>{text}</Text>}
       {type === 'photo' && (
         <Touchable

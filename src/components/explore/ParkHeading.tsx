@@ -25,11 +25,18 @@ export function ParkHeading({ park }: { park: ParkDetail }) {
   return (
     <>
       <Stack>
-        <Text role="heading" variant="title" align="left" style={park.name.length > LONG_NAME_LENGTH ? styles.longName : styles.name}>
+        <Text
+          role="heading"
+          variant="title"
+          align="left"
+          style={park.name.length > LONG_NAME_LENGTH ? styles.longName : styles.name}
+        >
           {park.name}
         </Text>
         <Row wrap justify="space-between" style={styles.details}>
-          <Text color="textSecondary" style={styles.place}>{details.filter(Boolean).join(' · ')}</Text>
+          <Text color="textSecondary" style={styles.place}>
+            {details.filter(Boolean).join(' · ')}
+          </Text>
           <RatingSummary park={park} />
         </Row>
       </Stack>

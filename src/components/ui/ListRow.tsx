@@ -41,7 +41,9 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && <Icon icon={icon} color={destructive ? 'danger' : 'textSecondary'} />}
+      {icon && !isLargeText && (
+        <Icon icon={icon} color={destructive ? 'danger' : 'textSecondary'} />
+      )}
       <View style={styles.texts}>
         <Text variant="bodyStrong" color={destructive ? 'danger' : 'text'}>
           {title}

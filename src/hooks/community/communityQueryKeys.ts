@@ -7,5 +7,6 @@ export const communityQueryKeys = {
   ownEdits: ['community', 'ownEdits'],
   address: (pin: object | undefined) => ['community', 'address', pin],
   nearbyParks: (pin: object | undefined) => ['community', 'nearbyParks', pin],
+  allModeration: ['moderation'],
   moderation: (list: 'counts' | 'parks' | 'edits' | 'flags' | 'actions') => ['moderation', list],
 } as const;

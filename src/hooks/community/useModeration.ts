@@ -41,9 +41,18 @@ export const useActionRecords = () => useModerationList('actions', moderationApi
 
 /** Stays pending until the queues have reloaded, so that a decided item cannot be pressed again. */
 export function usePerformAction() {
+  const queryClient = useQueryClient();
   const invalidateContributions = useInvalidateContributions();
   return useMutation({
     mutationFn: (request: ActionRequest) => moderationApi.performAction(randomUUID(), request),
-    onSettled: (_, error) => (isNetworkError(error) ? undefined : invalidateContributions()),
+    async onSettled(_, error) {
+      if (isNetworkError(error)) return;
+      void invalidateContributions();
+      // Joins the requests that the invalidation started, without waiting for the other screens'.
+      await queryClient.refetchQueries(
+        { queryKey: communityQueryKeys.allModeration, type: 'active' },
+        { cancelRefetch: false },
+      );
+    },
   });
 }

@@ -1,5 +1,7 @@
+import { createMemoryApi } from '@dev/memory-api/core';
+import { createPark, mountParks } from '@dev/memory-api/parks';
 import { renderScreen } from '@dev/testing/renderScreen';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { ProfileScreen } from './ProfileScreen';
 
 test.each([true, false])('Moderation is listed only for a moderator: %p', async (isModerator) => {
@@ -18,4 +20,14 @@ test('a rider without a home city is shown with their country', async () => {
   await renderScreen(ProfileScreen, { me: { homeCity: null, homeCountry: 'BR' } });
 
   expect(screen.getByText('Skateboard · Brazil')).toBeOnTheScreen();
+});
+
+test('Saved parks shows its count', async () => {
+  const api = createMemoryApi();
+  mountParks(api, [createPark({ saved: true })]);
+
+  await renderScreen(ProfileScreen, { api });
+
+  const row = screen.getByRole('button', { name: /Saved parks/ });
+  expect(await within(row).findByText('1')).toBeOnTheScreen();
 });

@@ -2,13 +2,23 @@ import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { AvatarPreview } from '@/components/account/AvatarPreview';
 import { ProfileFields } from '@/components/account/ProfileFields';
-import { Banner, Button, FormScreen, Row, Stack, Text, TextButton } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  FormScreen,
+  Row,
+  Stack,
+  Text,
+  TextButton,
+  useIsLargeText,
+} from '@/components/ui';
 import { useProfileForm } from '@/hooks/account/useProfileForm';
 import { signOut } from '@/lib/auth/signOut';
 import { COUNTRY_CODES } from '@/lib/format/countries';
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation('account');
+  const isLargeText = useIsLargeText();
   const { form, submit, isSaving, saveError } = useProfileForm({
     handle: '',
     homeCountry: COUNTRY_CODES.find((code) => code === getLocales()[0].regionCode),
@@ -29,7 +39,7 @@ export function ProfileSetupScreen() {
       }
     >
       <Row gap="lg">
-        <AvatarPreview control={form.control} />
+        {!isLargeText && <AvatarPreview control={form.control} />}
         <Stack flex>
           <Text color="textSecondary">{t('setup.intro')}</Text>
         </Stack>

@@ -4,8 +4,9 @@ import { StatusBar } from 'expo-status-bar';
 import { Trans, useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner, Button, CoverArt, Logo, Stack, Text, Touchable } from '@/components/ui';
+import { Banner, Button, CoverArt, Logo, RiseIn, Text, Touchable } from '@/components/ui';
 import { MIN_TOUCH_TARGET, palettes, spacing } from '@/constants';
+import { useIsTallWindow } from '@/hooks/useIsTallWindow';
 import { useAuthEndReason } from '@/lib/auth/authSession';
 import { signIn } from '@/lib/auth/signIn';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
@@ -21,6 +22,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation('account');
   const insets = useSafeAreaInsets();
   const endReason = useAuthEndReason();
+  const isTallWindow = useIsTallWindow();
   const isFocused = useIsFocused();
   const fontSize = Math.min(useWindowDimensions().width * HEADLINE_SCALE, 60);
   const headline = [styles.headline, { fontSize, lineHeight: fontSize * 1.04 }];
@@ -37,8 +39,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
           fadeTo={background}
           style={styles.art}
         />
-        <Stack gap="md" style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}>
-          <Logo size={56} />
+        <RiseIn style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}>
+          <Logo size={isTallWindow ? 56 : 40} />
           <Text role="heading" variant="display" allowFontScaling={false} style={headline}>
             {t('signIn.headlineParks')}
             {'\n'}
@@ -70,7 +72,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
               />
             </Text>
           </Touchable>
-        </Stack>
+        </RiseIn>
       </ScrollView>
     </ThemeProvider>
   );
@@ -79,8 +81,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
 const styles = StyleSheet.create({
   screen: { backgroundColor: background },
   content: { flexGrow: 1 },
-  art: { flex: 1, minHeight: 150 },
-  panel: { paddingHorizontal: spacing.xl },
+  art: { flex: 1, minHeight: 120 },
+  panel: { gap: spacing.md, paddingHorizontal: spacing.xl },
   headline: { textTransform: 'uppercase' },
   button: { marginTop: spacing.md },
   terms: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', marginTop: -spacing.sm },

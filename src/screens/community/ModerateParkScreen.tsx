@@ -1,10 +1,12 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 import { DecisionButton } from '@/components/community/DecisionButton';
+import { FlagReasons } from '@/components/community/FlagReasons';
 import { ModeratorScreen } from '@/components/community/ModeratorScreen';
 import { ParkInspection, ParkInspectionPreloader } from '@/components/community/ParkInspection';
 import { type Decisions, useDecisions } from '@/components/community/useDecisions';
-import { IconButton, QueryContent, Row, SkeletonCards } from '@/components/ui';
+import { Card, IconButton, QueryContent, Row, SkeletonCards } from '@/components/ui';
+import { useFlaggedTargets } from '@/hooks/community/useModeration';
 import { usePark } from '@/hooks/explore/usePark';
 import type { ParkDetail } from '@/lib/api/parks';
 import type { RootScreenProps } from '@/navigation/types';
@@ -46,6 +48,15 @@ function ParkDecisions({ park: { id, name, status }, flagId, decisions }: ParkDe
   );
 }
 
+function ParkReports({ parkId }: { parkId: string }) {
+  const target = useFlaggedTargets().items.find(({ id }) => id === parkId);
+  return target ? (
+    <Card outline="danger">
+      <FlagReasons target={target} />
+    </Card>
+  ) : null;
+}
+
 export function ModerateParkScreen({ route, navigation }: RootScreenProps<'ModeratePark'>) {
   const { t } = useTranslation('community');
   const { parkId, position, flagId } = route.params;
@@ -68,6 +79,7 @@ export function ModerateParkScreen({ route, navigation }: RootScreenProps<'Moder
         query.data && <ParkDecisions park={query.data} flagId={flagId} decisions={decisions} />
       }
     >
+      {flagId && <ParkReports parkId={parkId} />}
       <QueryContent query={query} skeleton={<SkeletonCards />}>
         {(park) => <ParkInspection park={park} flagId={flagId} decisions={decisions} />}
       </QueryContent>

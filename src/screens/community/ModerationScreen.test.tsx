@@ -129,6 +129,28 @@ describe('a submitted park', () => {
   });
 });
 
+test('a reported park is shown with the reasons of its reports', async () => {
+  const flags = [{ ...createFlaggedReview(), type: 'park' as const, id: createPark().id }];
+
+  await renderWithPark(ModerateParkScreen, {
+    me: { isModerator: true },
+    params: { parkId: createPark().id, flagId: 'flag-1' },
+    prepareApi: (api) => mountModeration(api, { flags }),
+  });
+
+  expect(await screen.findByText('Spam')).toBeOnTheScreen();
+});
+
+test('a decision does not wait for the park’s data to reload', async () => {
+  const { api } = await renderAsModerator(ModerateParkScreen);
+  await screen.findByRole('button', { name: 'Approve' });
+  api.on('get', '/parks/{id}', () => new Promise(() => {}));
+
+  await pressButton('Approve');
+
+  expect(await screen.findByText('Approved')).toBeOnTheScreen();
+});
+
 test('History undoes a hide', async () => {
   const record = {
     id: 'action-1',

@@ -8,6 +8,7 @@ import { PagedList, Screen, SearchField, SectionHeader, Text, useToast } from '@
 import { useCanOpenPacks } from '@/hooks/offline/useCanOpenPacks';
 import { usePackDownloads } from '@/hooks/offline/usePackDownloads';
 import { type LabelledPackRow, usePackRows } from '@/hooks/offline/usePackRows';
+import { triggerHaptic } from '@/lib/haptics';
 
 /** A section's title, or a country. */
 type ListItem = string | LabelledPackRow;
@@ -28,7 +29,9 @@ export function OfflineMapsScreen() {
 
   async function startDownload({ country, status, label }: LabelledPackRow): Promise<void> {
     if (status === 'available') setStartedCountries((countries) => [...countries, country]);
-    if (await downloads.start(country)) showToast(t('finished', { country: label }));
+    if (!(await downloads.start(country))) return;
+    triggerHaptic('success');
+    showToast(t('finished', { country: label }));
   }
 
   const items = [
