@@ -5,14 +5,15 @@ from datetime import datetime
 from io import StringIO
 from typing import Any
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from rollcall.core.clock import load_time_zone
 from rollcall.core.database import fetch_rows
-from rollcall.core.viewer import VIEWER_ID, Viewer
+from rollcall.core.viewer import Viewer
 from rollcall.models.geo import City, State
 from rollcall.models.parks import Park
-from rollcall.models.sessions import IS_COMPLETED, RideSession
+from rollcall.models.sessions import RideSession
+from rollcall.sessions.log import IS_IN_LOG
 from rollcall.visibility import get_history_start
 
 COLUMN_NAMES = (
@@ -50,11 +51,7 @@ SELECT_LOG = (
     .join(Park, Park.id == RideSession.park_id)
     .outerjoin(State, State.id == Park.state_id)
     .outerjoin(City, City.id == Park.city_id)
-    .where(
-        RideSession.user_id == VIEWER_ID,
-        IS_COMPLETED,
-        RideSession.local_date >= bindparam("history_start"),
-    )
+    .where(IS_IN_LOG)
     .order_by(RideSession.local_date.desc(), RideSession.started_at.desc())
 )
 
@@ -65,8 +62,7 @@ def build_log_csv(viewer: Viewer) -> str:
     # Quoting every cell keeps it whole in spreadsheets that also split on semicolons.
     writer = csv.writer(output, quoting=csv.QUOTE_ALL)
     writer.writerow(COLUMN_NAMES)
-    for session in fetch_rows(SELECT_LOG, parameters):
-        writer.writerow(_escape_formula(cell) for cell in _list_cells(session))
+    writer.writerows(map(_list_cells, fetch_rows(SELECT_LOG, parameters)))
     return output.getvalue()
 
 
@@ -76,22 +72,23 @@ def _list_cells(session: dict[str, Any]) -> list[str]:
     has_real_end = not session["is_auto_closed"]
     return [
         session["local_date"].isoformat(),
-        session["park_name"],
+        _escape_formula(session["park_name"]),
         session["city_name"] or "",
         session["state_name"] or "",
         session["country"],
         _format_time(started_at, session["time_zone"]),
         _format_time(ended_at, session["time_zone"]) if has_real_end else "",
         str(round((ended_at - started_at).total_seconds() / 60)) if has_real_end else "",
-        ", ".join(session["trick_tags"]),
-        session["notes"] or "",
+        _escape_formula(", ".join(session["trick_tags"])),
+        _escape_formula(session["notes"] or ""),
         "yes" if session["is_private"] else "no",
     ]
 
 
 def _format_time(instant: datetime, time_zone: str) -> str:
-    return instant.astimezone(load_time_zone(time_zone)).strftime("%H:%M")
+    return instant.astimezone(load_time_zone(time_zone)).time().isoformat("minutes")
 
 
 def _escape_formula(cell: str) -> str:
+    """For the cells that hold text which a rider wrote."""
     return f"'{cell}" if cell.lstrip().startswith(FORMULA_PREFIXES) else cell

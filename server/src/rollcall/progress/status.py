@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from rollcall.core.clock import get_local_date, get_now
+from rollcall.core.viewer import Viewer
 from rollcall.models.accounts import User
 from rollcall.progress.streaks import FREEZES_PER_MONTH, format_month
 
@@ -35,6 +36,10 @@ def get_streak_status(row: Mapping[str, Any]) -> StreakStatus:
     missed_day_count = (today - last_session_date).days - 1 if last_session_date else 0
     can_continue = missed_day_count <= freezes_available
     return StreakStatus(row["latest_streak"] if can_continue else 0, freezes_available)
+
+
+def get_viewer_streak_status(viewer: Viewer, row: Mapping[str, Any]) -> StreakStatus:
+    return get_streak_status({**row, "is_pro": viewer.is_pro})
 
 
 def get_user_streak_status(user: User, is_pro: bool) -> StreakStatus:

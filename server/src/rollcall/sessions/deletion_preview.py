@@ -13,7 +13,7 @@ from rollcall.models.accounts import User
 from rollcall.models.sessions import SESSION_ID, RideSession
 from rollcall.progress.computation import compute_progress
 from rollcall.progress.history import SELECT_HISTORY_WITHOUT_SESSION, USER_ID
-from rollcall.progress.status import STREAK_STATUS_COLUMNS, get_streak_status
+from rollcall.progress.status import STREAK_STATUS_COLUMNS, get_viewer_streak_status
 from rollcall.sessions.schemas import DeletionPreview, ProgressCounts
 from rollcall.visibility import require_in_history
 
@@ -45,5 +45,5 @@ def preview_deletion(viewer: Viewer, session_id: UUID) -> DeletionPreview:
 
 
 def _describe_counts(viewer: Viewer, progress: Mapping[str, Any]) -> ProgressCounts:
-    status = get_streak_status({**progress, "is_pro": viewer.is_pro})
+    status = get_viewer_streak_status(viewer, progress)
     return ProgressCounts(**progress, current_streak=status.current_streak)

@@ -1,10 +1,11 @@
 """The Log: pages of the viewer's completed sessions, with its filters and month totals."""
 
 from datetime import date, datetime
-from functools import cache
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import (
     CTE,
     ColumnElement,
@@ -28,8 +29,8 @@ from sqlalchemy import (
 )
 
 from rollcall.core.database import fetch_rows
-from rollcall.core.pagination import ROW_COUNT, CursorCodec
-from rollcall.core.sql import build_array, build_constant
+from rollcall.core.pagination import CursorCodec
+from rollcall.core.sql import STATEMENT_CACHE_SIZE, build_array, build_constant
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
 from rollcall.models.parks import Park
@@ -40,6 +41,7 @@ from rollcall.sessions.detail import IS_OWN, SELECT_SESSIONS
 from rollcall.visibility import get_history_start
 
 CURSOR_CODEC = CursorCodec(tuple[date, datetime, UUID])
+SESSION_LIST_ADAPTER = TypeAdapter(list[schemas.RideSession])
 SORT_COLUMNS = (RideSession.local_date, RideSession.started_at, RideSession.id)
 ONE_MONTH = cast(build_constant("1 month"), Interval)
 
@@ -62,6 +64,7 @@ def _build_matches_query() -> ColumnElement[bool]:
     tricks = func.fold_text(func.array_to_string(RideSession.trick_tags, space))
     text = func.concat_ws(space, RideSession.folded_notes, park_name, tricks)
     word = func.unnest(func.list_search_words(bindparam("query", type_=Text))).column_valued("word")
+    # A LIKE pattern for each word, with its wildcards escaped.
     pattern = func.concat("%", func.regexp_replace(word, r"[%_\\]", r"\\\&", "g"), "%")
     # `list_search_words` drops apostrophes, so the text must too.
     return func.replace(text, "'", "").like(all_(build_array(select(pattern))))
@@ -104,14 +107,17 @@ def _aggregate_rows(rows: CTE | Subquery) -> ScalarSelect[Any]:
     return select(func.json_agg(rows.table_valued())).scalar_subquery()
 
 
-@cache
-def _build_statement(filter_names: tuple[str, ...], has_cursor: bool, is_pro: bool) -> Executable:
+@lru_cache(maxsize=STATEMENT_CACHE_SIZE)
+def _build_statement(
+    filter_names: tuple[str, ...], row_count: int, has_cursor: bool, is_pro: bool
+) -> Executable:
     """One row, so that an empty page still has its count of older sessions."""
     conditions = [IS_IN_LOG, *(FILTERS[name] for name in filter_names)]
     sessions = SELECT_SESSIONS.where(*conditions)
     if has_cursor:
         sessions = sessions.where(IS_AFTER_CURSOR)
-    page = sessions.order_by(*(column.desc() for column in SORT_COLUMNS)).limit(ROW_COUNT).cte()
+    sessions = sessions.order_by(*(column.desc() for column in SORT_COLUMNS))
+    page = sessions.limit(build_constant(row_count)).cte()
     return select(
         _aggregate_rows(page).label("items"),
         _aggregate_rows(_select_month_totals(page, conditions).subquery()).label("months"),
@@ -124,17 +130,16 @@ def list_sessions(viewer: Viewer, query: schemas.LogQuery) -> schemas.LogPage:
     parameters: dict[str, Any] = {
         "viewer_id": viewer.id,
         "history_start": get_history_start(viewer),
-        "row_count": query.limit + 1,
         **{name: getattr(query, name) for name in filter_names},
     }
     if query.cursor:
         key = CURSOR_CODEC.decode(query.cursor)
         parameters["after_date"], parameters["after_start"], parameters["after_id"] = key
 
-    statement = _build_statement(filter_names, bool(query.cursor), viewer.is_pro)
+    statement = _build_statement(filter_names, query.limit + 1, bool(query.cursor), viewer.is_pro)
     [row] = fetch_rows(statement, parameters)
     items, next_cursor = CURSOR_CODEC.split_page(
-        [schemas.RideSession.model_validate(item) for item in row["items"] or []],
+        SESSION_LIST_ADAPTER.validate_python(row["items"] or []),
         query.limit,
         lambda item: (item.local_date, item.started_at, item.id),
     )

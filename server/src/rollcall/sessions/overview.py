@@ -10,7 +10,7 @@ from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
 from rollcall.models.parks import Park
 from rollcall.models.sessions import IS_COMPLETED, RideSession
-from rollcall.progress.status import STREAK_STATUS_COLUMNS, get_streak_status
+from rollcall.progress.status import STREAK_STATUS_COLUMNS, get_viewer_streak_status
 from rollcall.sessions import schemas
 from rollcall.sessions.detail import IS_OWN
 from rollcall.sessions.log import IS_IN_LOG
@@ -62,7 +62,7 @@ SELECT_LOGGED_PARKS = (
 def get_streak_calendar(viewer: Viewer) -> schemas.StreakCalendar:
     calendar_start = viewer.today - timedelta(days=CALENDAR_DAYS - 1)
     [row] = fetch_rows(SELECT_CALENDAR, {"viewer_id": viewer.id, "calendar_start": calendar_start})
-    status = get_streak_status({**row, "is_pro": viewer.is_pro})
+    status = get_viewer_streak_status(viewer, row)
     return schemas.StreakCalendar(
         today=viewer.today,
         current_streak=status.current_streak,

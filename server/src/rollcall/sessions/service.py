@@ -80,7 +80,8 @@ def delete_session(viewer: Viewer, session_id: UUID) -> None:
     if session is not None and session.user_id == viewer.id:
         delete_photos(Photo.session_id == session_id)
         db.delete(session)
-        store_progress(user)
+        if session.ended_at is not None:
+            store_progress(user)
 
 
 def _find_session_to_sync(viewer: Viewer, session_id: UUID) -> RideSession | None:

@@ -1,7 +1,6 @@
 """The Stats view and the Streak Freeze status."""
 
 from datetime import date, timedelta
-from typing import Any
 
 from sqlalchemy import func, select
 
@@ -11,7 +10,7 @@ from rollcall.core.sql import build_array
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.accounts import User
 from rollcall.models.entitlements import EntitlementPeriod
-from rollcall.progress.status import STREAK_STATUS_COLUMNS, StreakStatus, get_streak_status
+from rollcall.progress.status import STREAK_STATUS_COLUMNS, get_viewer_streak_status
 from rollcall.progress.streaks import FREEZES_PER_MONTH
 from rollcall.stats.history import get_history_totals
 from rollcall.stats.schemas import AdvancedStats, BasicStats, FreezeStatus
@@ -39,14 +38,10 @@ SELECT_FREEZES = select(
 ).where(User.id == VIEWER_ID)
 
 
-def _get_streak_status(viewer: Viewer, row: dict[str, Any]) -> StreakStatus:
-    return get_streak_status({**row, "is_pro": viewer.is_pro})
-
-
 def get_basic_stats(viewer: Viewer) -> BasicStats:
     parameters = {"viewer_id": viewer.id, "last_year": get_last_review_year(viewer.today)}
     [row] = fetch_rows(SELECT_BASIC_STATS, parameters)
-    return BasicStats(**row, current_streak=_get_streak_status(viewer, row).current_streak)
+    return BasicStats(**row, current_streak=get_viewer_streak_status(viewer, row).current_streak)
 
 
 def get_advanced_stats(viewer: Viewer) -> AdvancedStats:
@@ -73,7 +68,7 @@ def get_advanced_stats(viewer: Viewer) -> AdvancedStats:
 
 def get_freeze_status(viewer: Viewer) -> FreezeStatus:
     [row] = fetch_rows(SELECT_FREEZES, {"viewer_id": viewer.id})
-    streak = _get_streak_status(viewer, row)
+    streak = get_viewer_streak_status(viewer, row)
     today = viewer.today
     next_month = (today.replace(day=1) + timedelta(days=31)).replace(day=1)
     is_pro_next_month = (
