@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { ProBadge, Row, Text } from '@/components/ui';
+import { ProBadge, Row, Text, useIsLargeText } from '@/components/ui';
 import type { TextVariant } from '@/constants';
 
 interface RiderNameProps {
@@ -8,11 +8,12 @@ interface RiderNameProps {
   variant?: TextVariant;
 }
 
-/** One line: the name shortens before the Pro badge does. */
+/** The name shortens before the Pro badge does. */
 export function RiderName({ name, isPro = false, variant = 'bodyStrong' }: RiderNameProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Row>
-      <Text variant={variant} numberOfLines={1} style={styles.name}>
+      <Text variant={variant} numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
         {name}
       </Text>
       {isPro && <ProBadge />}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Row, Stack, Text, Touchable } from '@/components/ui';
+import { Avatar, FixedBarText, Row, Stack, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants';
 import type { RiderSummary } from '@/lib/api/friends';
 import { RiderName } from './RiderName';
@@ -25,6 +25,7 @@ export function RiderRow(props: RiderRowProps) {
   const { rider, name = rider.handle, isLink = true, onOpen, children } = props;
   const { t } = useTranslation(['friends', 'common']);
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const subtitle = props.subtitle ?? t(`common:disciplines.${rider.discipline}`);
 
   function openProfile() {
@@ -34,10 +35,10 @@ export function RiderRow(props: RiderRowProps) {
 
   const identity = (
     <>
-      <Avatar handle={rider.handle} />
+      {!isLargeText && <Avatar handle={rider.handle} />}
       <Stack flex>
         <RiderName name={name} isPro={rider.isPro} />
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary">
           {subtitle}
         </Text>
       </Stack>
@@ -56,7 +57,7 @@ export function RiderRow(props: RiderRowProps) {
       ) : (
         <View style={styles.identity}>{identity}</View>
       )}
-      {children}
+      <FixedBarText>{children}</FixedBarText>
     </Row>
   );
 }

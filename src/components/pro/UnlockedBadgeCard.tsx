@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Confetti, PopIn, Row, Stack, Text } from '@/components/ui';
+import { Card, Confetti, PopIn, Row, Stack, Text, useIsLargeText } from '@/components/ui';
 import { useBadgeText } from '@/hooks/pro/useBadgeText';
 import type { Badge } from '@/lib/api/badges';
 import { triggerHaptic } from '@/lib/haptics';
@@ -13,6 +13,7 @@ const EMBLEM_SIZE = 72;
 export function UnlockedBadgeCard({ badge, delayMs }: { badge: Badge; delayMs: number }) {
   const { t } = useTranslation('pro');
   const { getName, getCriteria, getRarity } = useBadgeText();
+  const isLargeText = useIsLargeText();
   const color = RARITY_COLORS[badge.rarity];
   useEffect(() => {
     const timer = setTimeout(() => triggerHaptic('success'), delayMs);
@@ -21,7 +22,7 @@ export function UnlockedBadgeCard({ badge, delayMs }: { badge: Badge; delayMs: n
 
   return (
     <Card accessible outline={color}>
-      <Row gap="lg">
+      <Row wrap gap="lg">
         <View>
           <BadgeEmblem locked badge={badge} size={EMBLEM_SIZE} />
           <Confetti color={color} radius={80} delayMs={delayMs} />
@@ -29,7 +30,7 @@ export function UnlockedBadgeCard({ badge, delayMs }: { badge: Badge; delayMs: n
             <BadgeEmblem badge={badge} size={EMBLEM_SIZE} />
           </PopIn>
         </View>
-        <Stack flex gap="xxs">
+        <Stack flex gap="xxs" style={isLargeText && { minWidth: '100%' }}>
           <Text variant="label" color={color}>
             {t('badges.justUnlocked', { rarity: getRarity(badge) })}
           </Text>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, Row, Stack, Text } from '@/components/ui';
+import { Card, Icon, Row, Stack, Text, useIsLargeText } from '@/components/ui';
 import type { ProBenefit } from '@/lib/pro/benefits';
 
 interface UpgradeCardProps {
@@ -17,6 +17,26 @@ interface UpgradeCardProps {
 export function UpgradeCard({ benefit, title, message, preview }: UpgradeCardProps) {
   const { t } = useTranslation('pro');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const lockIcon = <Icon icon={Lock} size={22} color="pro" />;
+  const texts = (
+    <Stack>
+      <Text variant="bodyStrong">{title}</Text>
+      <Text variant="caption" color="textSecondary">
+        {message}
+      </Text>
+    </Stack>
+  );
+  const action = (
+    <Text
+      variant="bodyStrong"
+      color="pro"
+      align="right"
+      style={!isLargeText && { maxWidth: '30%' }}
+    >
+      {t('goPro')}
+    </Text>
+  );
   return (
     <Card
       outline={preview ? undefined : 'pro'}
@@ -24,18 +44,21 @@ export function UpgradeCard({ benefit, title, message, preview }: UpgradeCardPro
     >
       <Stack gap="lg">
         {preview}
-        <Row gap="md">
-          <Icon icon={Lock} size={22} color="pro" />
-          <Stack flex>
-            <Text variant="bodyStrong">{title}</Text>
-            <Text variant="caption" color="textSecondary">
-              {message}
-            </Text>
+        {isLargeText ? (
+          <Stack gap="sm">
+            {texts}
+            <Row>
+              {lockIcon}
+              {action}
+            </Row>
           </Stack>
-          <Text variant="bodyStrong" color="pro" align="right" style={{ maxWidth: '30%' }}>
-            {t('goPro')}
-          </Text>
-        </Row>
+        ) : (
+          <Row gap="md">
+            {lockIcon}
+            <Stack flex>{texts}</Stack>
+            {action}
+          </Row>
+        )}
       </Stack>
     </Card>
   );

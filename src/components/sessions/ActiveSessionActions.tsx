@@ -26,7 +26,7 @@ export function ActiveSessionActions({ session }: { session: OutboxSession }) {
 
   return (
     <>
-      <Row gap="md" align="stretch">
+      <Row wrap gap="md" align="stretch">
         <ActionTile icon={Camera} label={t('photos.take')} onPress={takePhoto} />
         <ActionTile
           icon={Radio}

@@ -4,12 +4,12 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ParkCover } from '@/components/explore/ParkCover';
-import { ActionBar, FixedBarText, Row, ScreenBanner } from '@/components/ui';
+import { ActionBar, FixedBarText, Row, ScreenBanner, useIsLargeText } from '@/components/ui';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants';
 import type { SessionPark } from '@/lib/api/sessions';
 import { createThemedStyles, useTheme } from '@/lib/theme';
 
-const COVER_HEIGHT_RATIO = 0.29;
+const COVER_HEIGHT_RATIOS = { regular: 0.29, largeText: 0.18 };
 const SCROLL_EVENT_INTERVAL_MS = 32;
 
 interface HeroScreenProps {
@@ -25,7 +25,9 @@ export function HeroScreen({ park, controls, footer, children }: HeroScreenProps
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
-  const height = useWindowDimensions().height * COVER_HEIGHT_RATIO + insets.top;
+  const isLargeText = useIsLargeText();
+  const heightRatio = COVER_HEIGHT_RATIOS[isLargeText ? 'largeText' : 'regular'];
+  const height = useWindowDimensions().height * heightRatio + insets.top;
   const barHeight = insets.top + MIN_TOUCH_TARGET + 2 * spacing.sm;
   const isFocused = useIsFocused();
   const [isPastCover, setIsPastCover] = useState(false);

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ParkCover } from '@/components/explore/ParkCover';
 import { PhotoImage } from '@/components/photos/PhotoImage';
-import { Card, Icon, Row, Stack, Tag, Text } from '@/components/ui';
+import { Card, Icon, Row, Stack, Tag, Text, useIsLargeText } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useSessionPhotos } from '@/hooks/photos/useSessionPhotos';
 import { useClockValue } from '@/hooks/useClockValue';
@@ -70,6 +70,7 @@ export const SessionCard = memoByValue(function SessionCard({
   const { formatDuration, formatTime } = useFormat();
   const { park, refusal, notes } = session;
   const dayLabel = useDayLabel(session.localDate);
+  const isLargeText = useIsLargeText();
   const photos = useSessionPhotos(session.id, session.photoIds);
 
   return (
@@ -78,13 +79,19 @@ export const SessionCard = memoByValue(function SessionCard({
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
       style={styles.card}
     >
-      <View style={styles.thumbnail}>
-        <ParkCover park={park} style={StyleSheet.absoluteFill} />
-        {photos[0] && <PhotoImage photo={photos[0]} style={StyleSheet.absoluteFill} />}
-      </View>
+      {!isLargeText && (
+        <View style={styles.thumbnail}>
+          <ParkCover park={park} style={StyleSheet.absoluteFill} />
+          {photos[0] && <PhotoImage photo={photos[0]} style={StyleSheet.absoluteFill} />}
+        </View>
+      )}
       <Stack flex gap="xxs">
-        <Row align="flex-start">
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>
+        <Row wrap={isLargeText} align="flex-start" style={styles.heading}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={2}
+            style={isLargeText ? styles.fullWidth : styles.fill}
+          >
             {park.name}
           </Text>
           {session.endedAt && !session.isAutoClosed && (
@@ -116,6 +123,8 @@ export const SessionCard = memoByValue(function SessionCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   thumbnail: { width: 56, height: 56, overflow: 'hidden', borderRadius: radius.thumbnail },
+  heading: { rowGap: 0 },
+  fullWidth: { width: '100%' },
   fill: { flex: 1 },
   tags: { marginTop: spacing.xxs },
 });

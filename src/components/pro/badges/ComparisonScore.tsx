@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RiderName } from '@/components/friends/RiderName';
-import { Avatar, Card, Row, Stack, Text, Touchable } from '@/components/ui';
+import { Avatar, Card, FixedBarText, Row, Stack, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import type { BadgeComparison } from '@/lib/api/badges';
@@ -41,23 +41,25 @@ export function ComparisonScore({ comparison }: { comparison: BadgeComparison })
   const friendCount = items.filter((row) => row.friendHasBadge).length;
   return (
     <Card>
-      <Row>
-        <RiderScore
-          name={t('compare.you')}
-          rider={me}
-          count={viewerCount}
-          isAhead={viewerCount > friendCount}
-        />
-        <Text variant="label" color="textSecondary">
-          {t('compare.versus')}
-        </Text>
-        <RiderScore
-          name={friend.handle}
-          rider={friend}
-          count={friendCount}
-          isAhead={friendCount > viewerCount}
-        />
-      </Row>
+      <FixedBarText>
+        <Row>
+          <RiderScore
+            name={t('compare.you')}
+            rider={me}
+            count={viewerCount}
+            isAhead={viewerCount > friendCount}
+          />
+          <Text variant="label" color="textSecondary">
+            {t('compare.versus')}
+          </Text>
+          <RiderScore
+            name={friend.handle}
+            rider={friend}
+            count={friendCount}
+            isAhead={friendCount > viewerCount}
+          />
+        </Row>
+      </FixedBarText>
     </Card>
   );
 }

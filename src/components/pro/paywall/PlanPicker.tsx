@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Row, Text } from '@/components/ui';
+import { Card, Icon, Row, Text, useIsLargeText } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useFormat } from '@/hooks/useFormat';
 import type { Plan } from '@/lib/billing/billing';
@@ -18,8 +18,9 @@ export function PlanPicker({ plans, selectedId, onSelect }: PlanPickerProps) {
   const { t } = useTranslation('pro');
   const { colors } = useTheme();
   const { locale } = useFormat();
+  const isLargeText = useIsLargeText();
   return (
-    <Row role="radiogroup" aria-label={t('paywall.plans')} gap="md" align="stretch">
+    <Row wrap role="radiogroup" aria-label={t('paywall.plans')} gap="md" align="stretch">
       {plans.map((plan) => {
         const isSelected = plan.id === selectedId;
         const percent = getSavingPercent(plan, plans);
@@ -30,7 +31,11 @@ export function PlanPicker({ plans, selectedId, onSelect }: PlanPickerProps) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(plan.id)}
-            style={[styles.plan, { borderColor: isSelected ? colors.accent : colors.border }]}
+            style={[
+              styles.plan,
+              isLargeText && styles.fullWidth,
+              { borderColor: isSelected ? colors.accent : colors.border },
+            ]}
           >
             <Row wrap style={styles.name}>
               <Text variant="bodyStrong">{t(`paywall.planNames.${plan.period}`)}</Text>
@@ -60,6 +65,7 @@ export function PlanPicker({ plans, selectedId, onSelect }: PlanPickerProps) {
 
 const styles = StyleSheet.create({
   plan: { flex: 1, padding: spacing.md, borderWidth: 2 },
+  fullWidth: { minWidth: '100%' },
   name: { rowGap: 0 },
   check: { position: 'absolute', top: -8, right: -6, padding: 3, borderRadius: 10 },
 });

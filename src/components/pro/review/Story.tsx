@@ -6,7 +6,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { Button, IconButton, Row, Stack, Text, useToast } from '@/components/ui';
+import { Button, FixedBarText, IconButton, Row, Stack, Text, useToast } from '@/components/ui';
 import { durations, radius, spacing } from '@/constants';
 import type { YearInReview } from '@/lib/api/stats';
 import { createRange } from '@/lib/createRange';
@@ -58,50 +58,52 @@ export function Story({ review }: { review: YearInReview }) {
   }
 
   return (
-    <Stack flex gap="md" style={styles.story}>
-      <StoryProgress position={index + 1} total={cards.length} />
-      <Animated.View key={index} entering={FadeIn.duration(durations.medium)} style={styles.card}>
-        <ScrollView bounces={false} contentContainerStyle={styles.fill}>
-          <Pressable
-            accessible={false}
-            onPress={({ nativeEvent }) => moveBy(nativeEvent.pageX < width / 3 ? -1 : 1)}
-            style={styles.fill}
-          >
-            <View ref={cardRef} collapsable={false} style={styles.fill}>
-              {card && <card.Component review={review} />}
-            </View>
-          </Pressable>
-        </ScrollView>
-      </Animated.View>
-      <Row gap="md" style={styles.actions}>
-        <IconButton
-          icon={ChevronLeft}
-          label={t('review.previous')}
-          disabled={index === 0}
-          onPress={() => moveBy(-1)}
-        />
-        <Stack flex>
-          {card?.isShareable ? (
-            <Button
-              icon={Share2}
-              label={t('review.share')}
-              loading={share.isPending}
-              onPress={() => share.mutate()}
-            />
-          ) : (
-            <Text variant="caption" color="textSecondary" align="center">
-              {t('review.private')}
-            </Text>
-          )}
-        </Stack>
-        <IconButton
-          icon={ChevronRight}
-          label={t('review.next')}
-          disabled={index === cards.length - 1}
-          onPress={() => moveBy(1)}
-        />
-      </Row>
-    </Stack>
+    <FixedBarText>
+      <Stack flex gap="md" style={styles.story}>
+        <StoryProgress position={index + 1} total={cards.length} />
+        <Animated.View key={index} entering={FadeIn.duration(durations.medium)} style={styles.card}>
+          <ScrollView bounces={false} contentContainerStyle={styles.fill}>
+            <Pressable
+              accessible={false}
+              onPress={({ nativeEvent }) => moveBy(nativeEvent.pageX < width / 3 ? -1 : 1)}
+              style={styles.fill}
+            >
+              <View ref={cardRef} collapsable={false} style={styles.fill}>
+                {card && <card.Component review={review} />}
+              </View>
+            </Pressable>
+          </ScrollView>
+        </Animated.View>
+        <Row gap="md" style={styles.actions}>
+          <IconButton
+            icon={ChevronLeft}
+            label={t('review.previous')}
+            disabled={index === 0}
+            onPress={() => moveBy(-1)}
+          />
+          <Stack flex>
+            {card?.isShareable ? (
+              <Button
+                icon={Share2}
+                label={t('review.share')}
+                loading={share.isPending}
+                onPress={() => share.mutate()}
+              />
+            ) : (
+              <Text variant="caption" color="textSecondary" align="center">
+                {t('review.private')}
+              </Text>
+            )}
+          </Stack>
+          <IconButton
+            icon={ChevronRight}
+            label={t('review.next')}
+            disabled={index === cards.length - 1}
+            onPress={() => moveBy(1)}
+          />
+        </Row>
+      </Stack>
+    </FixedBarText>
   );
 }
 

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
-import { Icon, ProgressBar, Row, Text, Touchable } from '@/components/ui';
+import { Icon, ProgressBar, Row, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants';
 
 interface BarRowProps {
@@ -13,13 +13,18 @@ interface BarRowProps {
 
 /** One row of a ranked list: a title and a value above a bar. */
 export function BarRow({ title, value, progress, onPress }: BarRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      <Row>
-        <Text variant="control" numberOfLines={2} style={styles.title}>
+      <Row wrap={isLargeText} justify="space-between" style={styles.texts}>
+        <Text
+          variant="control"
+          numberOfLines={2}
+          style={[styles.title, isLargeText && styles.fullWidth]}
+        >
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" align="right" style={styles.value}>
+        <Text variant="caption" color="textSecondary" style={!isLargeText && styles.value}>
           {value}
         </Text>
         {onPress && <Icon icon={ChevronRight} size={14} color="textSecondary" />}
@@ -48,5 +53,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   title: { flex: 1 },
-  value: { maxWidth: '50%' },
+  value: { maxWidth: '50%', textAlign: 'right' },
+  fullWidth: { minWidth: '100%' },
+  texts: { rowGap: 0 },
 });
