@@ -157,6 +157,12 @@ test.each([undefined, 'deleted'] as const)(
   },
 );
 
+test('the app’s language is sent when the server has another', async () => {
+  const { account } = renderApp({ user: { ...user, language: 'fr' } });
+
+  await waitFor(() => expect(account.user.language).toBe('en'));
+});
+
 describe('the time zone', () => {
   test('is sent at start when the server has another', async () => {
     const { account } = renderApp({ user: { ...user, timeZone: 'UTC' } });

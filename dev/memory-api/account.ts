@@ -11,6 +11,7 @@ export function createUser(overrides: Partial<Me> = {}): Me {
     homeState: { id: 'US-CA', name: 'California' },
     homeCity: { id: 5368361, name: 'Los Angeles' },
     timeZone: 'America/Los_Angeles',
+    language: 'en',
     isOnLeaderboards: true,
     isPro: false,
     proUntil: null,
@@ -36,6 +37,7 @@ export function mountAccount(api: MemoryApi, user: User): { user: User } {
     account.user = {
       ...account.user,
       timeZone: body.timeZone ?? account.user.timeZone,
+      language: body.language ?? account.user.language,
       isOnLeaderboards: body.isOnLeaderboards ?? account.user.isOnLeaderboards,
     };
     return account.user;

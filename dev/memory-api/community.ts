@@ -50,15 +50,14 @@ export function createSubmission(park: Partial<ParkReference> = {}): Submission 
   return { id: reference.id, park: reference, rejectionReason: null, createdAt: getTimeAgo(90) };
 }
 
-export function createEdit(changes: Partial<ParkEdit['proposed']>): ParkEdit {
+export function createEdit({ name, proposed }: Omit<Schemas['FactChange'], 'current'>): ParkEdit {
   const park = createPark();
   return {
     id: 'edit-1',
     park,
     author: OTHER_RIDER,
-    changedFields: Object.keys(changes) as ParkEdit['changedFields'],
-    current: park,
-    proposed: { ...park, ...changes },
+    facts: [{ name, current: park[name], proposed }],
+    proposedPin: null,
     note: null,
     status: 'pending',
     rejectionReason: null,

@@ -1,4 +1,5 @@
 import { useEarlyTokenRefresh } from '@/hooks/account/useEarlyTokenRefresh';
+import { useMailLanguageSync } from '@/hooks/account/useMailLanguageSync';
 import { hasProfile, MeContext, useMeQuery } from '@/hooks/account/useMe';
 import { useSignOutCleanup } from '@/hooks/account/useSignOutCleanup';
 import { useTimeZoneSync } from '@/hooks/account/useTimeZoneSync';
@@ -32,6 +33,7 @@ function SignedInRouter({ userId, linking }: { userId: string; linking: AppLinki
   const { data: user, error, refetch } = useMeQuery();
   useEarlyTokenRefresh();
   useTimeZoneSync(user?.timeZone);
+  useMailLanguageSync(user?.language);
   useSignOutCleanup(userId);
 
   if (!user) return <AccountLoadingScreen error={error} onRetry={refetch} />;

@@ -38,7 +38,15 @@ def test_queue_shows_values_before_and_after(client, moderator_client, park):
 
     [edit] = moderator_client.get("/moderation/edits").json["items"]
 
-    assert (edit["current"]["surface"], edit["proposed"]["surface"]) == ("concrete", "wood")
+    assert edit["facts"] == [{"name": "surface", "current": "concrete", "proposed": "wood"}]
+
+
+def test_moved_pin_is_listed_apart_from_the_facts(client, park):
+    suggest_edit(client, park, {"lat": 34.0, "lng": -118.4})
+
+    [edit] = list_own_edits(client)
+
+    assert (edit["proposedPin"], edit["facts"]) == ({"lat": 34.0, "lng": -118.4}, [])
 
 
 def test_values_that_equal_the_parks_are_dropped(client, park):
@@ -46,7 +54,7 @@ def test_values_that_equal_the_parks_are_dropped(client, park):
 
     suggest_edit(client, park, changes)
 
-    assert list_own_edits(client)[0]["changedFields"] == ["kidFriendly"]
+    assert [fact["name"] for fact in list_own_edits(client)[0]["facts"]] == ["kidFriendly"]
 
 
 def test_edit_without_a_difference_is_refused(client, park):

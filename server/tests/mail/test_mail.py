@@ -8,20 +8,32 @@ from rollcall.mail.service import queue_mail
 from rollcall.mail.smtp import init_mail
 from rollcall.mail.tasks import send_due_mail
 from tests.concurrency import run_concurrently
+from tests.factories import UserFactory
 from tests.mailbox import get_body
 
 
-def send_message(recipient="remy@example.com", subject="Hello", text="First line.", quote=None):
-    queue_mail(recipient, subject, [text], quote)
+def send_message(email="remy@example.com", park="Dogtown Bowl", quote=None):
+    queue_mail(UserFactory(email=email).id, "park_approved", quote, park=park)
     db.commit()
 
 
 def test_message_has_a_text_and_an_html_part(mailbox):
-    send_message(text="Your park is live.")
+    send_message()
 
     [message] = mailbox.messages
-    assert "Your park is live." in get_body(message, "plain")
-    assert "Your park is live.</p>" in get_body(message, "html")
+    assert "We approved Dogtown Bowl." in get_body(message, "plain")
+    assert "the first session there.</p>" in get_body(message, "html")
+
+
+def test_message_is_in_the_language_that_the_app_sent(mailbox, sign_in):
+    client = sign_in(UserFactory(email="remy@example.com"))
+    client.patch("/me", json={"language": "pt-BR"})
+
+    client.delete("/me")
+
+    [message] = mailbox.messages
+    assert message["Subject"] == "Sua conta do Rollcall foi excluída"
+    assert '<html lang="pt-BR">' in get_body(message, "html")
 
 
 def test_markup_is_escaped_in_html_only(mailbox):
@@ -33,28 +45,29 @@ def test_markup_is_escaped_in_html_only(mailbox):
 
 
 def test_line_break_in_the_subject_adds_no_header(mailbox):
-    send_message(subject="Bowl\r\nBcc: other@example.com")
+    send_message(park="Bowl\r\nBcc: other@example.com")
 
     [message] = mailbox.messages
-    assert (message["Subject"], message["Bcc"]) == ("Bowl Bcc: other@example.com", None)
+    assert message["Subject"] == "Bowl Bcc: other@example.com is on the map"
+    assert message["Bcc"] is None
 
 
 def test_long_non_latin_subject_arrives_unchanged(mailbox):
-    subject = "駒沢オリンピック公園ストリートスポーツ広場 Łódź is on the map"
+    park = "駒沢オリンピック公園ストリートスポーツ広場 Łódź"
 
-    send_message(subject=subject)
+    send_message(park=park)
 
-    assert mailbox.messages[0]["Subject"] == subject
+    assert mailbox.messages[0]["Subject"] == f"{park} is on the map"
 
 
 def test_user_without_a_verified_address_gets_no_mail(mailbox):
-    send_message(recipient=None)
+    send_message(email=None)
 
     assert mailbox.messages == []
 
 
 def test_rollback_sends_nothing(mailbox):
-    queue_mail("remy@example.com", "Hello", ["First line."])
+    queue_mail(UserFactory(email="remy@example.com").id, "account_deleted")
     db.rollback()
     db.commit()
 
@@ -64,7 +77,7 @@ def test_rollback_sends_nothing(mailbox):
 @pytest.fixture
 def refused_message(mailbox):
     mailbox.failure_count = 1
-    send_message(subject="Refused")
+    send_message()
 
 
 @pytest.mark.usefixtures("refused_message")
@@ -83,9 +96,9 @@ def test_refused_message_is_retried_while_it_is_due(mailbox, clock, delay, expec
 
 @pytest.mark.usefixtures("refused_message")
 def test_refused_message_does_not_block_the_next(mailbox):
-    send_message(subject="Next")
+    send_message(email="next@example.com")
 
-    assert [message["Subject"] for message in mailbox.messages] == ["Next"]
+    assert [message["To"] for message in mailbox.messages] == ["next@example.com"]
 
 
 @pytest.mark.usefixtures("refused_message")

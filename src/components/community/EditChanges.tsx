@@ -8,13 +8,13 @@ import type { ParkEdit } from '@/lib/api/contributions';
 import { getDistanceMeters } from '@/lib/geo/distance';
 import { useFactChoices } from './useFactChoices';
 
-type FactName = Exclude<ParkEdit['changedFields'][number], 'lat' | 'lng'>;
+type Fact = ParkEdit['facts'][number];
 
-function useFormatFact(): (values: ParkEdit['current'], name: FactName) => string {
+function useFormatFact(): (name: Fact['name'], fact: Fact['proposed']) => string {
   const { t } = useTranslation('community');
-  const choices: Partial<Record<FactName, readonly Choice<unknown>[]>> = useFactChoices();
-  return (values, name) => {
-    const labels = [values[name] ?? []]
+  const choices: Partial<Record<Fact['name'], readonly Choice<unknown>[]>> = useFactChoices();
+  return (name, fact) => {
+    const labels = [fact ?? []]
       .flat()
       .map((value) => choices[name]?.find((choice) => choice.value === value)?.label ?? value);
     return labels.join(', ') || t('facts.unknown');
@@ -57,22 +57,20 @@ export function EditChanges({ edit }: { edit: ParkEdit }) {
   const { t } = useTranslation('community');
   const { formatDistance } = useFormat();
   const formatFact = useFormatFact();
-  const { changedFields, current, proposed } = edit;
+  const { facts, park, proposedPin } = edit;
   const isPending = edit.status === 'pending';
-  const distance = formatDistance(getDistanceMeters(current, proposed));
+  const distance = proposedPin && formatDistance(getDistanceMeters(park, proposedPin));
   return (
     <>
-      {changedFields
-        .filter((name) => name !== 'lat' && name !== 'lng')
-        .map((name) => (
-          <Change
-            key={name}
-            label={t(`facts.${name}`)}
-            before={isPending ? formatFact(current, name) : undefined}
-            after={formatFact(proposed, name)}
-          />
-        ))}
-      {changedFields.includes('lat') && (
+      {facts.map(({ name, current, proposed }) => (
+        <Change
+          key={name}
+          label={t(`facts.${name}`)}
+          before={isPending ? formatFact(name, current) : undefined}
+          after={formatFact(name, proposed)}
+        />
+      ))}
+      {distance && (
         <Change
           label={t('facts.pin')}
           after={isPending ? t('edit.pinMovedBy', { distance }) : t('edit.pinMoved')}

@@ -35,7 +35,7 @@ export function ParkQuestionCard({ parkId }: { parkId: string }) {
 
   const suggestedFields = ownEdits.items
     .filter((edit) => edit.park.id === park.id && edit.status === 'pending')
-    .flatMap((edit) => edit.changedFields);
+    .flatMap((edit) => edit.facts.map(({ name }) => name));
   const fact = listUnknownChoiceFacts(park).find((name) => !suggestedFields.includes(name));
   if (!fact) return null;
 

@@ -18,10 +18,10 @@ export function PendingEditCard({ edit, decisions }: { edit: ParkEdit; decisions
       <Stack gap="md">
         <ParkLink park={edit.park} caption={t('moderation.byline', byline)} />
         <EditChanges edit={edit} />
-        {edit.changedFields.includes('lat') && (
+        {edit.proposedPin && (
           <ComparisonMap
-            subject={{ ...edit.proposed, name: t('edit.suggestedPin') }}
-            others={[{ ...edit.current, name: t('edit.currentPin') }]}
+            subject={{ ...edit.proposedPin, name: t('edit.suggestedPin') }}
+            others={[{ ...edit.park, name: t('edit.currentPin') }]}
           />
         )}
         {edit.note && <Text color="textSecondary">{t('quote', { text: edit.note })}</Text>}

@@ -112,7 +112,9 @@ describe('ParkQuestionCard', () => {
   });
 
   test('skips a fact that the rider has already suggested', async () => {
-    await renderWithPark(Question, { records: { edits: [createEdit({ surface: 'wood' })] } });
+    await renderWithPark(Question, {
+      records: { edits: [createEdit({ name: 'surface', proposed: 'wood' })] },
+    });
 
     expect(await screen.findByText('Is Venice Skatepark free or paid?')).toBeOnTheScreen();
   });

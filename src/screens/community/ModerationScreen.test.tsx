@@ -45,7 +45,7 @@ describe('queues', () => {
   });
 
   test('an approved edit leaves the queue', async () => {
-    await openQueue(/Edits/, { edits: [createEdit({ surface: 'wood' })] });
+    await openQueue(/Edits/, { edits: [createEdit({ name: 'surface', proposed: 'wood' })] });
 
     await pressButton('Approve');
 

@@ -12,7 +12,9 @@ test('shows a rejection with its reason', async () => {
 });
 
 test('shows what a pending edit changes', async () => {
-  await renderWithPark(MySubmissionsScreen, { records: { edits: [createEdit({ lit: false })] } });
+  await renderWithPark(MySubmissionsScreen, {
+    records: { edits: [createEdit({ name: 'lit', proposed: false })] },
+  });
 
   fireEvent.press(screen.getByRole('tab', { name: 'Edits' }));
 

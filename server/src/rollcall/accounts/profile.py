@@ -41,6 +41,8 @@ def save_preferences(user_id: UUID, preferences: PreferencesRequest) -> None:
     user = db.get_one(User, user_id)
     if preferences.time_zone is not None:
         user.time_zone = preferences.time_zone
+    if preferences.language is not None:
+        user.language = preferences.language
     if preferences.is_on_leaderboards is not None:
         user.is_on_leaderboards = preferences.is_on_leaderboards
     db.flush()

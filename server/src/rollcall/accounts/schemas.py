@@ -9,7 +9,7 @@ from pydantic import AfterValidator, Field
 from rollcall.core.countries import AssignedCountryCode
 from rollcall.core.schemas import CityId, RequestModel, ResponseModel, StateId
 from rollcall.geo.schemas import CityName, StateName
-from rollcall.models.accounts import Discipline
+from rollcall.models.accounts import Discipline, Language
 
 _list_time_zones = cache(available_timezones)
 
@@ -51,6 +51,7 @@ class PreferencesRequest(RequestModel):
     """An omitted field keeps its value."""
 
     time_zone: TimeZone | None = None
+    language: Language | None = None
     is_on_leaderboards: bool | None = None
 
 
@@ -64,6 +65,7 @@ class Me(ResponseModel):
     home_state: StateName | None
     home_city: CityName | None
     time_zone: str
+    language: Language
     is_on_leaderboards: bool
     is_pro: bool
     # When the current Pro period ends; null for a free rider.

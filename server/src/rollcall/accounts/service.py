@@ -23,6 +23,7 @@ SELECT_ME = select(
     User.home_country,
     build_state_column(User.home_state_id).label("home_state"),
     build_city_column(User.home_city_id).label("home_city"),
+    User.language,
     User.is_on_leaderboards,
     build_is_pro(User.id).label("is_pro"),
     select(func.max(EntitlementPeriod.ends_at))

@@ -14,19 +14,10 @@ from rollcall.models.reviews import Review
 from rollcall.photos.service import delete_photos
 from rollcall.reviews.ratings import refresh_park_ratings
 
-CONFIRMATION_SUBJECT = "Your Rollcall account has been deleted"
-CONFIRMATION_PARAGRAPHS = (
-    "We have deleted your Rollcall account, with its sessions, photos, reviews, reports, "
-    "badges and friendships.",
-    "Parks that you submitted stay in the directory, without your handle.",
-    "If you have a Pro subscription, cancel it in the store where you bought it.",
-    "Thanks for riding with us.",
-)
-
 USER_ID = bindparam("user_id", type_=Uuid())
 
 # FOR UPDATE also blocks inserts that refer to the user, so no photo or review is missed.
-LOCK_USER = select(User.email).where(User.id == USER_ID).with_for_update()
+LOCK_USER = select(User.id).where(User.id == USER_ID).with_for_update()
 _affected_park_ids = union(
     select(Photo.park_id).where(Photo.owner_id == USER_ID),
     select(Review.park_id).where(Review.user_id == USER_ID),
@@ -45,13 +36,12 @@ DELETE_USER = delete(User).where(User.id == USER_ID)
 
 def delete_account(user_id: UUID) -> None:
     connection, parameters = db.connection(), {"user_id": user_id}
-    user = connection.execute(LOCK_USER, parameters).one_or_none()
-    if user is None:
+    if connection.scalar(LOCK_USER, parameters) is None:
         return
     connection.execute(LOCK_PARKS, parameters)
 
     delete_photos(Photo.owner_id == user_id)
     refresh_park_ratings(connection.scalars(DELETE_REVIEWS, parameters))
     delete_leaderboard_entries(user_id)
-    queue_mail(user.email, CONFIRMATION_SUBJECT, CONFIRMATION_PARAGRAPHS)
+    queue_mail(user_id, "account_deleted")
     connection.execute(DELETE_USER, parameters)

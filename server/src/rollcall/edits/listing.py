@@ -18,7 +18,9 @@ from rollcall.edits.schemas import EDITABLE_COLUMNS, ParkEditPage
 from rollcall.models.edits import IS_EDIT_PENDING, SuggestedEdit
 from rollcall.models.parks import Park
 
-FIELD_NAMES = {column_name: to_camel(column_name) for column_name in EDITABLE_COLUMNS}
+FACT_NAMES = {
+    column: to_camel(column) for column in EDITABLE_COLUMNS if column not in ("lat", "lng")
+}
 
 SELECT_EDITS = select(
     SuggestedEdit.id,
@@ -26,7 +28,7 @@ SELECT_EDITS = select(
     SuggestedEdit.note,
     SuggestedEdit.status,
     SuggestedEdit.created_at,
-    *(getattr(Park, column_name) for column_name in EDITABLE_COLUMNS),
+    *(getattr(Park, column) for column in FACT_NAMES),
     PARK_REFERENCE.label("park"),
     select_rider_summary(SuggestedEdit.user_id).label("author"),
     select_rejection_reason(SuggestedEdit.id).label("rejection_reason"),
@@ -54,5 +56,9 @@ def _fetch_edit_page(
 
 def _compare_values(row: dict[str, Any]) -> dict[str, Any]:
     changes = row["changes"]
-    changed_fields = [field for column, field in FIELD_NAMES.items() if column in changes]
-    return row | {"current": row, "proposed": row | changes, "changed_fields": changed_fields}
+    facts = [
+        {"name": name, "current": row[column], "proposed": changes[column]}
+        for column, name in FACT_NAMES.items()
+        if column in changes
+    ]
+    return row | {"facts": facts, "proposed_pin": changes if "lat" in changes else None}

@@ -15,14 +15,12 @@ from rollcall.contributions.schemas import (
 from rollcall.core.pagination import Page
 from rollcall.core.schemas import Latitude, Longitude, RequestModel, ResponseModel
 from rollcall.models.edits import EditStatus
-from rollcall.models.parks import Admission, Feature, Surface
+from rollcall.models.parks import Admission, Surface
 
 REQUIRED_PARK_FIELDS = ("name", "lat", "lng", "features")
 
-EditableField = Literal[
+FactName = Literal[
     "name",
-    "lat",
-    "lng",
     "surface",
     "features",
     "admission",
@@ -65,30 +63,28 @@ class EditRequest(RequestModel):
     note: ModerationNote = None
 
 
-class EditableValues(ResponseModel):
-    name: str
+EDITABLE_COLUMNS = tuple(ParkChanges.model_fields)
+
+
+class FactChange(ResponseModel):
+    """A null value is unknown."""
+
+    name: FactName
+    current: str | bool | list[str] | None
+    proposed: str | bool | list[str] | None
+
+
+class Pin(ResponseModel):
     lat: float
     lng: float
-    surface: Surface | None
-    features: list[Feature]
-    admission: Admission | None
-    admission_note: str | None
-    hours_note: str | None
-    kid_friendly: bool | None
-    indoor: bool | None
-    lit: bool | None
-
-
-EDITABLE_COLUMNS = tuple(EditableValues.model_fields)
 
 
 class ParkEdit(ResponseModel):
     id: UUID
     park: ParkReference
     author: RiderSummary
-    changed_fields: list[EditableField]
-    current: EditableValues
-    proposed: EditableValues
+    facts: list[FactChange]
+    proposed_pin: Pin | None = Field(description="Null unless the edit moves the park.")
     note: str | None
     status: EditStatus
     rejection_reason: str | None

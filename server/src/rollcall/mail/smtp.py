@@ -7,6 +7,7 @@ from flask import Flask, current_app, render_template
 from flask_mail import Connection, Mail, Message
 
 from rollcall.core.settings import Settings
+from rollcall.mail.catalogues import load_catalogue
 from rollcall.models.mail import PendingMail
 
 SMTP_TIMEOUT_SECONDS = 15
@@ -37,7 +38,7 @@ def init_mail(app: Flask, settings: Settings) -> None:
 
 
 def send_message(mail: PendingMail) -> None:
-    context = {"subject": mail.subject, "paragraphs": mail.paragraphs, "quote": mail.quote}
+    context = {"mail": mail, "tagline": load_catalogue(mail.language)["tagline"]}
     message = Message(
         subject=mail.subject,
         recipients=[mail.recipient],

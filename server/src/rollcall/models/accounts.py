@@ -15,6 +15,14 @@ class Discipline(StrEnum):
     SCOOTER = "scooter"
 
 
+class Language(StrEnum):
+    ENGLISH = "en"
+    GERMAN = "de"
+    SPANISH = "es"
+    FRENCH = "fr"
+    BRAZILIAN_PORTUGUESE = "pt-BR"
+
+
 class User(Base):
     __tablename__ = "users"
     __table_args__ = (
@@ -41,6 +49,8 @@ class User(Base):
     home_state_id: Mapped[str | None] = mapped_column(ForeignKey("states.id"))
     home_city_id: Mapped[int | None] = mapped_column(ForeignKey("cities.id"))
     time_zone: Mapped[str] = mapped_column(server_default="UTC")
+    # The language of the user's mail.
+    language: Mapped[Language] = mapped_column(server_default="en")
     is_on_leaderboards: Mapped[bool] = mapped_column(server_default="true")
     pinned_badge_ids: Mapped[list[str]] = mapped_column(server_default="{}")
 

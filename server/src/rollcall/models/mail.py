@@ -2,6 +2,7 @@ from datetime import datetime
 
 from sqlalchemy.orm import Mapped, mapped_column
 
+from rollcall.models.accounts import Language
 from rollcall.models.base import Base, CreatedAt, UuidPrimaryKey
 
 
@@ -12,6 +13,7 @@ class PendingMail(Base):
 
     id: Mapped[UuidPrimaryKey]
     recipient: Mapped[str]
+    language: Mapped[Language] = mapped_column(server_default="en")
     subject: Mapped[str]
     paragraphs: Mapped[list[str]]
     quote: Mapped[str | None]

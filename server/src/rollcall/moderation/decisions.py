@@ -8,6 +8,8 @@ from rollcall.core.clock import get_now
 from rollcall.core.database import db
 from rollcall.core.errors import ApiError, InvalidFieldError
 from rollcall.edits.service import apply_edit
+from rollcall.mail.catalogues import MessageName
+from rollcall.mail.service import queue_mail
 from rollcall.models.accounts import User
 from rollcall.models.conditions import ConditionReport
 from rollcall.models.edits import EditStatus, SuggestedEdit
@@ -15,12 +17,17 @@ from rollcall.models.moderation import ActionType
 from rollcall.models.parks import Park, ParkStatus
 from rollcall.models.photos import Photo
 from rollcall.models.reviews import Review
-from rollcall.moderation import notices
 from rollcall.moderation.merging import merge_parks
 from rollcall.moderation.schemas import ActionRequest
-from rollcall.moderation.targets import Content
+from rollcall.moderation.targets import Content, get_rider_id
 from rollcall.photos.service import refresh_park_photos
 from rollcall.reviews.ratings import refresh_park_ratings
+
+HIDDEN_MESSAGE_NAMES: dict[type[Content], MessageName] = {
+    Review: "review_hidden",
+    Photo: "photo_hidden",
+    ConditionReport: "condition_hidden",
+}
 
 
 def require_expected_state(is_expected: bool) -> None:
@@ -32,13 +39,13 @@ def require_expected_state(is_expected: bool) -> None:
 def _approve_park(park: Park, _request: ActionRequest) -> None:
     require_expected_state(park.status is ParkStatus.PENDING)
     park.status = ParkStatus.APPROVED
-    notices.send_approval_notice(park)
+    queue_mail(park.submitted_by_id, "park_approved", park=park.name)
 
 
 def _reject_park(park: Park, request: ActionRequest) -> None:
     require_expected_state(park.status is ParkStatus.PENDING)
     park.status = ParkStatus.REJECTED
-    notices.send_rejection_notice(park, request.reason)
+    queue_mail(park.submitted_by_id, "park_rejected", request.reason, park=park.name)
 
 
 def _close_park(park: Park, _request: ActionRequest) -> None:
@@ -61,7 +68,9 @@ def _merge_park(park: Park, request: ActionRequest) -> None:
     if survivor is None or survivor is park or survivor.status is not ParkStatus.APPROVED:
         raise InvalidFieldError("intoParkId", "must be the id of another approved park")
     if park.status is ParkStatus.PENDING:
-        notices.send_duplicate_notice(park, survivor)
+        queue_mail(
+            park.submitted_by_id, "park_duplicate", park=park.name, listed_park=survivor.name
+        )
     merge_parks(park, survivor)
 
 
@@ -80,7 +89,9 @@ def _hide_content(content: Content, request: ActionRequest) -> None:
     require_expected_state(not content.hidden)
     content.hidden = True
     _refresh_park_totals(content)
-    notices.send_hidden_notice(content, db.get_one(Park, content.park_id), request.reason)
+    message_name = HIDDEN_MESSAGE_NAMES[type(content)]
+    park = db.get_one(Park, content.park_id)
+    queue_mail(get_rider_id(content), message_name, request.reason, park=park.name)
 
 
 def _unhide_content(content: Content, _request: ActionRequest) -> None:
