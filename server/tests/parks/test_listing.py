@@ -70,6 +70,14 @@ def test_search_follows_a_rename(client):
     )
 
 
+def test_summary_follows_a_change_of_city(client, park):
+    city = CityFactory()
+    park.city_id = city.id
+    db.commit()
+
+    assert client.get("/parks").json["items"][0]["city"] == {"id": city.id, "name": city.name}
+
+
 def test_active_session_is_no_visit(client, rider):
     RideSessionFactory(user=rider, ended_at=None)
 

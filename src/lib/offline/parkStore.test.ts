@@ -49,7 +49,7 @@ describe('the cases that the server also runs', () => {
   });
 
   test.each(cases.counts)('count: $title', async ({ query, expected }) => {
-    expect(await store.countParks(query)).toEqual(expected);
+    expect(await store.countParks(query as never)).toEqual(expected);
   });
 
   test.each(cases.pins)('pins: $title', async ({ query, expected }) => {

@@ -34,7 +34,7 @@ def list_cities(query: CitiesQuery) -> CityPage:
 def _build_statement(
     place_columns: tuple[str, ...], has_search: bool, has_cursor: bool, limit: int
 ) -> Select[*tuple[Any, ...]]:
-    conditions = build_place_conditions(City, place_columns)
+    conditions = build_place_conditions(City.__table__, place_columns)
     if has_cursor:
         after = tuple_(bindparam("after_population"), bindparam("after_id"))
         conditions.append(tuple_(City.population, City.id) < after)

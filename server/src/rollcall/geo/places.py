@@ -2,10 +2,9 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import ColumnElement, FromClause, bindparam
 
 from rollcall.geo.states import get_state_country
-from rollcall.models.base import Base
 
 
 def read_place(
@@ -20,6 +19,6 @@ def read_place(
 
 
 def build_place_conditions(
-    model: type[Base], column_names: Iterable[str]
+    table: FromClause, column_names: Iterable[str]
 ) -> list[ColumnElement[bool]]:
-    return [model.__table__.c[name] == bindparam(name) for name in column_names]
+    return [table.c[name] == bindparam(name) for name in column_names]

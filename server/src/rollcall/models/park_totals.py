@@ -4,6 +4,8 @@ The trigger `record_park_change` queues each write to a park in `park_changes`, 
 `apply_park_changes` updates the totals when the transaction commits. A total is never zero.
 """
 
+from enum import IntEnum
+
 from sqlalchemy import (
     JSON,
     BigInteger,
@@ -28,9 +30,19 @@ WORLD = ""
 CITY_ORDER = (text("(- park_count)"), "sort_name", "city_id")
 
 
-def _copy_park_columns(*names: str) -> list[Column[object]]:
-    columns = (Park.__table__.c[name] for name in names)
-    return [Column(column.name, column.type, nullable=column.nullable) for column in columns]
+class GroupingSet(IntEnum):
+    """The attributes by which a row of `attribute_totals` is grouped. The others are null."""
+
+    ALL = 0
+    ONLY_FEATURES = 1
+    ALL_BUT_FEATURES = 2
+
+
+def _copy_park_columns(*names: str, are_nullable: bool = False) -> list[Column[object]]:
+    return [
+        Column(column.name, column.type, nullable=are_nullable or column.nullable)
+        for column in Park.__table__.c[names]
+    ]
 
 
 def _build_empty_index(table_name: str) -> Index:
@@ -101,10 +113,12 @@ attribute_totals = Table(
     "attribute_totals",
     Base.metadata,
     Column("place", Text, nullable=False),
-    *_copy_park_columns(*ATTRIBUTE_NAMES),
+    Column("grouping_set", SmallInteger, nullable=False),
+    *_copy_park_columns(*ATTRIBUTE_NAMES, are_nullable=True),
     Column("park_count", Integer, nullable=False),
     UniqueConstraint(
         "place",
+        "grouping_set",
         *ATTRIBUTE_NAMES,
         name="uq_attribute_totals_key",
         postgresql_nulls_not_distinct=True,

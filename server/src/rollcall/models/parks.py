@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    JSON,
     BigInteger,
     Computed,
     FetchedValue,
@@ -74,11 +75,13 @@ def _build_listed_index(
     return Index(f"ix_parks_{name}", *columns, postgresql_where=condition, **options)
 
 
-def _build_nearest_index(name: str, *columns: str, where: str = "true") -> Index:
+def _build_nearest_index(name: str, *columns: str | TextClause, where: str = "true") -> Index:
     """Lists parks nearest first without visiting the ones that a filter excludes."""
-    return _build_listed_index(
-        f"nearest_{name}", *columns, "position", where=where, postgresql_using="gist"
-    )
+    return _build_listed_index(f"nearest_{name}", *columns, where=where, postgresql_using="gist")
+
+
+def _build_attribute_index(name: str, *columns: str, where: str) -> Index:
+    return _build_nearest_index(name, *columns, "position", "country", "state_id", where=where)
 
 
 class Park(Base):
@@ -87,24 +90,19 @@ class Park(Base):
     __tablename__ = "parks"
     __table_args__ = (
         Index("ix_parks_queue", "created_at", "id", postgresql_where=text("status = 'pending'")),
-        _build_nearest_index("all"),
-        _build_nearest_index("country", "country"),
-        _build_nearest_index("state", "state_id"),
-        _build_nearest_index("surface", "surface", where="surface IS NOT NULL"),
-        _build_nearest_index("features", where="features <> '{}'"),
-        _build_nearest_index("free", where="admission = 'free'"),
-        _build_nearest_index("kid_friendly", where="kid_friendly IS TRUE"),
-        _build_nearest_index("indoor", where="indoor IS TRUE"),
-        _build_nearest_index("lit", where="lit IS TRUE"),
+        _build_nearest_index("all", "position"),
+        _build_nearest_index("country", "country", "position"),
+        _build_nearest_index("state", "state_id", "position"),
+        _build_nearest_index("prefix", "position", text("build_prefix_vector(search_vector)")),
+        _build_attribute_index("surface", "surface", where="surface IS NOT NULL"),
+        _build_attribute_index("features", where="features <> '{}'"),
+        _build_attribute_index("free", where="admission = 'free'"),
+        _build_attribute_index("kid_friendly", where="kid_friendly IS TRUE"),
+        _build_attribute_index("indoor", where="indoor IS TRUE"),
+        _build_attribute_index("lit", where="lit IS TRUE"),
         _build_listed_index("name", "sort_name", "id"),
         _build_listed_index("country_name", "country", "sort_name", "id"),
         _build_listed_index("city", "city_id"),
-        _build_listed_index(
-            "nearest_prefix",
-            "position",
-            text("build_prefix_vector(search_vector)"),
-            postgresql_using="gist",
-        ),
         _build_listed_index(
             "box", "lat", "lng", postgresql_include=["id", "country", "state_id", *ATTRIBUTE_NAMES]
         ),
@@ -162,6 +160,9 @@ class Park(Base):
     sort_name: Mapped[str] = mapped_column(
         Text(collation="C"), Computed("fold_text(name)", persisted=True), deferred=True
     )
+    # The trigger `name_park_places` sets these two to the `id` and `name` of the state and city.
+    state_json: Mapped[dict[str, Any] | None] = mapped_column(JSON, FetchedValue(), deferred=True)
+    city_json: Mapped[dict[str, Any] | None] = mapped_column(JSON, FetchedValue(), deferred=True)
     # The trigger `prepare_park` sets these two. The vector holds the park's and its city's words.
     search_vector: Mapped[str] = mapped_column(TSVECTOR, FetchedValue(), deferred=True)
     revision: Mapped[int] = mapped_column(BigInteger, FetchedValue(), deferred=True)

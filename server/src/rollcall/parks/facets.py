@@ -58,7 +58,7 @@ def list_city_facets(query: CitiesQuery) -> CityFacetPage:
 def _build_cities_statement(
     place_columns: tuple[str, ...], has_search: bool, has_cursor: bool, limit: int
 ) -> Select[*tuple[Any, ...]]:
-    conditions = build_place_conditions(CityTotal, place_columns)
+    conditions = build_place_conditions(CityTotal.__table__, place_columns)
     # `0 - x` matches no index, so a search sorts its few matches and skips the other cities.
     rank = build_constant(0) - CityTotal.park_count if has_search else -CityTotal.park_count
     sort_key = (rank, CityTotal.sort_name, CityTotal.city_id)

@@ -51,7 +51,7 @@ def build_condition(shape: FilterShape) -> ColumnElement[bool]:
 
 def build_is_in_scope(shape: FilterShape) -> ColumnElement[bool]:
     """The filters that have no unknown value: place, search and visits."""
-    conditions = build_place_conditions(Park, shape.place_columns)
+    conditions = build_place_conditions(Park.__table__, shape.place_columns)
     if shape.has_search:
         conditions.append(Park.search_vector.bool_op("@@")(SEARCH_QUERY))
     if shape.not_visited:
@@ -59,8 +59,3 @@ def build_is_in_scope(shape: FilterShape) -> ColumnElement[bool]:
     if shape.friends_visited:
         conditions.append(Park.id.in_(SELECT_FRIENDS_PARK_IDS))
     return and_(IS_LISTED, *conditions)
-
-
-def build_is_excluded_visit(shape: FilterShape) -> ColumnElement[bool]:
-    """The parks of the filtered place that `not_visited` takes away from its totals."""
-    return build_is_in_scope(shape._replace(not_visited=False)) & build_is_visited(Park.id)

@@ -7,6 +7,7 @@ from typing import Any, NamedTuple
 from sqlalchemy import (
     ColumnElement,
     Double,
+    FromClause,
     Integer,
     SQLColumnExpression,
     and_,
@@ -17,7 +18,6 @@ from sqlalchemy import (
 )
 
 from rollcall.models.park_totals import CellTotal
-from rollcall.models.parks import Park
 from rollcall.parks.schemas import PinsQuery
 
 MAX_CELLS_PER_AXIS = 16
@@ -81,10 +81,10 @@ def build_cell_key(
     return func.floor(lat.op("/")(CELL_HEIGHT)), func.floor(lng.op("/")(CELL_WIDTH))
 
 
-def build_has_position(crosses_antimeridian: bool) -> ColumnElement[bool]:
+def build_has_position(parks: FromClause, crosses_antimeridian: bool) -> ColumnElement[bool]:
     """True for the parks in the grid."""
     edges = [WEST, SOUTH, EAST, NORTH]
-    return _build_is_inside(Park.lng, Park.lat, edges, crosses_antimeridian)
+    return _build_is_inside(parks.c.lng, parks.c.lat, edges, crosses_antimeridian)
 
 
 def build_has_square(crosses_antimeridian: bool) -> ColumnElement[bool]:

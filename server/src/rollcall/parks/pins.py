@@ -14,7 +14,6 @@ from rollcall.models.parks import Park
 from rollcall.parks.filters import (
     FilterShape,
     build_condition,
-    build_is_excluded_visit,
     read_filters,
 )
 from rollcall.parks.grid import (
@@ -25,7 +24,7 @@ from rollcall.parks.grid import (
     build_has_square,
 )
 from rollcall.parks.schemas import ParkPinList, PinsQuery
-from rollcall.parks.visits import build_is_visited
+from rollcall.parks.visits import VISITED_PARKS, build_is_visited
 
 ONE = build_constant(1)
 # Positions are given in whole steps of about a metre.
@@ -79,7 +78,7 @@ def _group_parks(shape: FilterShape, crosses_antimeridian: bool) -> Select[*tupl
             func.count().label("park_count"),
             case((func.count() == ONE, func.array_agg(Park.id)[ONE])).label("park_id"),
         )
-        .where(build_condition(shape), build_has_position(crosses_antimeridian))
+        .where(build_condition(shape), build_has_position(Park.__table__, crosses_antimeridian))
         .group_by(*cell_key)
         .order_by(*cell_key)
     )
@@ -121,11 +120,13 @@ def _select_totals(shape: FilterShape, crosses_antimeridian: bool) -> Subquery:
         CellTotal.lng_sum,
     ).where(
         build_has_square(crosses_antimeridian),
-        *build_place_conditions(CellTotal, shape.place_columns),
+        *build_place_conditions(CellTotal.__table__, shape.place_columns),
     )
     if not shape.not_visited:
         return totals.subquery()
-    visits = select(Park.lat, Park.lng, -ONE, -Park.lat, -Park.lng).where(
-        build_is_excluded_visit(shape), build_has_position(crosses_antimeridian)
+    lat, lng = VISITED_PARKS.c["lat", "lng"]
+    visits = select(lat, lng, -ONE, -lat, -lng).where(
+        build_has_position(VISITED_PARKS, crosses_antimeridian),
+        *build_place_conditions(VISITED_PARKS, shape.place_columns),
     )
     return union_all(totals, visits).subquery()

@@ -6,13 +6,11 @@ from uuid import UUID
 
 from sqlalchemy import Select, Text, Uuid, bindparam, delete, func, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import aliased
 
 from rollcall.core.database import db, fetch_rows
 from rollcall.core.pagination import CursorCodec, PageQuery
 from rollcall.core.sql import build_constant
 from rollcall.core.viewer import VIEWER_ID, Viewer
-from rollcall.models.geo import City
 from rollcall.models.parks import Park, SavedPark
 from rollcall.parks.locking import lock_park
 from rollcall.parks.schemas import ParkPage
@@ -45,15 +43,14 @@ def list_saved_parks(query: PageQuery, viewer_id: UUID) -> ParkPage:
 @cache
 def _build_statement(limit: int) -> Select[*tuple[Any, ...]]:
     """Ordered by country, city and name, so that the parks of one city are adjacent."""
-    city = aliased(City)
+    city_name = Park.city_json.op("->>")(build_constant("name"))
     sort_key = func.format(
-        "%s\t%s\t%s\t%s", Park.country, func.fold_text(city.name), city.id, Park.sort_name
+        "%s\t%s\t%s\t%s", Park.country, func.fold_text(city_name), Park.city_id, Park.sort_name
     ).collate("C")
     after = tuple_(bindparam("after_key", type_=Text()), bindparam("after_id", type_=Uuid()))
     return (
         select(*SUMMARY_COLUMNS, sort_key.label("sort_key"))
         .join_from(SavedPark, Park)
-        .outerjoin(city, city.id == Park.city_id)
         .where(SavedPark.user_id == VIEWER_ID, Park.merged_into_id.is_(None))
         .where(tuple_(sort_key, Park.id) > after)
         .order_by("sort_key", Park.id)

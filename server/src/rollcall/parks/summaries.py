@@ -3,7 +3,6 @@
 from sqlalchemy import select
 
 from rollcall.core.sql import build_constant, build_json_object
-from rollcall.geo.columns import build_city_column, build_state_column
 from rollcall.models.conditions import IS_CONDITION_CURRENT, ConditionReport
 from rollcall.models.parks import Park
 from rollcall.parks.visits import build_is_visited
@@ -14,8 +13,8 @@ FACT_COLUMNS = (
     Park.lat,
     Park.lng,
     Park.country,
-    build_state_column(Park.state_id),
-    build_city_column(Park.city_id),
+    Park.state_json.label("state"),
+    Park.city_json.label("city"),
     Park.time_zone,
     Park.features,
     Park.surface,
