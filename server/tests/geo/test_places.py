@@ -63,3 +63,10 @@ def test_cities_are_available_before_profile_setup(sign_in):
     client = sign_in(UserFactory(handle=None, discipline=None, home_country=None))
 
     assert client.get("/geo/cities?country=IS").status_code == 200
+
+
+@pytest.mark.parametrize("path", ["/geo/states?country=IS", "/geo/cities?country=IS"])
+def test_unchanged_list_is_not_sent_again(client, path):
+    etag = client.get(path).headers["ETag"]
+
+    assert client.get(path, headers={"If-None-Match": etag}).status_code == 304

@@ -1,4 +1,4 @@
-"""The stored totals follow every write to a park."""
+"""Counts, facets and wide maps, whose stored totals follow every write to a park."""
 
 from concurrent.futures import ThreadPoolExecutor
 
@@ -7,7 +7,7 @@ from sqlalchemy import update
 
 from rollcall.core.database import db, get_engine
 from rollcall.models.parks import Park, ParkStatus
-from tests.factories import CityFactory, ParkFactory
+from tests.factories import CityFactory, ParkFactory, RideSessionFactory
 
 WORLD_PINS = "/parks/pins?west=-180&south=-90&east=180&north=90"
 LISTS = [
@@ -55,6 +55,13 @@ def test_count_follows_an_edited_attribute(client):
     assert client.get("/parks/count?lit=true").json == {"count": 1, "unknownCount": 0}
 
 
+def test_count_of_unvisited_parks_subtracts_a_park_once(client, rider):
+    ParkFactory()
+    RideSessionFactory.create_batch(2, user=rider, park=ParkFactory())
+
+    assert client.get("/parks/count?notVisited=true").json["count"] == 1
+
+
 def test_park_that_moves_changes_city(client, place):
     city = CityFactory()
 
@@ -77,6 +84,15 @@ def test_pin_names_the_park_that_remains_in_a_cell(client):
     update_park(ParkFactory(lat=34.987654321), status=ParkStatus.CLOSED)
 
     assert [pin["name"] for pin in client.get(WORLD_PINS).json["items"]] == ["Remaining"]
+
+
+def test_facet_has_the_bounds_of_its_parks(client):
+    ParkFactory(lat=30, lng=-120)
+    ParkFactory(lat=40, lng=-70)
+
+    facet = client.get("/parks/facets/countries").json["items"][0]
+
+    assert facet["bounds"] == {"west": -120, "south": 30, "east": -70, "north": 40}
 
 
 def test_bounds_shrink_when_the_outermost_park_closes(client):

@@ -26,9 +26,7 @@ def get_manifest(path: PackPath) -> PackManifest:
 )
 def get_part(path: PackPartPath) -> Response:
     """One part that the manifest lists. A rebuild removes the parts that it replaces."""
-    content = service.get_part(path.country, path.checksum)
-    headers = {"Cache-Control": "no-store"}
-    return Response(content, mimetype=PART_MEDIA_TYPE, headers=headers)
+    return Response(service.get_part(path.country, path.checksum), mimetype=PART_MEDIA_TYPE)
 
 
 @router.get("/park-marks", access=Access.PRO)

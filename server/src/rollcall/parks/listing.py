@@ -36,7 +36,7 @@ NAME_CURSOR: CursorCodec[Any] = CursorCodec(tuple[str, UUID])
 ORIGIN = func.cube(bindparam("origin", type_=ARRAY(Double)))
 HAS_PREFIX = func.build_prefix_vector(Park.search_vector).bool_op("@@")(PREFIX_QUERY)
 # Without a known limit PostgreSQL walks an ordered index, however few matches it estimates.
-ROW_COUNT = bindparam("row_count", type_=Integer())
+BOUND_ROW_COUNT = bindparam("row_count", type_=Integer())
 
 get_sort_key = itemgetter("sort_key", "id")
 
@@ -52,10 +52,8 @@ def list_parks(query: ParksQuery, viewer_id: UUID) -> ParkPage:
 
     has_short_search = shape.has_search and len(parameters["search"]) <= MAX_PREFIX_LENGTH
     statement = _build_statement(shape, is_by_distance, has_short_search, bool(query.cursor))
-    rows = sorted(
-        fetch_rows(statement, parameters | {"row_count": query.limit + 1}), key=get_sort_key
-    )
-    items, cursor = codec.split_page(rows, query.limit, get_sort_key)
+    rows = fetch_rows(statement, parameters | {"row_count": query.limit + 1})
+    items, cursor = codec.split_page(sorted(rows, key=get_sort_key), query.limit, get_sort_key)
     return ParkPage.model_validate({"items": items, "next_cursor": cursor})
 
 
@@ -88,7 +86,7 @@ def _build_statement(
         select(*SUMMARY_COLUMNS, sort_key.label("sort_key"))
         .where(build_condition(shape))
         .order_by("sort_key", *([] if uses_gist_index else [Park.id]))
-        .fetch(ROW_COUNT, with_ties=uses_gist_index)
+        .fetch(BOUND_ROW_COUNT, with_ties=uses_gist_index)
     )
     if uses_prefix_index:
         statement = statement.where(HAS_PREFIX)

@@ -8,13 +8,6 @@ from tests.factories import ParkFactory, RideSessionFactory, UserFactory
 WORLD_PINS = "/parks/pins?west=-180&south=-90&east=180&north=90"
 
 
-def test_count_of_unvisited_parks_subtracts_a_park_once(client, rider):
-    ParkFactory()
-    RideSessionFactory.create_batch(2, user=rider, park=ParkFactory())
-
-    assert client.get("/parks/count?notVisited=true").json["count"] == 1
-
-
 @pytest.mark.parametrize("span", [0.1, 20], ids=["from parks", "from totals"])
 def test_park_on_the_edge_of_the_box_has_a_pin(client, span):
     ParkFactory(lat=32, lng=180)
@@ -24,7 +17,7 @@ def test_park_on_the_edge_of_the_box_has_a_pin(client, span):
     assert len(client.get("/parks/pins", query_string=box).json["items"]) == 1
 
 
-def test_visited_mark_on_a_pin_is_not_shared_between_riders(client, rider, sign_in):
+def test_pin_is_marked_only_for_the_rider_who_visited(client, rider, sign_in):
     RideSessionFactory(user=rider)
 
     own_pin = client.get(WORLD_PINS).json["items"][0]
@@ -52,10 +45,10 @@ def test_box_that_nearly_circles_the_globe_keeps_its_parks(client):
     assert len(pins) == 1
 
 
-def test_facet_has_the_bounds_of_its_parks(client):
-    ParkFactory(lat=30, lng=-120)
-    ParkFactory(lat=40, lng=-70)
+def test_pin_names_the_only_unvisited_park_of_a_cell(client, rider):
+    ParkFactory(name="Unvisited", lat=34.5)
+    RideSessionFactory(user=rider, park=ParkFactory(lat=33.5))
 
-    facet = client.get("/parks/facets/countries").json["items"][0]
+    pins = client.get(f"{WORLD_PINS}&notVisited=true").json["items"]
 
-    assert facet["bounds"] == {"west": -120, "south": 30, "east": -70, "north": 40}
+    assert [pin["name"] for pin in pins] == ["Unvisited"]
