@@ -4,22 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Card, Icon, Row, Stack, Tag, Text } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
 import { useStreakCalendar } from '@/hooks/sessions/useStreakCalendar';
-import { addDays } from '@/lib/sessions/time';
+import { getStreakStatus } from '@/lib/sessions/streak';
 import { StreakWeek } from './StreakWeek';
 
 export function StreakCard() {
   const { t } = useTranslation('sessions');
-  const { currentStreak, lastSessionDate, freezesAvailable } = useMe();
+  const me = useMe();
+  const { freezesAvailable } = me;
   const { today, queuedDates } = useStreakCalendar();
-  const hasStreak = currentStreak > 0;
-
-  function getHint() {
-    const lastDate = lastSessionDate ?? '';
-    if (lastDate >= today) return 'riddenToday';
-    if (queuedDates.includes(today)) return 'queuedToday';
-    if (!hasStreak) return 'start';
-    return lastDate < addDays(today, -1) ? 'needsFreeze' : 'atRisk';
-  }
+  const streak = getStreakStatus(me, queuedDates, today);
+  const hasStreak = streak.length > 0;
 
   return (
     <Card>
@@ -33,10 +27,10 @@ export function StreakCard() {
           />
           <Stack flex>
             <Text role="heading" variant="heading">
-              {hasStreak ? t('streak.length', { count: currentStreak }) : t('streak.none')}
+              {hasStreak ? t('streak.length', { count: streak.length }) : t('streak.none')}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {t(`streak.hints.${getHint()}`)}
+              {t(`streak.hints.${streak.hint}`)}
             </Text>
           </Stack>
           {freezesAvailable > 0 && (
