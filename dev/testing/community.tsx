@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import type { ParkDetail } from '@/lib/api/parks';
 import { type CommunityRecords, mountCommunity } from '../memory-api/community';
 import { createMemoryApi, type MemoryApi } from '../memory-api/core';
 import { createPark, mountParks } from '../memory-api/parks';
+import { pressControl } from './pressControl';
 import { type RenderOptions, renderScreen } from './renderScreen';
 
 interface CommunityOptions extends Omit<RenderOptions, 'api'> {
@@ -26,11 +26,7 @@ export async function renderWithPark(Screen: ComponentType<any>, options: Commun
 }
 
 export async function chooseOptions(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
-export async function typeText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  for (const name of names) await pressControl('radio', name);
 }
 
 export function listWrites(api: MemoryApi) {

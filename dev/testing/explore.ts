@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { ExploreScreen } from '@/screens/explore/ExploreScreen';
 import type { MemoryApi } from '../memory-api/core';
 import { createPark } from '../memory-api/parks';
@@ -27,10 +27,6 @@ export async function renderExplore(api: MemoryApi, options: RenderOptions = {})
   const result = await renderScreen(ExploreScreen, { api, ...options });
   await screen.findByText(/parks? · /);
   return result;
-}
-
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 export function expectLastQuery(api: MemoryApi, url: string, query: object): Promise<void> {

@@ -1,6 +1,7 @@
 import { type MemoryApi, MemoryApiError } from '@dev/memory-api/core';
-import { chooseOptions, listWrites, renderWithPark, typeText } from '@dev/testing/community';
+import { chooseOptions, listWrites, renderWithPark } from '@dev/testing/community';
 import { pressButton } from '@dev/testing/pressButton';
+import { typeText } from '@dev/testing/typeText';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SubmitParkScreen } from './SubmitParkScreen';
 

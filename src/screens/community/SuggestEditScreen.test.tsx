@@ -1,5 +1,6 @@
-import { chooseOptions, listWrites, renderWithPark, typeText } from '@dev/testing/community';
+import { chooseOptions, listWrites, renderWithPark } from '@dev/testing/community';
 import { pressButton } from '@dev/testing/pressButton';
+import { typeText } from '@dev/testing/typeText';
 import { screen } from '@testing-library/react-native';
 import { SuggestEditScreen } from './SuggestEditScreen';
 

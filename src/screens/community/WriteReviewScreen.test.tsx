@@ -1,7 +1,8 @@
 import { createReview } from '@dev/memory-api/community';
 import { MemoryApiError } from '@dev/memory-api/core';
-import { chooseOptions, listWrites, renderWithPark, typeText } from '@dev/testing/community';
+import { chooseOptions, listWrites, renderWithPark } from '@dev/testing/community';
 import { pressButton } from '@dev/testing/pressButton';
+import { typeText } from '@dev/testing/typeText';
 import { screen, waitFor } from '@testing-library/react-native';
 import { WriteReviewScreen } from './WriteReviewScreen';
 

@@ -1,7 +1,8 @@
 import { createMemoryApi, createPage, type MemoryApi } from '@dev/memory-api/core';
 import { mountParks } from '@dev/memory-api/parks';
-import { expectLastQuery, macba, pressControl, renderExplore, venice } from '@dev/testing/explore';
+import { expectLastQuery, macba, renderExplore, venice } from '@dev/testing/explore';
 import { pressButton } from '@dev/testing/pressButton';
+import { pressControl } from '@dev/testing/pressControl';
 import { screen } from '@testing-library/react-native';
 
 let api: MemoryApi;

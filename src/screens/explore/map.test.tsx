@@ -1,7 +1,8 @@
 import { createMemoryApi, type MemoryApi } from '@dev/memory-api/core';
 import { mountParks } from '@dev/memory-api/parks';
-import { expectLastQuery, macba, pressControl, renderExplore, venice } from '@dev/testing/explore';
+import { expectLastQuery, macba, renderExplore, venice } from '@dev/testing/explore';
 import { pressButton } from '@dev/testing/pressButton';
+import { pressControl } from '@dev/testing/pressControl';
 import type { RenderOptions } from '@dev/testing/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createRegion } from '@/lib/geo/region';

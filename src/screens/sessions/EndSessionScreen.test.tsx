@@ -2,6 +2,7 @@ import { queueCheckIn, queuePhoto, SESSION_PARK } from '@dev/testing/outboxFixtu
 import { createTestPhotoLibrary } from '@dev/testing/photoDevices';
 import { pressButton } from '@dev/testing/pressButton';
 import { renderSessionScreen, type SessionRenderOptions } from '@dev/testing/renderSessionScreen';
+import { typeText } from '@dev/testing/typeText';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { EndSessionScreen } from './EndSessionScreen';
 
@@ -12,8 +13,7 @@ function renderEndSession(options: SessionRenderOptions = {}) {
   });
 }
 
-const typeNotes = async (text: string) =>
-  fireEvent.changeText(await screen.findByLabelText('Notes'), text);
+const typeNotes = (text: string) => typeText('Notes', text);
 
 test('saving sends the details and opens the summary', async () => {
   const { records, onNavigate } = await renderEndSession();
