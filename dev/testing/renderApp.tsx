@@ -1,8 +1,10 @@
-import { render } from '@testing-library/react-native';
+import type { NavigationProp, ParamListBase } from '@react-navigation/native';
+import { render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { App } from '@/App';
 import type { User } from '@/lib/api/account';
 import type { Dependencies } from '@/lib/dependencies';
+import { TabNavigator } from '@/navigation/TabNavigator';
 import { createUser, mountAccount } from '../memory-api/account';
 import { createMemoryApi, type MemoryApi } from '../memory-api/core';
 import { createSimulatedDevice } from '../simulatedDevice';
@@ -29,4 +31,9 @@ export function renderApp(options: RenderAppOptions = {}) {
   const dependencies = { ...createTestDependencies(api, device, token), ...options.dependencies };
   render(<App dependencies={dependencies} />);
   return { account, api, dependencies, device };
+}
+
+/** The root stack of the running app. Throws until the tabs have mounted. */
+export function getRootNavigation(): NavigationProp<ParamListBase> {
+  return screen.UNSAFE_getByType(TabNavigator).props.navigation;
 }

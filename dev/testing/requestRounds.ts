@@ -1,8 +1,9 @@
 import { act } from '@testing-library/react-native';
 import type { MemoryApi } from '../memory-api/core';
 
-/** How long the app must send no request for a round to count as complete. */
-const IDLE_INTERVAL_MS = 250;
+/** A round is complete after this many intervals without a request. React renders after each. */
+const IDLE_INTERVAL_COUNT = 8;
+const IDLE_INTERVAL_MS = 50;
 
 /**
  * Makes `api` delay every response. Call it before rendering. The returned function answers the
@@ -18,7 +19,9 @@ export function delayResponses(api: MemoryApi): () => Promise<string[][]> {
 
   async function waitUntilIdle(): Promise<void> {
     const requestCount = pendingRequests.length;
-    await act(() => new Promise<void>((resolve) => setTimeout(resolve, IDLE_INTERVAL_MS)));
+    for (let index = 0; index < IDLE_INTERVAL_COUNT; index++) {
+      await act(() => new Promise<void>((resolve) => setTimeout(resolve, IDLE_INTERVAL_MS)));
+    }
     if (pendingRequests.length > requestCount) await waitUntilIdle();
   }
 
