@@ -51,7 +51,7 @@ export function ProfileLinks() {
           icon={Sparkles}
           title={t('profile.yearInReview')}
           value={proNote ?? reviewYear?.toString()}
-          onPress={() => navigate('YearInReview', { year: reviewYear })}
+          onPress={() => navigate('YearInReview')}
         />
       </ListGroup>
       <ListGroup>

@@ -20,7 +20,7 @@ export function YearInReviewCard({ year }: { year: number | undefined }) {
     return <UpgradeCard benefit="yearInReview" title={title} message={message} preview={art} />;
   }
   return (
-    <Card onPress={() => navigation.navigate('YearInReview', { year })} style={styles.card}>
+    <Card onPress={() => navigation.navigate('YearInReview')} style={styles.card}>
       {art}
       <Row>
         <Stack flex>
