@@ -39,9 +39,11 @@ export function ParkDetailLayout({
   const barHeight = insets.top + MIN_TOUCH_TARGET + 2 * spacing.sm;
   const [isHeroHidden, setIsHeroHidden] = useState(false);
   const buttonVariant = isHeroHidden ? 'default' : 'overlay';
+  // While the park loads there is no `title`, and the hero is a skeleton in the theme's colour.
+  const isOverPicture = title !== undefined && !isHeroHidden;
   return (
     <View style={styles.screen}>
-      {isFocused && !isHeroHidden && <StatusBar style="light" />}
+      {isFocused && isOverPicture && <StatusBar style="light" />}
       <Row style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
         {isHeroHidden && <Animated.View entering={fadeIn} style={styles.barBackground} />}
         <BackButton variant={buttonVariant} />

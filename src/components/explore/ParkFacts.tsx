@@ -68,7 +68,11 @@ export function ParkFacts({ park }: { park: ParkDetail }) {
           label={t('detail.admission')}
           value={park.admission && t(`admissions.${park.admission}`)}
         />
-        <Fact icon={Clock} label={t('detail.hours')} value={park.hoursNote} />
+        <Fact
+          icon={Clock}
+          label={t('detail.hours')}
+          value={park.hoursNote?.replace(/;\s*/g, '\n') ?? null}
+        />
       </Card>
       {park.features.length + amenities.length > 0 && (
         <ChipGroup role="group" aria-label={t('filters.features')}>

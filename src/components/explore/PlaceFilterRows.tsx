@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   inlineTexts: { flexDirection: 'row', gap: spacing.sm },
-  level: { minWidth: '30%' },
+  level: { minWidth: 72 },
   value: { flexShrink: 1 },
 });

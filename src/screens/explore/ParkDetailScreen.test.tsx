@@ -34,6 +34,12 @@ test('shows the known facts', async () => {
   expect(screen.getByLabelText('Hours: 9:00 to sunset')).toBeOnTheScreen();
 });
 
+test('gives each rule of the opening hours a line', async () => {
+  await renderPark({ hoursNote: 'Mo-Fr 15:00-20:00; Sa 10:00-18:00' });
+
+  expect(screen.getByText(/^Mo-Fr/).props.children).toBe('Mo-Fr 15:00-20:00\nSa 10:00-18:00');
+});
+
 test('shows unknown facts as unknown', async () => {
   await renderPark();
 
