@@ -93,6 +93,14 @@ def test_search_matches_notes_park_names_and_tricks(client, add_session, query):
     assert list_ids(client, query=query) == [expected_id]
 
 
+@pytest.mark.parametrize("query", ["%", "_", "\\"])
+def test_search_treats_a_wildcard_as_text(client, add_session, query):
+    expected_id = add_session(1, notes=f"a {query} b")
+    add_session(2, notes="a b")
+
+    assert list_ids(client, query=query) == [expected_id]
+
+
 def test_filter_by_park(client, add_session):
     other_park = ParkFactory()
     expected_id = add_session(1, park=other_park)
@@ -146,6 +154,13 @@ def test_trick_history_gives_count_and_first_date(client, add_session):
     [ollie, _manual] = client.get("/sessions/tricks").json["items"]
 
     assert (ollie["sessionCount"], ollie["firstDate"]) == (2, "2027-05-10")
+
+
+def test_trick_history_of_a_free_rider_counts_older_sessions(client, add_session):
+    for day_count in (1, 45):
+        add_session(day_count, trick_tags=["ollie"])
+
+    assert client.get("/sessions/tricks").json["items"][0]["sessionCount"] == 2
 
 
 def test_logged_parks_leave_out_older_sessions(client, park, add_session):

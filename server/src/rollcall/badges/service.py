@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from rollcall.badges.catalogue import BADGES_BY_ID, list_badges, list_rarest_first
 from rollcall.badges.schemas import BadgeCollection, BadgeDef, BadgeStatus
@@ -12,11 +12,11 @@ from rollcall.badges.unlocks import select_unlocks_and_metrics
 from rollcall.core.database import db, fetch_rows
 from rollcall.core.errors import ApiError
 from rollcall.core.viewer import Viewer
-from rollcall.models.accounts import User
+from rollcall.models.accounts import USER_ID, User
 from rollcall.models.badges import UserBadge
 
 SELECT_UNLOCKS = select(UserBadge.badge_id, UserBadge.unlocked_at).where(
-    UserBadge.user_id == bindparam("user_id")
+    UserBadge.user_id == USER_ID
 )
 # A locked badge with a threshold of 1 has no progress to measure.
 SELECT_COLLECTION = select_unlocks_and_metrics(

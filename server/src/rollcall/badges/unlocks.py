@@ -9,9 +9,8 @@ from sqlalchemy.dialects.postgresql import JSONB, array
 from rollcall.badges.metrics import METRICS
 from rollcall.badges.schemas import BadgeDef, BadgeMetric
 from rollcall.core.sql import build_constant
-from rollcall.models.accounts import User
+from rollcall.models.accounts import USER_ID, User
 from rollcall.models.badges import UserBadge
-from rollcall.progress.history import USER_ID
 
 _times_by_id = func.jsonb_object_agg(UserBadge.badge_id, UserBadge.unlocked_at)
 _unlocks = (

@@ -2,19 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, delete, select, union
+from sqlalchemy import delete, select, union
 
 from rollcall.core.database import db
 from rollcall.leaderboards.service import delete_leaderboard_entries
 from rollcall.mail.service import queue_mail
-from rollcall.models.accounts import User
+from rollcall.models.accounts import USER_ID, User
 from rollcall.models.parks import Park
 from rollcall.models.photos import Photo
 from rollcall.models.reviews import Review
 from rollcall.photos.service import delete_photos
 from rollcall.reviews.ratings import refresh_park_ratings
-
-USER_ID = bindparam("user_id", type_=Uuid())
 
 # FOR UPDATE also blocks inserts that refer to the user, so no photo or review is missed.
 LOCK_USER = select(User.id).where(User.id == USER_ID).with_for_update()

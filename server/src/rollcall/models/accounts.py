@@ -1,7 +1,17 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import Computed, Date, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import (
+    Computed,
+    Date,
+    ForeignKey,
+    Index,
+    Text,
+    UniqueConstraint,
+    Uuid,
+    bindparam,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -54,7 +64,7 @@ class User(Base):
     is_on_leaderboards: Mapped[bool] = mapped_column(server_default="true")
     pinned_badge_ids: Mapped[list[str]] = mapped_column(server_default="{}")
 
-    # Progress, written only by `recompute_progress`. A `*_reached_at` column holds the start of
+    # Progress, written only by `progress.service`. A `*_reached_at` column holds the start of
     # the session that reached the value; leaderboards break ties with it.
     total_sessions: Mapped[int] = mapped_column(server_default="0")
     total_sessions_reached_at: Mapped[datetime | None]
@@ -68,6 +78,9 @@ class User(Base):
     frozen_dates: Mapped[list[date]] = mapped_column(ARRAY(Date()), server_default="{}")
     # Keys are months such as "2027-05".
     freezes_spent_by_month: Mapped[dict[str, int]] = mapped_column(JSONB, server_default="{}")
+
+
+USER_ID = bindparam("user_id", type_=Uuid())
 
 
 class AuthSession(Base):

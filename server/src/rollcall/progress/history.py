@@ -10,8 +10,6 @@ from sqlalchemy import (
     Integer,
     Select,
     SQLColumnExpression,
-    Uuid,
-    bindparam,
     cast,
     func,
     select,
@@ -19,10 +17,9 @@ from sqlalchemy import (
 )
 
 from rollcall.core.sql import build_constant
+from rollcall.models.accounts import USER_ID
 from rollcall.models.entitlements import EntitlementPeriod
 from rollcall.models.sessions import IS_COMPLETED, IS_FIRST_VISIT, SESSION_ID, RideSession
-
-USER_ID = bindparam("user_id", type_=Uuid())
 
 
 def _aggregate_timestamps(column: SQLColumnExpression[datetime]) -> ColumnElement[Any]:

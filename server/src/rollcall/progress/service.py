@@ -7,10 +7,10 @@ from sqlalchemy import select
 
 from rollcall.core.database import db, fetch_rows
 from rollcall.core.errors import NotFoundError
-from rollcall.models.accounts import User
+from rollcall.models.accounts import USER_ID, User
 from rollcall.models.sessions import RideSession
 from rollcall.progress.computation import Progress, compute_progress
-from rollcall.progress.history import SELECT_HISTORY, SELECT_HISTORY_OF_SESSION, USER_ID
+from rollcall.progress.history import SELECT_HISTORY, SELECT_HISTORY_OF_SESSION
 
 LOCK_USER = (
     select(User)

@@ -3,12 +3,12 @@
 from uuid import UUID
 
 from flask import current_app, g, request
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, select
 
 from rollcall.core.clock import get_now
 from rollcall.core.database import db
 from rollcall.core.viewer import get_viewer
-from rollcall.models.accounts import User
+from rollcall.models.accounts import USER_ID, User
 from rollcall.models.entitlements import build_is_pro
 from rollcall.models.sessions import RideSession
 from rollcall.progress.service import lock_user
@@ -18,7 +18,7 @@ from rollcall.sessions.rules import MAX_DURATION, is_overdue
 # These requests bring the session's real end and privacy, which an auto-close would pre-empt.
 ENDING_ENDPOINTS = {"sessions_check_in", "sessions_end_session", "sessions_delete_session"}
 
-SELECT_IS_PRO = select(build_is_pro(bindparam("user_id")))
+SELECT_IS_PRO = select(build_is_pro(USER_ID))
 
 
 def auto_close_session(locked_user: User, session: RideSession) -> None:

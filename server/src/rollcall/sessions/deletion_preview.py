@@ -9,10 +9,10 @@ from sqlalchemy import select, true
 from rollcall.core.database import fetch_row
 from rollcall.core.errors import NotFoundError
 from rollcall.core.viewer import Viewer
-from rollcall.models.accounts import User
+from rollcall.models.accounts import USER_ID, User
 from rollcall.models.sessions import SESSION_ID, RideSession
 from rollcall.progress.computation import compute_progress
-from rollcall.progress.history import SELECT_HISTORY_WITHOUT_SESSION, USER_ID
+from rollcall.progress.history import SELECT_HISTORY_WITHOUT_SESSION
 from rollcall.progress.status import STREAK_STATUS_COLUMNS, get_viewer_streak_status
 from rollcall.sessions.schemas import DeletionPreview, ProgressCounts
 from rollcall.visibility import require_in_history

@@ -11,6 +11,7 @@ from rollcall.core.database import fetch_rows
 from rollcall.core.distance import compute_distance_meters
 from rollcall.core.errors import ApiError
 from rollcall.core.schemas import Position
+from rollcall.models.accounts import USER_ID
 from rollcall.models.parks import Park, ParkStatus
 from rollcall.models.sessions import RideSession
 
@@ -21,7 +22,7 @@ MAX_CLOCK_SKEW = timedelta(minutes=5)
 MAX_SYNC_DELAY = timedelta(days=30)
 
 _select_own_sessions = select(RideSession.id, RideSession.started_at, RideSession.ended_at).where(
-    RideSession.user_id == bindparam("user_id")
+    RideSession.user_id == USER_ID
 )
 SELECT_ACTIVE_OR_ENCLOSING_SESSIONS = union_all(
     _select_own_sessions.where(RideSession.ended_at.is_(None)),
