@@ -24,6 +24,7 @@ export function FeedSkeleton() {
     <SkeletonGroup>
       <SkeletonCard contentHeight={150} />
       <SkeletonCard contentHeight={56} />
+      <SkeletonCard contentHeight={150} />
     </SkeletonGroup>
   );
 }

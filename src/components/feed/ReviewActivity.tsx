@@ -24,9 +24,7 @@ export function ReviewActivity({ review, park }: ReviewActivityProps) {
           <ParkPicture park={park} />
         </View>
         <Stack flex gap="xs">
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {park.name}
-          </Text>
+          <Text variant="bodyStrong">{park.name}</Text>
           <Row wrap>
             <StarRating stars={review.stars} />
             {park.isNewToViewer && <NewParkTag park={park} />}

@@ -29,7 +29,7 @@ export function SessionParkLink({ park, isCompact }: SessionParkLinkProps) {
         <View style={styles.thumbnail}>
           <ParkPicture park={park} />
         </View>
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.rowName}>
+        <Text variant="bodyStrong" style={styles.rowName}>
           {park.name}
         </Text>
         <Icon icon={ChevronRight} size={18} color="textSecondary" />

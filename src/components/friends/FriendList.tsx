@@ -8,13 +8,14 @@ import {
   PagedList,
   Row,
   SectionHeader,
-  SkeletonRows,
+  SkeletonCards,
   Text,
 } from '@/components/ui';
 import { useFriends } from '@/hooks/friends/useRiders';
 import { useFormat } from '@/hooks/useFormat';
 import type { RiderListItem } from '@/lib/api/friends';
-import { RiderRow } from './RiderRow';
+import { RiderCard } from './RiderCard';
+import { ShareProfileRow } from './ShareProfileRow';
 
 function FriendRow({ friend }: { friend: RiderListItem }) {
   const { t } = useTranslation(['friends', 'common']);
@@ -22,7 +23,7 @@ function FriendRow({ friend }: { friend: RiderListItem }) {
   const discipline = t(`common:disciplines.${friend.discipline}`);
   const parks = t('row.parks', { count: friend.parksVisited });
   return (
-    <RiderRow rider={friend} subtitle={`${discipline} · ${parks}`}>
+    <RiderCard rider={friend} subtitle={`${discipline} · ${parks}`}>
       {friend.currentStreak > 0 && (
         <Row
           accessible
@@ -34,7 +35,7 @@ function FriendRow({ friend }: { friend: RiderListItem }) {
           <Text variant="numeral">{formatNumber(friend.currentStreak)}</Text>
         </Row>
       )}
-    </RiderRow>
+    </RiderCard>
   );
 }
 
@@ -50,7 +51,8 @@ export function FriendList() {
       keyExtractor={(friend) => friend.id}
       renderItem={({ item }) => <FriendRow friend={item} />}
       header={count ? <SectionHeader title={t('friendCount', { count })} /> : null}
-      skeleton={<SkeletonRows />}
+      footer={friends.items.length > 0 && <ShareProfileRow />}
+      skeleton={<SkeletonCards thumbnailSize={40} />}
       empty={
         <EmptyState
           title={t('empty.friendsTitle')}

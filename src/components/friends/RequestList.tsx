@@ -1,12 +1,13 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PagedList, SectionHeader, SkeletonRows } from '@/components/ui';
+import { EmptyState, PagedList, SectionHeader, SkeletonCards } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
 import { useFriendRequests } from '@/hooks/friends/useRiders';
 import { useShareProfile } from '@/hooks/friends/useShareProfile';
 import type { RequestDirection, RiderListItem } from '@/lib/api/friends';
 import { RequestControls } from './RequestControls';
-import { RiderRow } from './RiderRow';
+import { RiderCard } from './RiderCard';
+import { ShareProfileRow } from './ShareProfileRow';
 
 /** A direction stands for its section's header. */
 type RequestListItem = RequestDirection | RiderListItem;
@@ -43,12 +44,13 @@ export function RequestList() {
         typeof item === 'string' ? (
           <SectionHeader title={t(`requests.${item}`)} />
         ) : (
-          <RiderRow rider={item}>
+          <RiderCard rider={item}>
             <RequestControls rider={item} />
-          </RiderRow>
+          </RiderCard>
         )
       }
-      skeleton={<SkeletonRows count={3} />}
+      footer={items.length > 0 && <ShareProfileRow />}
+      skeleton={<SkeletonCards count={3} thumbnailSize={40} />}
       empty={
         <EmptyState
           title={t('empty.requestsTitle')}

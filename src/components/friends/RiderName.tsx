@@ -12,8 +12,13 @@ interface RiderNameProps {
 export function RiderName({ name, isPro = false, variant = 'bodyStrong' }: RiderNameProps) {
   const isLargeText = useIsLargeText();
   return (
-    <Row>
-      <Text variant={variant} numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
+    <Row wrap={isLargeText} style={styles.row}>
+      <Text
+        variant={variant}
+        numberOfLines={1}
+        adjustsFontSizeToFit={isLargeText}
+        style={styles.name}
+      >
         {name}
       </Text>
       {isPro && <ProBadge />}
@@ -21,4 +26,4 @@ export function RiderName({ name, isPro = false, variant = 'bodyStrong' }: Rider
   );
 }
 
-const styles = StyleSheet.create({ name: { flexShrink: 1 } });
+const styles = StyleSheet.create({ row: { rowGap: 0 }, name: { flexShrink: 1 } });

@@ -12,7 +12,7 @@ import type { OutboxSession } from '@/lib/offline/outboxTypes';
 import { createThemedStyles } from '@/lib/theme';
 import { ActiveSessionActions } from './ActiveSessionActions';
 import { DiscardSessionSheet } from './DiscardSessionSheet';
-import { HeroScreen } from './HeroScreen';
+import { type ControlVariant, HeroScreen } from './HeroScreen';
 import { SessionTimer } from './SessionTimer';
 import { TrickPicker } from './TrickPicker';
 
@@ -40,12 +40,12 @@ export function ActiveSessionView({ session }: { session: OutboxSession }) {
     visitNumber && t('active.visit', { count: visitNumber, ordinal: true }),
   ];
 
-  const controls = (
+  const renderControls = (variant: ControlVariant) => (
     <>
       <IconButton
         icon={ChevronDown}
         label={t('active.minimize')}
-        variant="overlay"
+        variant={variant}
         onPress={() => navigation.goBack()}
       />
       <Row style={styles.status}>
@@ -57,7 +57,7 @@ export function ActiveSessionView({ session }: { session: OutboxSession }) {
       <IconButton
         icon={Trash}
         label={t('discard.action')}
-        variant="overlay"
+        variant={variant}
         onPress={() => setIsDiscarding(true)}
       />
     </>
@@ -65,7 +65,7 @@ export function ActiveSessionView({ session }: { session: OutboxSession }) {
   return (
     <HeroScreen
       park={park}
-      controls={controls}
+      renderControls={renderControls}
       footer={<Button label={t('active.end')} onPress={() => navigation.navigate('EndSession')} />}
     >
       <Stack align="center" gap="xxs" style={styles.heading}>

@@ -87,7 +87,7 @@ export function CheckInAttempt({ park }: { park: CheckInPark }) {
   return (
     <HeroScreen
       park={park}
-      controls={<BackButton kind="close" variant="overlay" />}
+      renderControls={(variant) => <BackButton kind="close" variant={variant} />}
       footer={footer}
     >
       <CheckInStatus

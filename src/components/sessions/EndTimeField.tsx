@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Card, Chip, ChipGroup, IconButton, Row, Stack, Text } from '@/components/ui';
+import { Card, Chip, ChipGroup, IconButton, NumeralText, Row, Stack, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { getDurationSeconds } from '@/lib/sessions/time';
 
@@ -48,9 +48,7 @@ export function EndTimeField({
             onPress={() => onChange(getEnd((Math.ceil(stepCount) - 1) * STEP_SECONDS))}
           />
           <Stack flex align="center" aria-live="polite">
-            <Text variant="title" align="center">
-              {formatDuration(seconds)}
-            </Text>
+            <NumeralText variant="title">{formatDuration(seconds)}</NumeralText>
             <Text variant="caption" color="textSecondary" align="center">
               {t('timeRange', {
                 start: formatTime(startedAt, timeZone),

@@ -12,16 +12,18 @@ import { createThemedStyles, useTheme } from '@/lib/theme';
 const COVER_HEIGHT_RATIOS = { regular: 0.29, largeText: 0.18 };
 const SCROLL_EVENT_INTERVAL_MS = 32;
 
+export type ControlVariant = 'overlay' | 'default';
+
 interface HeroScreenProps {
   park: Pick<SessionPark, 'id' | 'features'>;
-  /** Fixed over the cover, spread across its width. */
-  controls: ReactNode;
+  /** Fixed at the top, spread across the width. `variant` suits what is behind them. */
+  renderControls: (variant: ControlVariant) => ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling screen under a park's cover art. Past the cover, its controls get a solid bar. */
-export function HeroScreen({ park, controls, footer, children }: HeroScreenProps) {
+export function HeroScreen({ park, renderControls, footer, children }: HeroScreenProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
@@ -55,7 +57,7 @@ export function HeroScreen({ park, controls, footer, children }: HeroScreenProps
       </ScrollView>
       {isPastCover && <View style={[styles.bar, { height: barHeight }]} />}
       <Row justify="space-between" style={[styles.controls, { top: insets.top + spacing.sm }]}>
-        <FixedBarText>{controls}</FixedBarText>
+        <FixedBarText>{renderControls(isPastCover ? 'default' : 'overlay')}</FixedBarText>
       </Row>
       {footer && <ActionBar>{footer}</ActionBar>}
     </View>

@@ -2,7 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipGroup, LocalPickerSheet, SearchField, Stack } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipGroup, LocalPickerSheet, Row, SearchField } from '@/components/ui';
 import { useLoggedParks, useTrickHistories } from '@/hooks/sessions/useLog';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -28,7 +29,7 @@ export function LogFilterBar({
   filters,
   onChange,
 }: LogFilterBarProps) {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation(['sessions', 'ui']);
   const { formatLocalDate } = useFormat();
   const [openPicker, setOpenPicker] = useState<'park' | 'trick' | null>(null);
   const parks = useLoggedParks({ enabled: openPicker === 'park' });
@@ -58,13 +59,16 @@ export function LogFilterBar({
   }
 
   return (
-    <Stack gap="sm">
-      <SearchField
-        placeholder={t('log.search')}
-        value={searchText}
-        onChangeText={onSearchTextChange}
-      />
-      <ChipGroup>
+    <Row wrap>
+      <View style={styles.search}>
+        <SearchField
+          placeholder={t('ui:search')}
+          aria-label={t('log.search')}
+          value={searchText}
+          onChangeText={onSearchTextChange}
+        />
+      </View>
+      <ChipGroup style={styles.chips}>
         {filters.parkName
           ? renderActiveChip(filters.parkName, { parkId: undefined, parkName: undefined })
           : renderPickerChip('park')}
@@ -100,6 +104,11 @@ export function LogFilterBar({
         onSelect={onChange}
         onClose={closePicker}
       />
-    </Stack>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { flexGrow: 1, flexBasis: 150 },
+  chips: { maxWidth: '100%' },
+});

@@ -7,7 +7,9 @@ import { useConnection } from '@/hooks/useConnection';
 import { useFormat } from '@/hooks/useFormat';
 import { translateErrorCode } from '@/lib/i18n/errorMessage';
 import type { OutboxSession } from '@/lib/offline/outboxTypes';
+import { toLoggedSession } from '@/lib/sessions/logRows';
 import { getDurationSeconds } from '@/lib/sessions/time';
+import { SessionCard } from './SessionCard';
 import { StreakWeek } from './StreakWeek';
 import { SummaryHero } from './SummaryHero';
 
@@ -48,6 +50,7 @@ export function QueuedSummary({ session }: { session: OutboxSession }) {
           { label: t('photos.title'), value: photos.length },
         ]}
       />
+      <SessionCard session={toLoggedSession(session)} isLink={false} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ParkCover } from '@/components/explore/ParkCover';
 import { PhotoImage } from '@/components/photos/PhotoImage';
-import { Card, Icon, Row, Stack, Tag, Text, useIsLargeText } from '@/components/ui';
+import { Card, Icon, NumeralText, Row, Stack, Tag, Text, useIsLargeText } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useSessionPhotos } from '@/hooks/photos/useSessionPhotos';
 import { useClockValue } from '@/hooks/useClockValue';
@@ -18,6 +18,7 @@ import type { LoggedSession } from '@/lib/sessions/logRows';
 import { addDays, getDurationSeconds, getToday } from '@/lib/sessions/time';
 
 const SHOWN_TRICK_COUNT = 2;
+export const THUMBNAIL_SIZE = 56;
 
 function useDayLabel(localDate: string): string {
   const { t } = useTranslation('sessions');
@@ -72,11 +73,12 @@ export const SessionCard = memoByValue(function SessionCard({
   const dayLabel = useDayLabel(session.localDate);
   const isLargeText = useIsLargeText();
   const photos = useSessionPhotos(session.id, session.photoIds);
+  const openSession = () => navigation.navigate('SessionDetail', { sessionId: session.id });
 
   return (
     <Card
       outline={refusal ? 'danger' : undefined}
-      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+      onPress={isLink ? openSession : undefined}
       style={styles.card}
     >
       {!isLargeText && (
@@ -95,7 +97,9 @@ export const SessionCard = memoByValue(function SessionCard({
             {park.name}
           </Text>
           {session.endedAt && !session.isAutoClosed && (
-            <Text variant="numeral">{formatDuration(getDurationSeconds(session))}</Text>
+            <NumeralText variant="numeral" style={styles.duration}>
+              {formatDuration(getDurationSeconds(session))}
+            </NumeralText>
           )}
         </Row>
         <Text variant="caption" color="textSecondary">
@@ -122,7 +126,13 @@ export const SessionCard = memoByValue(function SessionCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
-  thumbnail: { width: 56, height: 56, overflow: 'hidden', borderRadius: radius.thumbnail },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    overflow: 'hidden',
+    borderRadius: radius.thumbnail,
+  },
+  duration: { flexShrink: 0, lineHeight: 21 },
   heading: { rowGap: 0 },
   fullWidth: { width: '100%' },
   fill: { flex: 1 },

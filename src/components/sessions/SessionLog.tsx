@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UpgradeCard } from '@/components/pro/UpgradeCard';
-import { EmptyState, PagedList } from '@/components/ui';
+import { EmptyState, PagedList, SkeletonCards } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
 import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
 import { useLog } from '@/hooks/sessions/useLog';
@@ -14,6 +14,7 @@ import { queuedSessionsAtom } from '@/lib/stores/outbox';
 import { LogFilterBar, type LogFilters } from './LogFilterBar';
 import { LogRowView } from './LogRowView';
 import { RefusedPhotoBanners } from './RefusedPhotoBanners';
+import { THUMBNAIL_SIZE } from './SessionCard';
 import { StreakCard } from './StreakCard';
 import { TrickHistoryCard } from './TrickHistoryCard';
 
@@ -99,6 +100,7 @@ export function SessionLog({ filters, onFiltersChange }: SessionLogProps) {
       getItemType={(row) => row.kind}
       renderItem={({ item }) => <LogRowView row={item} />}
       header={header}
+      skeleton={<SkeletonCards thumbnailSize={THUMBNAIL_SIZE} />}
       empty={empty}
       footer={upgradeCard}
     />

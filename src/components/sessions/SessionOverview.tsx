@@ -13,6 +13,7 @@ import {
   Card,
   ListGroup,
   ListRow,
+  NumeralText,
   Row,
   SectionHeader,
   Stack,
@@ -25,7 +26,7 @@ import type { LoggedSession } from '@/lib/sessions/logRows';
 import { getDurationSeconds } from '@/lib/sessions/time';
 import { DeleteSessionSheet } from './DeleteSessionSheet';
 import { DiscardSessionSheet } from './DiscardSessionSheet';
-import { HeroScreen } from './HeroScreen';
+import { type ControlVariant, HeroScreen } from './HeroScreen';
 import { SessionNotice } from './SessionNotice';
 import { SessionPhotosSection } from './SessionPhotosSection';
 import { SessionTricksSection } from './SessionTricksSection';
@@ -47,9 +48,9 @@ function SessionHeading({ session }: { session: LoggedSession }) {
       <Card>
         <Row wrap justify="space-between" gap="md">
           <Stack>
-            <Text variant="heading">
+            <NumeralText variant="title">
               {end ? formatDuration(getDurationSeconds(session)) : start}
-            </Text>
+            </NumeralText>
             <Text variant="caption" color="textSecondary">
               {end ? t('timeRange', { start, end }) : t('detail.checkedIn')}
             </Text>
@@ -85,13 +86,18 @@ export function SessionOverview({ session }: { session: LoggedSession }) {
     navigation.goBack();
   }
 
-  const controls = (
+  const renderControls = (variant: ControlVariant) => (
     <>
-      <BackButton variant="overlay" />
+      <BackButton variant={variant} />
+      {variant === 'default' && (
+        <Text aria-hidden variant="subheading" numberOfLines={1} style={{ flex: 1 }}>
+          {session.park.name}
+        </Text>
+      )}
       {!isQueued && (
         <Button
           size="small"
-          variant="overlay"
+          variant={variant === 'overlay' ? 'overlay' : 'secondary'}
           icon={Pencil}
           label={t('common:edit')}
           onPress={() => navigation.navigate('EditSession', { sessionId })}
@@ -100,7 +106,7 @@ export function SessionOverview({ session }: { session: LoggedSession }) {
     </>
   );
   return (
-    <HeroScreen park={session.park} controls={controls}>
+    <HeroScreen park={session.park} renderControls={renderControls}>
       <SessionHeading session={session} />
       <SessionNotice session={session} />
       {session.notes ? (

@@ -55,5 +55,5 @@ export function SummaryHero({ icon, color, count, title, message }: SummaryHeroP
 
 const styles = StyleSheet.create({
   hero: { minHeight: 230, marginHorizontal: -spacing.screen },
-  content: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.lg },
+  content: { paddingHorizontal: spacing.screen, paddingVertical: spacing.lg },
 });

@@ -40,7 +40,12 @@ export function Chip({ label, icon, trailingIcon, selected = false, ...props }: 
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   pill: {
     minHeight: 38,
     minWidth: MIN_TOUCH_TARGET,

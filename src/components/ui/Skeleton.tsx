@@ -52,12 +52,12 @@ export function SkeletonGroup({ children }: { children: ReactNode }) {
 }
 
 /** Cards with a thumbnail beside three lines. */
-export function SkeletonCards({ count = 5 }: { count?: number }) {
+export function SkeletonCards({ count = 5, thumbnailSize = 88 }) {
   return (
     <SkeletonGroup>
       {createRange(count).map((key) => (
         <Card key={key} style={styles.card}>
-          <Skeleton width={88} height={88} borderRadius={radius.thumbnail} />
+          <Skeleton width={thumbnailSize} height={thumbnailSize} borderRadius={radius.thumbnail} />
           <Stack flex gap="md">
             <Skeleton width="75%" height={16} />
             <Skeleton width="90%" height={12} />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { type ColorName, spacing } from '@/constants';
 import { Card } from './Card';
+import { NumeralText } from './NumeralText';
 import { Text } from './Text';
 
 export interface Stat {
@@ -21,9 +22,9 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
           aria-label={`${label}: ${value}`}
           style={styles.stat}
         >
-          <Text variant="title" color={color} numberOfLines={1} style={styles.value}>
-            {value}
-          </Text>
+          <NumeralText variant="title" color={color}>
+            {String(value)}
+          </NumeralText>
           <Text variant="caption" color="textSecondary" align="center">
             {label}
           </Text>
@@ -41,5 +42,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   stat: { flexGrow: 1, minWidth: '22%', alignItems: 'center', paddingHorizontal: spacing.xs },
-  value: { fontSize: 34, lineHeight: 38 },
 });

@@ -22,6 +22,7 @@ export { pickBySeed } from './hash';
 export { Icon, type IconComponent } from './Icon';
 export { IconButton } from './IconButton';
 export { DividedList, Divider, ListGroup, ListRow } from './ListRow';
+export { NumeralText } from './NumeralText';
 export { PagedList } from './PagedList';
 export { LocalPickerSheet, PickerSheet } from './PickerSheet';
 export { ProBadge } from './ProBadge';

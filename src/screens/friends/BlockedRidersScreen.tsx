@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { RiderRow } from '@/components/friends/RiderRow';
-import { Button, EmptyState, PagedList, Screen, SkeletonRows, Text } from '@/components/ui';
+import { RiderCard } from '@/components/friends/RiderCard';
+import { Button, EmptyState, PagedList, Screen, SkeletonCards, Text } from '@/components/ui';
 import { useUnblockRider } from '@/hooks/friends/useBlocking';
 import { useBlockedRiders } from '@/hooks/friends/useRiders';
 import type { RiderSummary } from '@/lib/api/friends';
@@ -32,14 +32,14 @@ export function BlockedRidersScreen({ navigation }: RootScreenProps<'BlockedRide
         items={blockedRiders.items}
         keyExtractor={(rider) => rider.id}
         renderItem={({ item }) => (
-          <RiderRow rider={item} isLink={false}>
+          <RiderCard rider={item} isLink={false}>
             <UnblockButton key={item.id} rider={item} />
-          </RiderRow>
+          </RiderCard>
         )}
         header={
           blockedRiders.items.length > 0 && <Text color="textSecondary">{t('blocked.intro')}</Text>
         }
-        skeleton={<SkeletonRows count={3} />}
+        skeleton={<SkeletonCards count={3} thumbnailSize={40} />}
         empty={
           <EmptyState
             title={t('blocked.emptyTitle')}

@@ -3,8 +3,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestControls } from '@/components/friends/RequestControls';
-import { RiderRow } from '@/components/friends/RiderRow';
-import { EmptyState, PagedList, Screen, SearchField, SkeletonRows } from '@/components/ui';
+import { RiderCard } from '@/components/friends/RiderCard';
+import { EmptyState, PagedList, Screen, SearchField, SkeletonCards } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
 import { useRiderSearch } from '@/hooks/friends/useRiders';
 import { useShareProfile } from '@/hooks/friends/useShareProfile';
@@ -20,9 +20,9 @@ function extractHandle(text: string): string {
 }
 
 const ResultRow = memoByValue(({ rider }: { rider: RiderListItem }) => (
-  <RiderRow rider={rider}>
+  <RiderCard rider={rider}>
     <RequestControls rider={rider} />
-  </RiderRow>
+  </RiderCard>
 ));
 
 function SearchResults({ handle, onShare }: { handle: string; onShare: () => void }) {
@@ -35,7 +35,7 @@ function SearchResults({ handle, onShare }: { handle: string; onShare: () => voi
       keyExtractor={(rider) => rider.id}
       renderItem={({ item }) => <ResultRow rider={item} />}
       automaticallyAdjustKeyboardInsets
-      skeleton={<SkeletonRows />}
+      skeleton={<SkeletonCards thumbnailSize={40} />}
       empty={
         <EmptyState
           title={t('find.noMatchTitle')}

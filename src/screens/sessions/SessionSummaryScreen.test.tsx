@@ -73,3 +73,13 @@ test.each([
 
   expect(queryConfetti() !== null).toBe(expected);
 });
+
+test('an offline summary shows the notes that are waiting to sync', async () => {
+  await renderSummary({
+    isReachable: false,
+    records: {},
+    prepareOutbox: (outbox) => queueEndedSession(outbox, 'session', 'First drop-in'),
+  });
+
+  expect(await screen.findByText('First drop-in')).toBeOnTheScreen();
+});
