@@ -62,11 +62,16 @@ function SessionTags({
   );
 }
 
+interface SessionCardProps {
+  session: LoggedSession;
+  /** False where the card only shows the session and does not open it. */
+  isLink?: boolean;
+}
+
 export const SessionCard = memoByValue(function SessionCard({
   session,
-}: {
-  session: LoggedSession;
-}) {
+  isLink = true,
+}: SessionCardProps) {
   const navigation = useNavigation();
   const { formatDuration, formatTime } = useFormat();
   const { park, refusal, notes } = session;

@@ -1,7 +1,18 @@
 /** Entrance animations. Reanimated skips them under Reduce Motion. */
+
+import { useEffect } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { FadeInDown, Keyframe } from 'react-native-reanimated';
+import Animated, {
+  FadeInDown,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import { durations } from '@/constants';
+
+const POP_STEPS = [0, 0.7, 1];
 
 interface EntranceProps extends ViewProps {
   delayMs?: number;
@@ -15,11 +26,14 @@ export function RiseIn({ delayMs = 0, ...props }: EntranceProps) {
 }
 
 /** Scales `children` up, slightly past their size and back. */
-export function PopIn({ delayMs = 0, ...props }: EntranceProps) {
-  const keyframe = new Keyframe({
-    0: { opacity: 0, transform: [{ scale: 0.4 }] },
-    60: { opacity: 1, transform: [{ scale: 1.15 }] },
-    100: { opacity: 1, transform: [{ scale: 1 }] },
-  });
-  return <Animated.View entering={keyframe.delay(delayMs).duration(durations.long)} {...props} />;
+export function PopIn({ delayMs = 0, style, ...props }: EntranceProps) {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(withDelay(delayMs, withTiming(1, { duration: durations.long })));
+  }, [progress, delayMs]);
+  const motionStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), POP_STEPS, [0, 1, 1]),
+    transform: [{ scale: interpolate(progress.get(), POP_STEPS, [0.4, 1.15, 1]) }],
+  }));
+  return <Animated.View style={[style, motionStyle]} {...props} />;
 }
