@@ -7,7 +7,6 @@ from rollcall.models.base import load_metadata
 from rollcall.models.reviews import Review
 from tests.deletion.rider_data import create_rider_data, list_user_columns
 from tests.factories import UserFactory
-from tests.mailbox import mailbox  # noqa: F401
 
 
 @pytest.fixture
@@ -111,13 +110,13 @@ def test_account_without_a_profile_can_be_deleted(sign_in):
     assert client.delete("/me").status_code == 204
 
 
-def test_confirmation_goes_to_the_verified_address(sign_in, mailbox):  # noqa: F811
+def test_confirmation_goes_to_the_verified_address(sign_in, mailbox):
     sign_in(UserFactory(email="remy@rollcall.test")).delete("/me")
 
     assert [message["To"] for message in mailbox.messages] == ["remy@rollcall.test"]
 
 
-def test_no_mail_is_sent_without_a_verified_address(client, mailbox):  # noqa: F811
+def test_no_mail_is_sent_without_a_verified_address(client, mailbox):
     client.delete("/me")
 
     assert mailbox.messages == []

@@ -17,7 +17,7 @@ from rollcall.moderation.targets import TARGET_MODELS, Target, get_park_id, get_
 
 def lock_target(request: ActionRequest, moderator_id: UUID) -> Target:
     target = _load_target(request, is_locked=False)
-    # The audit record refers to these two, so its insert would wait for their deletion.
+    # The audit record refers to these two, so a deletion of either must not start midway.
     is_locked_user: ColumnElement[bool] = User.id.in_({moderator_id, get_rider_id(target)} - {None})
     is_merge = request.type is ActionType.MERGE
     if is_merge:

@@ -32,12 +32,9 @@ UPSERT_REVIEW = _insert.on_conflict_do_update(
 def save_review(park_id: UUID, request: ReviewRequest, viewer: Viewer) -> OwnReview:
     park = lock_public_park(park_id, viewer)
     new_id, now = uuid4(), get_now()
-    [review] = fetch_rows(
-        UPSERT_REVIEW,
-        request.model_dump()
-        | {"id": new_id, "park_id": park.id, "user_id": viewer.id}
-        | {"created_at": now, "updated_at": now},
-    )
+    ids = {"id": new_id, "park_id": park.id, "user_id": viewer.id}
+    times = {"created_at": now, "updated_at": now}
+    [review] = fetch_rows(UPSERT_REVIEW, request.model_dump() | ids | times)
     if review["id"] == new_id:
         publish_review(new_id, viewer.id, now)
     refresh_park_ratings([park.id])
