@@ -222,3 +222,17 @@ test('a large PNG from the library is stored as a 2,048 px JPEG', async ({ page,
 
   expect(await (await upload).json()).toMatchObject({ width: 1024, height: 2048 });
 });
+
+test('a double tap enlarges a photo in the viewer', async ({ page, app }) => {
+  await app.signIn('rider');
+  await checkInFromExplore(page);
+  await takePhoto(page);
+  await getButton(page, 'Photo 1 of 1').click();
+  const photo = page.getByRole('img', { name: 'Photo 1 of 1' });
+  const getPhotoWidth = async () => (await photo.boundingBox())?.width ?? 0;
+  const fittedWidth = await getPhotoWidth();
+
+  await photo.dblclick({ delay: 50 });
+
+  await expect.poll(getPhotoWidth).toBeCloseTo(2.5 * fittedWidth);
+});
