@@ -112,6 +112,43 @@ def test_corrected_end_clears_the_auto_closed_mark(client, session_id, clock):
     assert client.patch(f"/sessions/{session_id}", json=body).json["isAutoClosed"] is False
 
 
+def test_late_end_keeps_a_corrected_end(client, session_id, clock):
+    clock.shift(timedelta(hours=7))
+    body = {"endedAt": (NOW + timedelta(hours=1)).isoformat()}
+    client.patch(f"/sessions/{session_id}", json=body)
+
+    session = end_session(client, session_id, NOW + timedelta(hours=7)).json["session"]
+
+    assert (get_duration(session), session["isAutoClosed"]) == (timedelta(hours=1), False)
+
+
+def test_late_end_adds_its_notes_to_a_corrected_session(client, session_id, clock):
+    clock.shift(timedelta(hours=7))
+    client.patch(f"/sessions/{session_id}", json={"endedAt": NOW.isoformat()})
+
+    assert end_session(client, session_id, notes="offline").json["session"]["notes"] == "offline"
+
+
+@pytest.mark.parametrize(
+    ("field", "edited_value", "default_value"),
+    [
+        ("notes", "edited", ""),
+        ("trickTags", ["ollie"], []),
+        ("isPrivate", True, False),
+        ("sharesPhotosWithPark", True, False),
+    ],
+)
+def test_default_in_a_late_end_does_not_undo_an_edit(
+    client, session_id, clock, field, edited_value, default_value
+):
+    clock.shift(timedelta(hours=7))
+    client.patch(f"/sessions/{session_id}", json={field: edited_value})
+
+    session = end_session(client, session_id, **{field: default_value}).json["session"]
+
+    assert session[field] == edited_value
+
+
 @pytest.mark.parametrize("hours", [-1, 7])
 def test_corrected_end_outside_the_limits_is_refused(client, session_id, clock, hours):
     clock.shift(timedelta(hours=8))

@@ -138,17 +138,32 @@ def _apply_end(
     """An end outside the session's limits is clamped, not refused, so its details are kept."""
     if session.is_end_received:
         return
-    ended_at = max(session.started_at, min(requested_end, rules.get_latest_end(session.started_at)))
     session.is_end_received = True
-    session.is_auto_closed = requested_end > session.started_at + rules.MAX_DURATION
-    if session.is_auto_private:
-        session.is_private = session.is_auto_private = False
-    _apply_details(session, details)
+    ended_at = max(session.started_at, min(requested_end, rules.get_latest_end(session.started_at)))
+    exceeds_max_duration = requested_end > session.started_at + rules.MAX_DURATION
     if session.ended_at is None:
+        session.is_auto_closed = exceeds_max_duration
+        _apply_details(session, details)
         complete_session(locked_user, session, ended_at, is_pro=viewer.is_pro)
-    else:
-        session.ended_at = ended_at
-        amend_session(session)
+        return
+
+    # The session was auto-closed. If it is no longer marked so, the rider corrected its end.
+    if session.is_auto_closed:
+        session.ended_at, session.is_auto_closed = ended_at, exceeds_max_duration
+    _apply_late_details(session, details)
+    amend_session(session)
+
+
+def _apply_late_details(session: RideSession, details: SessionDetails) -> None:
+    """The app's end carries a default for each untouched field, which must not undo an edit."""
+    is_marked_private = session.is_private and not session.is_auto_private
+    late_details = SessionDetails(
+        notes=details.notes or None,
+        trick_tags=details.trick_tags or None,
+        is_private=is_marked_private or bool(details.is_private),
+        shares_photos_with_park=details.shares_photos_with_park or None,
+    )
+    _apply_details(session, late_details)
 
 
 def _correct_end(session: RideSession, ended_at: datetime) -> None:
