@@ -8,11 +8,11 @@ interface RiderNameProps {
   variant?: TextVariant;
 }
 
-/** The name shortens before the Pro badge does. */
+/** The Pro badge moves below the name before the name shortens. */
 export function RiderName({ name, isPro = false, variant = 'bodyStrong' }: RiderNameProps) {
   const isLargeText = useIsLargeText();
   return (
-    <Row wrap={isLargeText} style={styles.row}>
+    <Row wrap style={styles.row}>
       <Text
         variant={variant}
         numberOfLines={1}

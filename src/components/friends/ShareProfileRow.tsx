@@ -7,13 +7,14 @@ import { useShareProfile } from '@/hooks/friends/useShareProfile';
 /** Ends a list of riders with the way to get more of them. */
 export function ShareProfileRow() {
   const { t } = useTranslation('friends');
-  const shareProfile = useShareProfile(useMe().handle);
+  const { handle } = useMe();
+  const shareProfile = useShareProfile(handle);
   return (
     <ListGroup>
       <ListRow
         leading={<Icon icon={Share2} color="accentText" />}
         title={t('share.own')}
-        subtitle={t('empty.requestsMessage')}
+        subtitle={`@${handle}`}
         onPress={shareProfile}
       />
     </ListGroup>

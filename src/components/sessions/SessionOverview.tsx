@@ -15,7 +15,6 @@ import {
   ListRow,
   NumeralText,
   Row,
-  SectionHeader,
   Stack,
   Tag,
   Text,
@@ -27,6 +26,7 @@ import { getDurationSeconds } from '@/lib/sessions/time';
 import { DeleteSessionSheet } from './DeleteSessionSheet';
 import { DiscardSessionSheet } from './DiscardSessionSheet';
 import { type ControlVariant, HeroScreen } from './HeroScreen';
+import { SessionNotesSection } from './SessionNotesSection';
 import { SessionNotice } from './SessionNotice';
 import { SessionPhotosSection } from './SessionPhotosSection';
 import { SessionTricksSection } from './SessionTricksSection';
@@ -109,14 +109,7 @@ export function SessionOverview({ session }: { session: LoggedSession }) {
     <HeroScreen park={session.park} renderControls={renderControls}>
       <SessionHeading session={session} />
       <SessionNotice session={session} />
-      {session.notes ? (
-        <>
-          <SectionHeader title={t('form.notes')} />
-          <Card>
-            <Text selectable>{session.notes}</Text>
-          </Card>
-        </>
-      ) : null}
+      <SessionNotesSection session={session} />
       <SessionTricksSection tricks={session.trickTags} />
       <SessionPhotosSection session={session} />
       <ListGroup>

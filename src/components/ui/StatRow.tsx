@@ -41,5 +41,11 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     paddingHorizontal: spacing.sm,
   },
-  stat: { flexGrow: 1, minWidth: '22%', alignItems: 'center', paddingHorizontal: spacing.xs },
+  stat: {
+    flexGrow: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xs,
+  },
 });

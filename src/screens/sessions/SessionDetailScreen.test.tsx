@@ -104,3 +104,13 @@ test('a session outside the free window leads to the Paywall', async () => {
 
   expect(onNavigate).toHaveBeenCalledWith('Paywall', { benefit: 'history' });
 });
+
+test('a session without notes leads to the form', async () => {
+  const { onNavigate } = await renderDetail({
+    records: { sessions: [createSession({ id: 'session', notes: '' })] },
+  });
+
+  await pressButton(/^What did you work on/);
+
+  expect(onNavigate).toHaveBeenCalledWith('EditSession', { sessionId: 'session' });
+});
