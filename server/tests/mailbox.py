@@ -14,6 +14,19 @@ class Mailbox:
         self.messages = []
         # The number of deliveries to refuse with a temporary error before one is accepted.
         self.failure_count = 0
+        self.unknown_recipients = set()
+        self.disconnects_on_quit = False
+
+    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
+        if address in self.unknown_recipients:
+            return "550 No such user"
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
+
+    async def handle_QUIT(self, server, _session, _envelope):  # noqa: N802
+        if self.disconnects_on_quit:
+            server.transport.abort()
+        return "221 Bye"
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         if self.failure_count > 0:

@@ -120,6 +120,26 @@ def test_delivered_message_is_not_sent_again(mailbox, clock):
     assert len(mailbox.messages) == 1
 
 
+def test_disconnection_after_acceptance_does_not_repeat_the_message(mailbox, clock):
+    mailbox.disconnects_on_quit = True
+    send_message()
+    clock.shift(MIN_RETRY_DELAY)
+
+    send_due_mail()
+
+    assert len(mailbox.messages) == 1
+
+
+def test_retry_for_an_unknown_recipient_does_not_delay_other_mail(mailbox, clock):
+    mailbox.unknown_recipients.add("unknown@example.com")
+    send_message(email="unknown@example.com")
+    clock.shift(2 * MIN_RETRY_DELAY)
+
+    send_message(email="next@example.com")
+
+    assert [message["To"] for message in mailbox.messages] == ["next@example.com"]
+
+
 def test_server_without_required_tls_gets_no_message(mailbox, app, settings):
     update = {"smtp_port": app.config["MAIL_PORT"], "smtp_use_tls": True}
     init_mail(app, settings.model_copy(update=update))

@@ -2,6 +2,7 @@
 
 import logging
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
 
 from sqlalchemy import delete, select
 
@@ -19,12 +20,14 @@ MAX_AGE = timedelta(days=3)
 
 
 def send_due_mail() -> None:
-    """A failure ends the run, because the remaining messages would most likely fail too."""
+    """A failure other than a refused recipient ends the run: the next message would fail too."""
     while mail := _claim_due_mail():
         try:
             send_message(mail)
         except OSError as error:  # SMTPException is an OSError. Its text may hold the address.
             logger.warning("Sending mail %s failed: %s", mail.id, type(error).__name__)
+            if isinstance(error, SMTPRecipientsRefused):
+                continue
             return
         db.delete(mail)
         db.commit()

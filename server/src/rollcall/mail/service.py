@@ -2,18 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from rollcall.core.clock import get_now
 from rollcall.core.database import db, fetch_row
 from rollcall.core.jobs import enqueue_after_commit
 from rollcall.mail.catalogues import MessageName, load_catalogue
 from rollcall.mail.tasks import send_due_mail
-from rollcall.models.accounts import User
+from rollcall.models.accounts import USER_ID, User
 from rollcall.models.mail import PendingMail
 
 SELECT_RECIPIENT = select(User.email, User.language).where(
-    User.id == bindparam("user_id"), User.email.is_not(None)
+    User.id == USER_ID, User.email.is_not(None)
 )
 
 

@@ -2,6 +2,8 @@
 
 import smtplib
 import ssl
+from contextlib import suppress
+from typing import Any
 
 from flask import Flask, current_app, render_template
 from flask_mail import Connection, Mail, Message
@@ -23,6 +25,11 @@ class VerifiedConnection(Connection):
         if self.mail.username and self.mail.password:
             host.login(self.mail.username, self.mail.password)
         return host
+
+    def __exit__(self, *exception_info: Any) -> None:
+        # A failed QUIT does not withdraw an accepted message, so it must not cause a retry.
+        with suppress(OSError):
+            super().__exit__(*exception_info)
 
 
 def init_mail(app: Flask, settings: Settings) -> None:
