@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from rollcall.core.database import db
+from rollcall.core.time_paging import CREATION_CURSOR
 from tests.factories import NOW, RideSessionFactory, UserFactory, make_friends
 from tests.sessions.requests import end_session, get_days_ago, log_session, start_session
 
@@ -75,6 +76,16 @@ def test_page_of_private_items_is_skipped(client, sign_in, friend, add_item):
         sign_in(friend).patch(f"/sessions/{session_id}", json={"isPrivate": True})
 
     assert client.get("/feed?limit=1").json["items"][0]["session"]["id"] == shared_id
+
+
+def test_cursor_does_not_reveal_a_private_item(client, sign_in, friend, add_item):
+    _, private_id, _ = (add_item(friend, started_at=get_days_ago(count)) for count in range(3))
+    sign_in(friend).patch(f"/sessions/{private_id}", json={"isPrivate": True})
+
+    page = client.get("/feed?limit=2").json
+
+    _, cursor_id = CREATION_CURSOR.decode(page["nextCursor"])
+    assert str(cursor_id) == page["items"][-1]["id"]
 
 
 def test_deleted_session_leaves_the_feed(client, sign_in, friend, add_item):

@@ -39,6 +39,13 @@ def fetch_page(
     """Run a statement that is built on `select_page`; return its rows and the next cursor."""
     key = CREATION_CURSOR.decode(query.cursor) if query.cursor else FIRST_PAGE_KEY
     parameters.update(cursor_time=key[0], cursor_id=key[1], row_count=query.limit + 1)
-    return CREATION_CURSOR.split_page(
-        fetch_rows(statement, parameters), query.limit, lambda row: (row["created_at"], row["id"])
-    )
+    return CREATION_CURSOR.split_page(fetch_rows(statement, parameters), query.limit, _get_key)
+
+
+def encode_cursor(row: dict[str, Any]) -> str:
+    """The cursor of the page that follows `row`."""
+    return CREATION_CURSOR.encode(_get_key(row))
+
+
+def _get_key(row: dict[str, Any]) -> tuple[datetime, UUID]:
+    return row["created_at"], row["id"]

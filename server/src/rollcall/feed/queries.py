@@ -24,7 +24,7 @@ from rollcall.core.database import fetch_row
 from rollcall.core.errors import NotFoundError
 from rollcall.core.pagination import ROW_COUNT, PageQuery
 from rollcall.core.sql import build_array, build_constant, build_json_object
-from rollcall.core.time_paging import fetch_page, select_page
+from rollcall.core.time_paging import encode_cursor, fetch_page, select_page
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.feed.access import (
     ITEM_COLUMNS,
@@ -40,19 +40,12 @@ from rollcall.models.parks import Park
 from rollcall.models.photos import Photo
 from rollcall.models.reviews import Review
 from rollcall.models.sessions import RideSession
+from rollcall.parks.visits import build_is_visited
 from rollcall.photos.queries import select_session_photo_ids
 from rollcall.visibility import build_is_suspended, select_friend_ids
 
 MAX_CHEERER_HANDLES = 3
 
-_visit = aliased(RideSession, name="visit")
-# OFFSET 0 keeps this an index probe; PostgreSQL may otherwise hash the viewer's whole history.
-_is_park_visited = (
-    select(_visit.id)
-    .where(_visit.user_id == VIEWER_ID, _visit.park_id == Park.id, _visit.ended_at.is_not(None))
-    .offset(build_constant(0))
-    .exists()
-)
 _duration_seconds = cast(
     func.date_part(build_constant("epoch"), RideSession.ended_at - RideSession.started_at), Integer
 )
@@ -64,7 +57,7 @@ FEED_PARK = build_json_object(
     lng=Park.lng,
     features=Park.features,
     cover_photo_id=Park.cover_photo_id,
-    is_new_to_viewer=~_is_park_visited,
+    is_new_to_viewer=~build_is_visited(Park.id),
 )
 FEED_SESSION = build_json_object(
     id=RideSession.id,
@@ -164,8 +157,11 @@ def list_feed(viewer: Viewer, query: PageQuery) -> FeedPage:
     while True:
         rows, next_cursor = fetch_page(SELECT_PAGE, query, **get_viewer_parameters(viewer))
         items = [_complete_item(row) for row in rows if row["is_visible"]]
-        if items or next_cursor is None:
-            return FeedPage(items=items, next_cursor=next_cursor)
+        if next_cursor is None:
+            return FeedPage(items=items, next_cursor=None)
+        if items:
+            # `next_cursor` may hold the time of a private session, and a client can decode it.
+            return FeedPage(items=items, next_cursor=encode_cursor(items[-1]))
         query = PageQuery(cursor=next_cursor, limit=query.limit)
 
 

@@ -27,4 +27,4 @@ VISITED_PARKS = (
 def build_is_visited(park_id: SQLColumnExpression[UUID]) -> Exists:
     """OFFSET makes it one index probe a park, where PostgreSQL would hash the rider's history."""
     visits = SELECT_VISITED_PARK_IDS.where(RideSession.park_id == park_id)
-    return exists(visits.offset(build_constant(0)))
+    return exists(visits.correlate_except(RideSession).offset(build_constant(0)))
