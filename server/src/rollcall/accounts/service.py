@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, func, select
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rollcall.accounts.provider import Identity
@@ -12,7 +12,7 @@ from rollcall.core.clock import NOW
 from rollcall.core.database import db, fetch_row
 from rollcall.core.errors import ApiError, NotFoundError
 from rollcall.geo.columns import build_city_column, build_state_column
-from rollcall.models.accounts import AuthSession, User
+from rollcall.models.accounts import USER_ID, AuthSession, User
 from rollcall.models.entitlements import EntitlementPeriod, build_is_pro
 from rollcall.progress.status import STREAK_STATUS_COLUMNS, get_streak_status
 
@@ -36,7 +36,7 @@ SELECT_ME = select(
     User.parks_visited,
     User.pinned_badge_ids,
     *STREAK_STATUS_COLUMNS,
-).where(User.id == bindparam("user_id"))
+).where(User.id == USER_ID)
 
 
 def get_me(user_id: UUID) -> Me:

@@ -16,8 +16,8 @@ Key = TypeVar("Key")
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
 
-# The LIMIT of a prebuilt statement. It is written into the SQL at execution, because PostgreSQL
-# plans a statement with a parameter in its LIMIT anew for every request.
+# The LIMIT of a prebuilt statement. It is written into the SQL at execution, because a generic
+# plan assumes that a LIMIT parameter keeps a tenth of all rows.
 ROW_COUNT = bindparam("row_count", type_=Integer, literal_execute=True)
 
 

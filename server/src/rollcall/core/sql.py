@@ -40,5 +40,8 @@ def build_json_array(single_column_select: Select[Any]) -> ColumnElement[Any]:
 
 
 def select_once(value: ColumnElement[Any]) -> ScalarSelect[Any]:
-    """`(SELECT value)`: the planner cannot see a parameter in it, and so keeps one plan."""
+    """`(SELECT value)` hides a parameter from the planner, so that a write keeps one plan.
+
+    A read does not need it, because the read-only engine forces generic plans.
+    """
     return select(value).scalar_subquery()

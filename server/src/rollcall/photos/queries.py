@@ -1,14 +1,15 @@
 """Reading photos, with the checks of who may see them."""
 
-from datetime import datetime
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import Boolean, Select, SQLColumnExpression, bindparam, exists, select, tuple_
+from sqlalchemy import Boolean, Select, SQLColumnExpression, bindparam, exists, select
 
-from rollcall.core.database import fetch_row, fetch_rows
+from rollcall.core.database import fetch_row
 from rollcall.core.errors import NotFoundError
-from rollcall.core.pagination import ROW_COUNT, CursorCodec, PageQuery
+from rollcall.core.pagination import PageQuery
 from rollcall.core.sql import build_constant
+from rollcall.core.time_paging import fetch_page, select_page
 from rollcall.core.viewer import VIEWER_ID, Viewer
 from rollcall.models.moderation import Flag
 from rollcall.models.parks import Park
@@ -17,8 +18,6 @@ from rollcall.models.sessions import RideSession
 from rollcall.parks.service import PUBLIC_STATUSES, resolve_park
 from rollcall.photos.schemas import ParkPhotoPage
 from rollcall.visibility import IS_FRIENDS_SESSION
-
-CURSOR_CODEC = CursorCodec(tuple[datetime, UUID])
 
 IS_PARK_PUBLIC = Park.status.in_([build_constant(status) for status in PUBLIC_STATUSES])
 SELECT_PHOTO_ACCESS = (
@@ -38,27 +37,22 @@ SELECT_PHOTO_ACCESS = (
     .where(Photo.id == bindparam("photo_id"))
 )
 
-SELECT_FIRST_PAGE = (
+SELECT_PARK_PHOTOS = select_page(
     select(
         Photo.id,
         Photo.width,
         Photo.height,
         Photo.created_at,
         (Photo.owner_id == VIEWER_ID).label("is_own"),
-    )
-    .where(
+    ).where(
         Photo.park_id == bindparam("park_id"),
         IS_ON_PARK_PAGE,
         exists().where(
             Park.id == bindparam("park_id"),
             IS_PARK_PUBLIC | bindparam("is_park_visible", type_=Boolean),
         ),
-    )
-    .order_by(Photo.created_at, Photo.id)
-    .limit(ROW_COUNT)
-)
-SELECT_NEXT_PAGE = SELECT_FIRST_PAGE.where(
-    tuple_(Photo.created_at, Photo.id) > tuple_(bindparam("after_time"), bindparam("after_id"))
+    ),
+    "oldest_first",
 )
 
 
@@ -76,21 +70,10 @@ def get_visible_storage_key(viewer: Viewer, photo_id: UUID) -> str:
 
 
 def list_park_photos(viewer: Viewer, park_id: UUID, query: PageQuery) -> ParkPhotoPage:
-    parameters: dict[str, object] = {
-        "park_id": park_id,
-        "is_park_visible": False,
-        "viewer_id": viewer.id,
-        "row_count": query.limit + 1,
-    }
-    if query.cursor:
-        parameters["after_time"], parameters["after_id"] = CURSOR_CODEC.decode(query.cursor)
-    statement = SELECT_NEXT_PAGE if query.cursor else SELECT_FIRST_PAGE
+    fetch_photos = partial(fetch_page, SELECT_PARK_PHOTOS, query, viewer_id=viewer.id)
+    rows, next_cursor = fetch_photos(park_id=park_id, is_park_visible=False)
     # A public park with photos takes one query. Any other may be merged, or pending and visible.
-    rows = fetch_rows(statement, parameters) or fetch_rows(
-        statement,
-        {**parameters, "park_id": resolve_park(park_id, viewer).id, "is_park_visible": True},
-    )
-    items, next_cursor = CURSOR_CODEC.split_page(
-        rows, query.limit, lambda row: (row["created_at"], row["id"])
-    )
-    return ParkPhotoPage(items=items, next_cursor=next_cursor)
+    if not rows:
+        resolved_id = resolve_park(park_id, viewer).id
+        rows, next_cursor = fetch_photos(park_id=resolved_id, is_park_visible=True)
+    return ParkPhotoPage(items=rows, next_cursor=next_cursor)

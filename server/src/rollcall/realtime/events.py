@@ -6,11 +6,11 @@ from uuid import UUID
 from flask import Flask, current_app
 from redis.connection import parse_url
 from socketio import RedisManager
-from sqlalchemy import Select, Text, bindparam, cast, select
+from sqlalchemy import Select, Text, cast, select
 
 from rollcall.core.database import db, run_after_commit
 from rollcall.core.schemas import ResponseModel
-from rollcall.models.accounts import AuthSession
+from rollcall.models.accounts import USER_ID, AuthSession
 from rollcall.realtime.schemas import RealtimeEvents
 from rollcall.visibility import select_friend_ids
 
@@ -19,10 +19,8 @@ EVENT_NAMES = {field.annotation: field.alias for field in RealtimeEvents.model_f
 
 # A socket's room is its AuthSession id, so a revoked sign-in receives nothing more.
 _SELECT_ROOMS = select(cast(AuthSession.id, Text))
-SELECT_USER_ROOMS = _SELECT_ROOMS.where(AuthSession.user_id == bindparam("user_id"))
-SELECT_FRIEND_ROOMS = _SELECT_ROOMS.where(
-    AuthSession.user_id.in_(select_friend_ids(bindparam("user_id")))
-)
+SELECT_USER_ROOMS = _SELECT_ROOMS.where(AuthSession.user_id == USER_ID)
+SELECT_FRIEND_ROOMS = _SELECT_ROOMS.where(AuthSession.user_id.in_(select_friend_ids(USER_ID)))
 
 
 def get_channel(redis_url: str) -> str:
