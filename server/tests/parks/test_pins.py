@@ -3,7 +3,7 @@ import itertools
 import pytest
 
 from rollcall.core.database import db
-from tests.factories import ParkFactory, RideSessionFactory, UserFactory
+from tests.factories import ParkFactory, RideSessionFactory, UserFactory, make_friends
 
 WORLD_PINS = "/parks/pins?west=-180&south=-90&east=180&north=90"
 
@@ -52,3 +52,23 @@ def test_pin_names_the_only_unvisited_park_of_a_cell(client, rider):
     pins = client.get(f"{WORLD_PINS}&notVisited=true").json["items"]
 
     assert [pin["name"] for pin in pins] == ["Unvisited"]
+
+
+def test_pins_of_friends_visits_omit_a_private_session(client, rider):
+    friend = UserFactory()
+    make_friends(rider, friend)
+    RideSessionFactory(user=friend, park=ParkFactory(name="Shared"))
+    RideSessionFactory(user=friend, is_private=True)
+
+    pins = client.get(f"{WORLD_PINS}&friendsVisited=true").json["items"]
+
+    assert [pin["name"] for pin in pins] == ["Shared"]
+
+
+def test_pins_of_a_search_are_limited_to_the_box(client):
+    ParkFactory(name="Venice North", lat=30, lng=10)
+    ParkFactory(name="Venice South", lat=-30, lng=10)
+
+    pins = client.get("/parks/pins?west=0&south=20&east=20&north=40&query=venice").json["items"]
+
+    assert [pin["name"] for pin in pins] == ["Venice North"]

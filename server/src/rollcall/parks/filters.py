@@ -3,7 +3,7 @@
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement, and_, true
 
 from rollcall.geo.places import build_place_conditions, read_place
 from rollcall.models.parks import IS_LISTED, Park
@@ -44,12 +44,14 @@ def read_filters(filters: ParkFilters, viewer_id: UUID) -> tuple[FilterShape, di
     return shape, {**place, "search": search, "viewer_id": viewer_id}
 
 
-def build_condition(shape: FilterShape) -> ColumnElement[bool]:
+def build_condition(shape: FilterShape, *, has_box: bool = False) -> ColumnElement[bool]:
+    """`has_box` is true when the statement also limits the parks to a map's box."""
     build_attribute_condition = build_is_unknown if shape.unknown_only else build_is_confirmed
-    return build_is_in_scope(shape) & build_attribute_condition(shape.attributes, Park.__table__)
+    is_in_scope = build_is_in_scope(shape, has_box=has_box)
+    return is_in_scope & build_attribute_condition(shape.attributes, Park.__table__)
 
 
-def build_is_in_scope(shape: FilterShape) -> ColumnElement[bool]:
+def build_is_in_scope(shape: FilterShape, *, has_box: bool = False) -> ColumnElement[bool]:
     """The filters that have no unknown value: place, search and visits."""
     conditions = build_place_conditions(Park.__table__, shape.place_columns)
     if shape.has_search:
@@ -57,5 +59,10 @@ def build_is_in_scope(shape: FilterShape) -> ColumnElement[bool]:
     if shape.not_visited:
         conditions.append(~build_is_visited(Park.id))
     if shape.friends_visited:
-        conditions.append(Park.id.in_(SELECT_FRIENDS_PARK_IDS))
+        is_friends_park = Park.id.in_(SELECT_FRIENDS_PARK_IDS)
+        # A generic plan expects these filters to match few parks, so a join would probe every
+        # friend's visits for each match. IS TRUE prevents the join, and the ids are hashed once.
+        has_state_or_city = shape.place_columns not in ((), ("country",))
+        expects_few_parks = has_box or shape.has_search or has_state_or_city
+        conditions.append(is_friends_park.is_(true()) if expects_few_parks else is_friends_park)
     return and_(IS_LISTED, *conditions)

@@ -4,7 +4,7 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Subquery, case, func, select, union_all
+from sqlalchemy import ColumnElement, Select, Subquery, case, func, select, true, union_all
 
 from rollcall.core.database import fetch_rows
 from rollcall.core.sql import STATEMENT_CACHE_SIZE, build_constant
@@ -71,6 +71,10 @@ def _round_degrees(degrees: ColumnElement[float]) -> ColumnElement[float]:
 
 def _group_parks(shape: FilterShape, crosses_antimeridian: bool) -> Select[*tuple[Any, ...]]:
     cell_key = build_cell_key(Park.lat, Park.lng)
+    is_in_box = build_has_position(Park.__table__, crosses_antimeridian)
+    if shape.has_search:
+        # A generic plan takes any box for small. IS TRUE matches no index, so the search leads.
+        is_in_box = is_in_box.is_(true())
     return (
         select(
             func.avg(Park.lat).label("lat"),
@@ -78,7 +82,7 @@ def _group_parks(shape: FilterShape, crosses_antimeridian: bool) -> Select[*tupl
             func.count().label("park_count"),
             case((func.count() == ONE, func.array_agg(Park.id)[ONE])).label("park_id"),
         )
-        .where(build_condition(shape), build_has_position(Park.__table__, crosses_antimeridian))
+        .where(build_condition(shape, has_box=True), is_in_box)
         .group_by(*cell_key)
         .order_by(*cell_key)
     )
