@@ -1,15 +1,19 @@
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { Field, Icon, Row, Text, Touchable } from '@/components/ui';
+import { Field, Icon, Row, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import type { ConditionValues } from '@/lib/community/forms';
 import { triggerHaptic } from '@/lib/haptics';
 import { createThemedStyles } from '@/lib/theme';
 import { CONDITION_ICONS, type ConditionValue } from './conditionIcons';
 
-/** At normal text size, four tiles fit one row of the narrowest phone and five wrap. */
-const TILE_BASIS = { singleRow: 60, wrapped: 84 };
+const MAX_SINGLE_ROW_TILE_COUNT = 4;
+
+/** Five tiles wrap as three and two, and large text leaves room for two in a row. */
+function getTileBasis(tileCount: number, isLargeText: boolean) {
+  if (isLargeText) return '40%';
+  return tileCount > MAX_SINGLE_ROW_TILE_COUNT ? '30%' : '20%';
+}
 
 interface ConditionTilesProps {
   control: Control<ConditionValues>;
@@ -21,10 +25,9 @@ interface ConditionTilesProps {
 export function ConditionTiles({ control, name, values }: ConditionTilesProps) {
   const { t } = useTranslation('community');
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const flexBasis = getTileBasis(values.length, useIsLargeText());
   const { field, fieldState } = useController({ control, name });
   const label = t(`conditions.fields.${name}`);
-  const flexBasis = fontScale * (values.length > 4 ? TILE_BASIS.wrapped : TILE_BASIS.singleRow);
   return (
     <Field label={label} error={fieldState.error?.message}>
       <Row wrap align="stretch" role="radiogroup" aria-label={label}>

@@ -1,5 +1,6 @@
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Chip,
   type Choice,
@@ -7,10 +8,11 @@ import {
   Field,
   FormTextField,
   ListGroup,
-  ListRow,
   MultiChoiceChips,
   Row,
+  Text,
 } from '@/components/ui';
+import { spacing } from '@/constants';
 import { type ParkValues, textLimits } from '@/lib/community/forms';
 import type { SingleChoiceFact } from '@/lib/community/parkValues';
 import { useFactChoices } from './useFactChoices';
@@ -45,22 +47,22 @@ function FactChips(props: FactProps) {
 function FactRow(props: FactProps) {
   const { label, options, value, onChange } = useFactField(props);
   return (
-    <ListRow
-      title={label}
-      trailing={
-        <Row role="radiogroup" aria-label={label}>
-          {options.map((option) => (
-            <Chip
-              key={option.label}
-              role="radio"
-              label={option.label}
-              selected={option.value === value}
-              onPress={() => onChange(option.value)}
-            />
-          ))}
-        </Row>
-      }
-    />
+    <Row wrap justify="space-between" style={styles.factRow}>
+      <Text variant="bodyStrong" style={styles.factLabel}>
+        {label}
+      </Text>
+      <Row role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </Row>
   );
 }
 
@@ -121,3 +123,8 @@ export function ParkFactFields({ control }: FieldsProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  factRow: { paddingVertical: spacing.sm },
+  factLabel: { flexShrink: 1 },
+});

@@ -1,8 +1,9 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CityField, CountryField, StateField } from '@/components/places';
-import { ListGroup, ListRow, TextButton } from '@/components/ui';
+import { IconButton, ListGroup, ListRow } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { Place } from '@/lib/parks/filters';
 
@@ -26,7 +27,11 @@ export function PlaceFields({ place, onChange }: PlaceFieldsProps) {
           title={[city?.name, state?.name].filter(Boolean).join(', ')}
           subtitle={formatCountry(country)}
           trailing={
-            <TextButton label={t('submit.changePlace')} onPress={() => setIsEditing(true)} />
+            <IconButton
+              icon={Pencil}
+              label={t('submit.changePlace')}
+              onPress={() => setIsEditing(true)}
+            />
           }
         />
       </ListGroup>

@@ -15,7 +15,6 @@ export function SaveParkButton({ park, variant }: { park: ParkDetail; variant: B
   function toggleSaved() {
     triggerHaptic('selection');
     setSaved.mutate(!park.saved, {
-      onSuccess: (_result, isSaved) => isSaved && showToast(t('detail.saved')),
       onError: (error) => showToast(getErrorMessage(error), 'error'),
     });
   }

@@ -7,6 +7,7 @@ import { Banner, Card, Icon, ProgressBar, Row, Stack, Text } from '@/components/
 import { spacing } from '@/constants';
 import type { LabelledPackRow } from '@/hooks/offline/usePackRows';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { isNetworkError } from '@/lib/api/ApiError';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
 import { CountryThumbnail } from './CountryThumbnail';
@@ -66,10 +67,11 @@ function PackFailure({ row: { error, status } }: { row: LabelledPackRow }) {
 export function PackCard({ row, ...handlers }: PackHandlers & { row: LabelledPackRow }) {
   const { t } = useTranslation('offline');
   const { formatBytes, formatNumber } = useFormat();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card style={styles.card}>
       <Row gap="md" wrap justify="flex-end">
-        <CountryThumbnail country={row.country} />
+        {!isNarrow && <CountryThumbnail country={row.country} />}
         <Stack flex style={styles.texts}>
           <Text variant="bodyStrong">{row.label}</Text>
           <Text variant="caption" color="textSecondary">

@@ -32,7 +32,7 @@ test('wrong details lead to Suggest an edit', async () => {
   const { onNavigate } = await renderForm('park');
 
   await chooseOptions(/Wrong details/);
-  await pressButton('Suggest an edit');
+  await pressButton(/Suggest an edit/);
 
   expect(onNavigate).toHaveBeenCalledWith('SuggestEdit', { parkId: 'target-1' });
 });

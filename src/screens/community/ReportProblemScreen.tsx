@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContributionForm } from '@/components/community/ContributionForm';
 import {
-  Banner,
   Field,
   FormTextField,
   Icon,
   ListGroup,
   ListRow,
+  RiseIn,
   TextButton,
 } from '@/components/ui';
 import { useCreateFlag } from '@/hooks/community/useSubmissions';
@@ -62,12 +62,16 @@ export function ReportProblemScreen({ route, navigation }: RootScreenProps<'Repo
         </View>
       </Field>
       {reason.value === 'wrong_details' && (
-        <Banner
-          icon={PencilLine}
-          message={t('report.editInstead')}
-          actionLabel={t('edit.title')}
-          onAction={() => navigation.replace('SuggestEdit', { parkId: targetId })}
-        />
+        <RiseIn>
+          <ListGroup>
+            <ListRow
+              icon={PencilLine}
+              title={t('edit.title')}
+              subtitle={t('report.editInstead')}
+              onPress={() => navigation.replace('SuggestEdit', { parkId: targetId })}
+            />
+          </ListGroup>
+        </RiseIn>
       )}
       <FormTextField
         control={control}
