@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FixedBarText, ProBadge, RiseIn, Row, Text } from '@/components/ui';
+import { FixedBarText, ProBadge, RiseIn, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useFormat } from '@/hooks/useFormat';
 import type { LeaderboardCategory, LeaderboardItem } from '@/lib/api/leaderboards';
@@ -79,25 +79,35 @@ interface PodiumProps {
 }
 
 export function Podium({ items, category }: PodiumProps) {
+  const [second, first, third] = PODIUM_STEPS.map((step) => (
+    <RiseIn key={step.rank} delayMs={step.delayMs} style={styles.column}>
+      <PodiumStep
+        step={step}
+        item={items.find((item) => item.rank === step.rank)}
+        category={category}
+      />
+    </RiseIn>
+  ));
   return (
     <FixedBarText>
-      <Row align="flex-end">
-        {PODIUM_STEPS.map((step) => (
-          <RiseIn key={step.rank} delayMs={step.delayMs} style={{ flex: 1 }}>
-            <PodiumStep
-              step={step}
-              item={items.find((item) => item.rank === step.rank)}
-              category={category}
-            />
-          </RiseIn>
-        ))}
-      </Row>
+      <View style={styles.podium}>
+        {/* Reversed, so that screen readers meet the steps in the order of their ranks. */}
+        <View style={styles.topTwo}>
+          {first}
+          {second}
+        </View>
+        <View style={styles.third}>{third}</View>
+      </View>
     </FixedBarText>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { gap: 6 },
+  podium: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -spacing.xs },
+  topTwo: { flex: 2, flexDirection: 'row-reverse', alignItems: 'flex-end' },
+  third: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+  step: { gap: 6, paddingHorizontal: spacing.xs },
   avatar: { alignItems: 'center' },
   proBadge: { position: 'absolute', bottom: -spacing.xs },
   block: {

@@ -6,7 +6,7 @@ import {
   mountLeaderboards,
 } from '@dev/memory-api/leaderboards';
 import { type RenderOptions, renderScreen } from '@dev/testing/renderScreen';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { RanksScreen } from './RanksScreen';
 
 const RANK_62 = {
@@ -45,6 +45,18 @@ test.each([1, 4])('rank %i opens the public profile', async (rank) => {
   fireEvent.press(await screen.findByRole('button', { name: new RegExp(`^Rank ${rank},`) }));
 
   expect(onNavigate).toHaveBeenCalledWith('PublicProfile', { handle: `rider_${rank}` });
+});
+
+test('the podium is in the order of its ranks for screen readers', async () => {
+  await renderRanks({ items: createLeaderboardItems(3) });
+
+  const steps = await screen.findAllByRole('button', { name: /^Rank \d/ });
+
+  expect(steps.map((step) => within(step).getByText(/^rider_/).props.children)).toEqual([
+    'rider_1',
+    'rider_2',
+    'rider_3',
+  ]);
 });
 
 test('a blocked rider is anonymous and opens nothing', async () => {
