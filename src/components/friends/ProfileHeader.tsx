@@ -35,6 +35,8 @@ export function ProfileHeader({ rider, homeName }: ProfileHeaderProps) {
             <Text
               role="heading"
               variant={isLongHandle ? 'numeral' : 'heading'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               style={styles.handle}
             >
               {rider.handle}

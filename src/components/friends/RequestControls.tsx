@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Tag } from '@/components/ui';
@@ -13,10 +14,10 @@ function RequestButtons({ rider }: { rider: RiderListItem }) {
   switch (relationship) {
     case 'none':
       return (
-        <Button
-          size="small"
-          label={t('actions.add')}
-          aria-label={t('actions.addLabel', { handle })}
+        <IconButton
+          icon={UserPlus}
+          variant="accent"
+          label={t('actions.addLabel', { handle })}
           onPress={() => changeRelationship('sendRequest')}
         />
       );

@@ -3,6 +3,7 @@ import { type ColorName, spacing } from '@/constants';
 import { Card } from './Card';
 import { NumeralText } from './NumeralText';
 import { Text } from './Text';
+import { useIsLargeText } from './textScale';
 
 export interface Stat {
   label: string;
@@ -10,8 +11,9 @@ export interface Stat {
   color?: ColorName;
 }
 
-/** A card of large numerals, each above its label. */
+/** A card of large numerals, each above its label, or beside it at large text sizes. */
 export function StatRow({ stats }: { stats: readonly Stat[] }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       {stats.map(({ label, value, color }) => (
@@ -20,12 +22,17 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={styles.stat}
+          style={[styles.stat, isLargeText && styles.fullRow]}
         >
           <NumeralText variant="title" color={color}>
             {String(value)}
           </NumeralText>
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align={isLargeText ? 'left' : 'center'}
+            style={isLargeText && styles.rowLabel}
+          >
             {label}
           </Text>
         </View>
@@ -41,6 +48,13 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
     paddingHorizontal: spacing.sm,
   },
+  fullRow: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+  rowLabel: { flex: 1 },
   stat: {
     flexGrow: 1,
     minWidth: '22%',

@@ -53,9 +53,9 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           style={styles.hero}
         />
         <View style={styles.content}>
-          <Text role="heading" variant="title" style={styles.title}>
+          <Text role="heading" variant="title" allowFontScaling={false} style={styles.title}>
             {`${t('common:appName')} `}
-            <Text variant="title" color="pro" style={styles.title}>
+            <Text variant="title" color="pro" allowFontScaling={false} style={styles.title}>
               {t('paywall.pro')}
             </Text>
           </Text>
