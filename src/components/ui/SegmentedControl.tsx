@@ -6,7 +6,7 @@ import { useFillStyle } from './FillContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { LIMITED_TEXT_SCALE } from './textScale';
+import { LIMITED_TEXT_SCALE, useIsLargeText } from './textScale';
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
@@ -24,6 +24,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const textTargetStyle = useIsLargeText() ? styles.labelSizedTarget : styles.equalTarget;
   return (
     <View role="tablist" aria-label={label} style={[styles.track, useFillStyle()]}>
       {options.map((option) => {
@@ -36,7 +37,7 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, option.icon ? styles.iconTarget : styles.textTarget]}
+            style={[styles.target, option.icon ? styles.iconTarget : textTargetStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               {option.icon ? (
@@ -64,12 +65,13 @@ const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radius.input },
   target: { minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.xs },
   iconTarget: { width: MIN_TOUCH_TARGET },
-  textTarget: { flexGrow: 1, flexShrink: 1 },
+  equalTarget: { flex: 1 },
+  labelSizedTarget: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: 9,
   },
   selected: { backgroundColor: colors.accent },
