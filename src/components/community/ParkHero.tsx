@@ -7,7 +7,7 @@ import { FlatList, Pressable, StyleSheet, useWindowDimensions, View } from 'reac
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ParkCover } from '@/components/explore/ParkCover';
 import { PhotoImage } from '@/components/photos/PhotoImage';
-import { Button, FixedBarText, Row } from '@/components/ui';
+import { Button, LimitedText, Row } from '@/components/ui';
 import { palettes, radius, spacing } from '@/constants';
 import { type GalleryPhoto, useParkPhotos } from '@/hooks/community/useParkPhotos';
 import type { ParkDetail } from '@/lib/api/parks';
@@ -100,7 +100,7 @@ export function ParkHero({ park, height }: { park: ParkDetail; height: number })
         onOpen={openViewer}
       />
       <View style={styles.action}>
-        <FixedBarText>
+        <LimitedText>
           {photoCount > 0 ? (
             <Button
               variant="overlay"
@@ -121,7 +121,7 @@ export function ParkHero({ park, height }: { park: ParkDetail; height: number })
               />
             )
           )}
-        </FixedBarText>
+        </LimitedText>
       </View>
       {picker.overlay}
     </View>

@@ -8,7 +8,7 @@ import {
   Banner,
   ErrorState,
   FillContext,
-  FixedBarText,
+  LimitedText,
   QueryContent,
   RiseIn,
   SkeletonCards,
@@ -108,7 +108,7 @@ export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
           />
         </View>
         <FillContext value="floating">
-          <FixedBarText>
+          <LimitedText>
             {error && <ErrorState compact error={error} onRetry={refetch} />}
             {isStored && !selectedPinId && (
               <Banner icon={CloudDownload} message={t('storedData')} />
@@ -119,7 +119,7 @@ export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
                 <SelectedPark parkId={selectedPinId} />
               </RiseIn>
             )}
-          </FixedBarText>
+          </LimitedText>
         </FillContext>
       </View>
     </>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, FixedBarText, Row, Stack, Text, Touchable, useIsLargeText } from '@/components/ui';
+import { Avatar, LimitedText, Row, Stack, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants';
 import type { RiderSummary } from '@/lib/api/friends';
 import { RiderName } from './RiderName';
@@ -57,7 +57,7 @@ export function RiderRow(props: RiderRowProps) {
       ) : (
         <View style={styles.identity}>{identity}</View>
       )}
-      <FixedBarText>{children}</FixedBarText>
+      <LimitedText>{children}</LimitedText>
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner, FixedBarText, useToast } from '@/components/ui';
+import { Banner, LimitedText, useToast } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useUpdatePreferences } from '@/hooks/account/useUpdatePreferences';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
@@ -21,14 +21,14 @@ export function OptedOutBanner() {
 
   return (
     <View style={styles.container}>
-      <FixedBarText>
+      <LimitedText>
         <Banner
           icon={EyeOff}
           message={t('optedOut.message')}
           actionLabel={t('optedOut.action')}
           onAction={joinLeaderboards}
         />
-      </FixedBarText>
+      </LimitedText>
     </View>
   );
 }

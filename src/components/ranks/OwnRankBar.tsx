@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { Avatar, FixedBarText, Stack, Text, Touchable, useIsLargeText } from '@/components/ui';
+import { Avatar, LimitedText, Stack, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { floatingShadow, radius, spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import { useFormat } from '@/hooks/useFormat';
@@ -53,7 +53,7 @@ export function OwnRankBar({ standing, category, onPress }: OwnRankBarProps) {
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.bar}>
-      <FixedBarText>
+      <LimitedText>
         <Text variant="numeral" color="onAccent" style={styles.rank}>
           {position ? formatNumber(position.rank) : '–'}
         </Text>
@@ -69,7 +69,7 @@ export function OwnRankBar({ standing, category, onPress }: OwnRankBarProps) {
         <Text variant="numeral" color="onAccent" style={styles.value}>
           {formatNumber(currentValue)}
         </Text>
-      </FixedBarText>
+      </LimitedText>
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FixedBarText, ProBadge, RiseIn, Text } from '@/components/ui';
+import { LimitedText, ProBadge, RiseIn, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useFormat } from '@/hooks/useFormat';
 import type { LeaderboardCategory, LeaderboardItem } from '@/lib/api/leaderboards';
@@ -89,7 +89,7 @@ export function Podium({ items, category }: PodiumProps) {
     </RiseIn>
   ));
   return (
-    <FixedBarText>
+    <LimitedText>
       <View style={styles.podium}>
         {/* Reversed, so that screen readers meet the steps in the order of their ranks. */}
         <View style={styles.topTwo}>
@@ -98,7 +98,7 @@ export function Podium({ items, category }: PodiumProps) {
         </View>
         <View style={styles.third}>{third}</View>
       </View>
-    </FixedBarText>
+    </LimitedText>
   );
 }
 

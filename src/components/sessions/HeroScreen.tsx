@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ParkCover } from '@/components/explore/ParkCover';
-import { ActionBar, FixedBarText, Row, ScreenBanner, useIsLargeText } from '@/components/ui';
+import { ActionBar, LimitedText, Row, ScreenBanner, useIsLargeText } from '@/components/ui';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants';
 import type { SessionPark } from '@/lib/api/sessions';
 import { createThemedStyles, useTheme } from '@/lib/theme';
@@ -57,7 +57,7 @@ export function HeroScreen({ park, renderControls, footer, children }: HeroScree
       </ScrollView>
       {isPastCover && <View style={[styles.bar, { height: barHeight }]} />}
       <Row justify="space-between" style={[styles.controls, { top: insets.top + spacing.sm }]}>
-        <FixedBarText>{renderControls(isPastCover ? 'default' : 'overlay')}</FixedBarText>
+        <LimitedText>{renderControls(isPastCover ? 'default' : 'overlay')}</LimitedText>
       </Row>
       {footer && <ActionBar>{footer}</ActionBar>}
     </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants';
 import { createThemedStyles } from '@/lib/theme';
-import { FixedBarText } from './textScale';
+import { LimitedText } from './textScale';
 
 /** The fixed bar of a screen's main actions, above the home indicator. */
 export function ActionBar({ children }: { children: ReactNode }) {
@@ -11,7 +11,7 @@ export function ActionBar({ children }: { children: ReactNode }) {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
   return (
     <View style={[styles.bar, { paddingBottom }]}>
-      <FixedBarText>{children}</FixedBarText>
+      <LimitedText>{children}</LimitedText>
     </View>
   );
 }

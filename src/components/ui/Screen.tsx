@@ -6,7 +6,7 @@ import { createThemedStyles } from '@/lib/theme';
 import { ActionBar } from './ActionBar';
 import { ScreenBanner } from './ScreenBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { FixedBarText } from './textScale';
+import { LimitedText } from './textScale';
 import { useRefreshControl } from './useRefreshControl';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
@@ -39,11 +39,11 @@ export function Screen({
   return (
     <View style={styles.screen}>
       <View style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
-        <FixedBarText>
+        <LimitedText>
           <ScreenHeader {...headerProps} />
           <ScreenBanner />
           {controls}
-        </FixedBarText>
+        </LimitedText>
       </View>
       {scroll ? (
         <ScrollView

@@ -18,7 +18,7 @@ import { createThemedStyles } from '@/lib/theme';
 import { FillContext } from './FillContext';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { FixedBarText, MAX_TEXT_SCALE, MaxTextScaleContext } from './textScale';
+import { LimitedText, MAX_TEXT_SCALE, MaxTextScaleContext } from './textScale';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -135,7 +135,7 @@ function SheetPanel({
               <Text role="heading" variant="heading" style={styles.title}>
                 {title}
               </Text>
-              <FixedBarText>{action}</FixedBarText>
+              <LimitedText>{action}</LimitedText>
             </Row>
           </View>
           {fullHeight ? (
@@ -152,7 +152,7 @@ function SheetPanel({
           )}
           {footer && (
             <View style={styles.footer}>
-              <FixedBarText>{footer}</FixedBarText>
+              <LimitedText>{footer}</LimitedText>
             </View>
           )}
         </FillContext>

@@ -47,6 +47,6 @@ export { TextButton } from './TextButton';
 export { TextField } from './TextField';
 export { ToastHost, useToast } from './Toast';
 export { Touchable } from './Touchable';
-export { FixedBarText, LIMITED_TEXT_SCALE, useIsLargeText } from './textScale';
+export { LIMITED_TEXT_SCALE, LimitedText, useIsLargeText } from './textScale';
 export { UnsavedChangesGuard } from './UnsavedChangesGuard';
 export { useRefreshControl } from './useRefreshControl';

@@ -8,8 +8,8 @@ export const LIMITED_TEXT_SCALE = 1.3;
 
 export const MaxTextScaleContext = createContext(MAX_TEXT_SCALE);
 
-/** Limits the text size of a fixed bar, so that it leaves room for the scrolling content. */
-export function FixedBarText({ children }: { children: ReactNode }) {
+/** Limits the text size in a fixed bar or a tile, which has no room to grow with it. */
+export function LimitedText({ children }: { children: ReactNode }) {
   return <MaxTextScaleContext value={LIMITED_TEXT_SCALE}>{children}</MaxTextScaleContext>;
 }
 

@@ -16,8 +16,8 @@ import { RecentParks } from '@/components/explore/RecentParks';
 import {
   ChipGroup,
   FillContext,
-  FixedBarText,
   IconButton,
+  LimitedText,
   Row,
   ScreenBanner,
   ScreenHeader,
@@ -85,7 +85,7 @@ function Explore({ filters, setFilters }: ExploreProps) {
         style={[styles.top, { paddingTop: insets.top + spacing.sm }, showsList && styles.opaque]}
       >
         <FillContext value={showsList ? 'surface' : 'floating'}>
-          <FixedBarText>
+          <LimitedText>
             {view === 'list' && !isSearching && (
               <ScreenHeader
                 header="large"
@@ -133,7 +133,7 @@ function Explore({ filters, setFilters }: ExploreProps) {
                 onChoosePlace={() => setIsFilterSheetOpen(true)}
               />
             </ChipGroup>
-          </FixedBarText>
+          </LimitedText>
         </FillContext>
       </View>
       {showsList && (

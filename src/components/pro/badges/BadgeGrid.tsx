@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FixedBarText, SectionHeader, useIsLargeText } from '@/components/ui';
+import { LimitedText, SectionHeader, useIsLargeText } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import type { BadgeStatus } from '@/lib/api/badges';
@@ -27,13 +27,13 @@ export function BadgeGrid({ items, onSelect }: BadgeGridProps) {
           .filter(({ badge }) => badge.category === category)
           .map((status) => (
             <View key={status.badge.id} style={[styles.cell, { width }]}>
-              <FixedBarText>
+              <LimitedText>
                 <BadgeTile
                   status={status}
                   isPinned={pinnedBadgeIds.includes(status.badge.id)}
                   onPress={() => onSelect(status)}
                 />
-              </FixedBarText>
+              </LimitedText>
             </View>
           ))}
       </View>

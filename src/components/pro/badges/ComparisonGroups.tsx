@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FixedBarText, ListGroup, Row, SectionHeader, Stack, Text } from '@/components/ui';
+import { LimitedText, ListGroup, Row, SectionHeader, Stack, Text } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useBadgeText } from '@/hooks/pro/useBadgeText';
 import type { BadgeComparison } from '@/lib/api/badges';
@@ -22,14 +22,14 @@ function SideBySideRow({ badge, viewerHasBadge, friendHasBadge }: ComparisonRow)
     <Row accessible style={{ paddingVertical: spacing.md }}>
       <BadgeEmblem badge={badge} size={48} locked={!viewerHasBadge} />
       <Stack flex>
-        <FixedBarText>
+        <LimitedText>
           <Text variant="bodyStrong" align="center">
             {getName(badge)}
           </Text>
           <Text variant="caption" color="textSecondary" align="center">
             {getCriteria(badge)}
           </Text>
-        </FixedBarText>
+        </LimitedText>
       </Stack>
       <BadgeEmblem badge={badge} size={48} locked={!friendHasBadge} />
     </Row>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RiderName } from '@/components/friends/RiderName';
-import { Avatar, Card, FixedBarText, Row, Stack, Text, Touchable } from '@/components/ui';
+import { Avatar, Card, LimitedText, Row, Stack, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/constants';
 import { useMe } from '@/hooks/account/useMe';
 import type { BadgeComparison } from '@/lib/api/badges';
@@ -41,7 +41,7 @@ export function ComparisonScore({ comparison }: { comparison: BadgeComparison })
   const friendCount = items.filter((row) => row.friendHasBadge).length;
   return (
     <Card>
-      <FixedBarText>
+      <LimitedText>
         <Row>
           <RiderScore
             name={t('compare.you')}
@@ -59,7 +59,7 @@ export function ComparisonScore({ comparison }: { comparison: BadgeComparison })
             isAhead={friendCount > viewerCount}
           />
         </Row>
-      </FixedBarText>
+      </LimitedText>
     </Card>
   );
 }

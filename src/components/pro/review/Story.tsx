@@ -6,7 +6,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { Button, FixedBarText, IconButton, Row, Stack, Text, useToast } from '@/components/ui';
+import { Button, IconButton, LimitedText, Row, Stack, Text, useToast } from '@/components/ui';
 import { durations, radius, spacing } from '@/constants';
 import type { YearInReview } from '@/lib/api/stats';
 import { createRange } from '@/lib/createRange';
@@ -58,7 +58,7 @@ export function Story({ review }: { review: YearInReview }) {
   }
 
   return (
-    <FixedBarText>
+    <LimitedText>
       <Stack flex gap="md" style={styles.story}>
         <StoryProgress position={index + 1} total={cards.length} />
         <Animated.View key={index} entering={FadeIn.duration(durations.medium)} style={styles.card}>
@@ -103,7 +103,7 @@ export function Story({ review }: { review: YearInReview }) {
           />
         </Row>
       </Stack>
-    </FixedBarText>
+    </LimitedText>
   );
 }
 
