@@ -40,9 +40,11 @@ def _build_statement(
         conditions.append(tuple_(City.population, City.id) < after)
     if has_search:
         conditions.append(City.search_vector.bool_op("@@")(UNCORRECTED_SEARCH_QUERY))
+    # "+ 0" rules out the population indexes, through which a search would test every city.
+    population = City.population + build_constant(0) if has_search else City.population
     return (
         select(*CITY_COLUMNS, City.population)
         .where(*conditions)
-        .order_by(City.population.desc(), City.id.desc())
+        .order_by(population.desc(), City.id.desc())
         .limit(build_constant(limit + 1))
     )

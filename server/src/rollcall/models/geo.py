@@ -19,6 +19,7 @@ class State(Base):
 class City(Base):
     __tablename__ = "cities"
     __table_args__ = (
+        Index(None, "population", "id"),
         Index(None, "country", "population", "id"),
         Index(None, "state_id", "population", "id"),
         Index(
