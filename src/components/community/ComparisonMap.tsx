@@ -69,8 +69,8 @@ const useStyles = createThemedStyles((colors) => ({
   legend: {
     position: 'absolute',
     top: spacing.sm,
-    alignSelf: 'center',
-    maxWidth: '90%',
+    left: spacing.sm,
+    maxWidth: '45%',
     overflow: 'hidden',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
