@@ -33,6 +33,7 @@ export function RiderRow(props: RiderRowProps) {
     navigation.navigate('PublicProfile', { handle: rider.handle });
   }
 
+  const identityStyle = [styles.identity, isLargeText && styles.fullWidth];
   const identity = (
     <>
       {!isLargeText && <Avatar handle={rider.handle} />}
@@ -45,17 +46,13 @@ export function RiderRow(props: RiderRowProps) {
     </>
   );
   return (
-    <Row>
+    <Row wrap={isLargeText}>
       {isLink ? (
-        <Touchable
-          aria-label={`${name}, ${subtitle}`}
-          onPress={openProfile}
-          style={styles.identity}
-        >
+        <Touchable aria-label={`${name}, ${subtitle}`} onPress={openProfile} style={identityStyle}>
           {identity}
         </Touchable>
       ) : (
-        <View style={styles.identity}>{identity}</View>
+        <View style={identityStyle}>{identity}</View>
       )}
       <LimitedText>{children}</LimitedText>
     </Row>
@@ -63,6 +60,7 @@ export function RiderRow(props: RiderRowProps) {
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { minWidth: '100%' },
   identity: {
     flex: 1,
     minHeight: MIN_TOUCH_TARGET,

@@ -50,7 +50,7 @@ function PodiumStep({ step, item, category }: PodiumStepProps) {
         {name}
       </Text>
       <View style={[styles.block, { minHeight: step.height, backgroundColor }]}>
-        <Text variant="label" color={color}>
+        <Text variant="tag" color={color}>
           {t(`podium.${step.name}`)}
         </Text>
         <Text variant="heading" color={item ? 'text' : 'textSecondary'}>
