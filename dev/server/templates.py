@@ -12,7 +12,7 @@ from dev.server.databases import DatabaseCluster, get_database_name, require_dis
 from rollcall.core.database import db
 from rollcall.core.settings import get_settings
 from rollcall.geo.loading import load_places
-from rollcall.migrations.cli import upgrade_database
+from rollcall.migrations.runner import upgrade_database
 from rollcall.models.geo import City
 
 PACKAGE_DIRECTORY = Path(rollcall.__file__).parent

@@ -16,7 +16,7 @@ from rollcall.core.database import db
 from rollcall.core.rate_limits import limiter
 from rollcall.core.settings import Settings
 from rollcall.geo.loading import load_places
-from rollcall.migrations.cli import upgrade_database
+from rollcall.migrations.runner import upgrade_database
 from rollcall.models.base import load_metadata
 from tests.factories import NOW, ParkFactory, UserFactory
 

@@ -5,7 +5,7 @@ from flask import Flask
 from sqlalchemy import inspect, make_url, text
 
 from rollcall.core.database import db, get_engine, init_database
-from rollcall.migrations.cli import get_alembic_config, upgrade_database
+from rollcall.migrations.runner import get_alembic_config, upgrade_database
 
 ID = "'00000000-0000-4000-8000-000000000001'"
 # One row a table, in the columns that the table had when its migration created it.

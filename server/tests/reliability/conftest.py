@@ -8,7 +8,7 @@ from flask import Flask
 from pydantic import SecretStr
 
 from rollcall.core.database import db, get_engine, init_database
-from rollcall.migrations.cli import upgrade_database
+from rollcall.migrations.runner import upgrade_database
 from tests.reliability.deployment import SECRET_KEY, Deployment
 from tests.reliability.load import WriteLoad
 

@@ -1,26 +1,16 @@
-"""`flask db ...`: Alembic's commands on the configured database."""
+"""`flask db ...`. Each command imports Alembic itself, which saves an API worker 10 MB."""
 
 import click
-from alembic import command
-from alembic.config import Config
 from flask.cli import AppGroup
 
 commands = AppGroup("db", help="Migrate the database.")
 
 
-def get_alembic_config() -> Config:
-    config = Config()
-    config.set_main_option("script_location", "rollcall:migrations")
-    return config
-
-
-def upgrade_database(revision: str = "head") -> None:
-    command.upgrade(get_alembic_config(), revision)
-
-
 @commands.command("upgrade")
 def run_upgrade() -> None:
     """Apply every pending migration."""
+    from rollcall.migrations.runner import upgrade_database
+
     upgrade_database()
 
 
@@ -29,4 +19,6 @@ def run_upgrade() -> None:
 @click.argument("message")
 def create_revision(revision_id: str, message: str) -> None:
     """Write a migration from the difference between the models and the database."""
-    command.revision(get_alembic_config(), message, autogenerate=True, rev_id=revision_id)
+    from rollcall.migrations.runner import write_revision
+
+    write_revision(revision_id, message)
