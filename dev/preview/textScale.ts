@@ -50,7 +50,8 @@ function shrinkToFit(element: HTMLElement): void {
 }
 
 function scaleRenderedText(): void {
-  const texts = [...document.body.querySelectorAll<HTMLElement>('*')].flatMap((element) => {
+  const elements = Array.from(document.body.querySelectorAll<HTMLElement>('*'));
+  const texts = elements.flatMap((element) => {
     const props = findTextProps(element);
     return props ? [{ element, props }] : [];
   });
