@@ -10,8 +10,6 @@ from pillow_heif import register_heif_opener
 from rollcall.core.errors import ApiError
 
 register_heif_opener()
-# With Pillow's default of 16 MB, a worker keeps about 20 MB of freed memory after its first photo.
-Image.core.set_block_size(1024 * 1024)
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 MAX_PIXELS = 50_000_000
