@@ -66,6 +66,7 @@ export function PlanPicker({ plans, selectedId, onSelect }: PlanPickerProps) {
 const styles = StyleSheet.create({
   plan: { flex: 1, padding: spacing.md, borderWidth: 2 },
   fullWidth: { minWidth: '100%' },
-  name: { rowGap: 0 },
+  // The auto margin keeps the prices aligned when one plan's name row wraps.
+  name: { marginBottom: 'auto', rowGap: 0 },
   check: { position: 'absolute', top: -8, right: -6, padding: 3, borderRadius: 10 },
 });
