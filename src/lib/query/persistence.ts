@@ -5,7 +5,6 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import { getAuthSession } from '@/lib/auth/authSession';
 import { appVersion } from '@/lib/buildConfig';
 
 // Android cannot read an AsyncStorage value over 2 MB, and a UTF-16 unit takes up to 3 bytes.
@@ -63,15 +62,16 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+/** Writes are throttled, so one can come late; it is dropped unless `isCacheInUse()` is true. */
 export function createPersistOptions(
   userId: string,
+  isCacheInUse: () => boolean,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   const storage = {
     getItem: (key: string) => AsyncStorage.getItem(key),
     removeItem: (key: string) => AsyncStorage.removeItem(key),
-    // Writes are throttled, and a late one must not restore the cache after a sign-out.
     setItem: async (key: string, value: string) => {
-      if (getAuthSession()?.userId === userId) await AsyncStorage.setItem(key, value);
+      if (isCacheInUse()) await AsyncStorage.setItem(key, value);
     },
   };
   return {
