@@ -13,7 +13,9 @@ type Fact = ParkEdit['facts'][number];
 function useFormatFact(): (name: Fact['name'], fact: Fact['proposed']) => string {
   const { t } = useTranslation('community');
   const choices: Partial<Record<Fact['name'], readonly Choice<unknown>[]>> = useFactChoices();
+  const { formatOpeningHours } = useFormat();
   return (name, fact) => {
+    if (name === 'hoursNote' && typeof fact === 'string') return formatOpeningHours(fact);
     const labels = [fact ?? []]
       .flat()
       .map((value) => choices[name]?.find((choice) => choice.value === value)?.label ?? value);

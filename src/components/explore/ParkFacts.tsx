@@ -18,6 +18,7 @@ import {
   Text,
 } from '@/components/ui';
 import { spacing } from '@/constants';
+import { useFormat } from '@/hooks/useFormat';
 import type { ParkDetail } from '@/lib/api/parks';
 
 interface FactProps {
@@ -54,6 +55,7 @@ const AMENITIES = [
 /** Surface, admission and hours, which wrap if long, then the features and confirmed amenities. */
 export function ParkFacts({ park }: { park: ParkDetail }) {
   const { t } = useTranslation('explore');
+  const { formatOpeningHours } = useFormat();
   const amenities = AMENITIES.filter(({ name }) => park[name]);
   return (
     <>
@@ -71,7 +73,7 @@ export function ParkFacts({ park }: { park: ParkDetail }) {
         <Fact
           icon={Clock}
           label={t('detail.hours')}
-          value={park.hoursNote?.replace(/;\s*/g, '\n') ?? null}
+          value={park.hoursNote && formatOpeningHours(park.hoursNote)}
         />
       </Card>
       {park.features.length + amenities.length > 0 && (

@@ -11,6 +11,7 @@ import {
 } from './dates';
 import { getDeviceTimeZone, resolveLocale, resolveUnits } from './deviceLocale';
 import { formatBytes, formatDistance, formatNumber } from './numbers';
+import { formatOpeningHours } from './openingHours';
 
 /** Binds the formatting functions to a language, the device's region and the units setting. */
 export function createFormatters(language: string, unitsSetting: Settings['units']) {
@@ -29,6 +30,7 @@ export function createFormatters(language: string, unitsSetting: Settings['units
       formatLocalDate(localDate, style, locale),
     formatNumber: (value: number, fractionDigits?: number) =>
       formatNumber(value, locale, fractionDigits),
+    formatOpeningHours: (note: string) => formatOpeningHours(note, locale, language),
     formatRelativeTime: (instant: MomentInput) => formatRelativeTime(instant, language),
     formatTime: (instant: MomentInput, timeZone?: string) =>
       formatInstant(instant, 'time', locale, timeZone ?? getDeviceTimeZone()),

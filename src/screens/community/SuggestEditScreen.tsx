@@ -10,6 +10,7 @@ import { PinField } from '@/components/community/PinField';
 import { FormTextField } from '@/components/ui';
 import { useSuggestEdit } from '@/hooks/community/useSubmissions';
 import { usePark } from '@/hooks/explore/usePark';
+import { useFormat } from '@/hooks/useFormat';
 import type { ParkDetail } from '@/lib/api/parks';
 import { createEditSchema, type ParkValues, textLimits } from '@/lib/community/forms';
 import { getParkChanges, getParkValues } from '@/lib/community/parkValues';
@@ -18,7 +19,12 @@ import type { RootScreenProps } from '@/navigation/types';
 function EditForm({ park }: { park: ParkDetail }) {
   const { t } = useTranslation('community');
   const suggestion = useSuggestEdit(park.id);
-  const [initialValues] = useState(() => getParkValues(park));
+  const { formatOpeningHours } = useFormat();
+  const [initialValues] = useState(() => ({
+    ...getParkValues(park),
+    // The field has one line.
+    hoursNote: formatOpeningHours(park.hoursNote ?? '').replaceAll('\n', '; '),
+  }));
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(createEditSchema(initialValues)),
     defaultValues: initialValues,

@@ -34,10 +34,10 @@ test('shows the known facts', async () => {
   expect(screen.getByLabelText('Hours: 9:00 to sunset')).toBeOnTheScreen();
 });
 
-test('gives each rule of the opening hours a line', async () => {
-  await renderPark({ hoursNote: 'Mo-Fr 15:00-20:00; Sa 10:00-18:00' });
+test('words imported opening hours', async () => {
+  await renderPark({ hoursNote: 'Mo-Fr 15:00-20:00; Su off' });
 
-  expect(screen.getByText(/^Mo-Fr/).props.children).toBe('Mo-Fr 15:00-20:00\nSa 10:00-18:00');
+  expect(screen.getByText('Mon–Fri 3 PM–8 PM Sun closed')).toBeOnTheScreen();
 });
 
 test('shows unknown facts as unknown', async () => {

@@ -67,7 +67,7 @@ def combine_records(records: Sequence[Record]) -> ParkValues:
         "surface": Surface.MIXED if len(surfaces) > 1 else _get_agreed_value(surfaces),
         "admission": _get_agreed_value(map(tags.read_admission, all_tags)),
         "admission_note": next(iter(_list_texts(all_tags, "charge", MAX_NOTE_LENGTH)), None),
-        "hours_note": tags.format_opening_hours(hours[0]) if hours else None,
+        "hours_note": next(iter(hours), None),
         # One lit or covered piece is enough to ride at night or in the rain.
         "lit": True in lit_values or _get_agreed_value(lit_values),
         "indoor": True in indoor_values or _get_agreed_value(indoor_values),

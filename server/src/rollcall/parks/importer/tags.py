@@ -49,7 +49,6 @@ FEATURES = {
 }
 BOOLEANS = {"yes": True, "no": False}
 LIT_VALUES = BOOLEANS | dict.fromkeys(["24/7", "automatic", "limited", "sunset-sunrise"], True)
-DAY_NAMES = {day[:2]: day for day in ("Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun")}
 
 
 def find_skip_reason(tags: Tags) -> SkipReason | None:
@@ -108,16 +107,6 @@ def read_indoor(tags: Tags) -> bool | None:
 
 def read_lit(tags: Tags) -> bool | None:
     return LIT_VALUES.get(_get_value(tags, "lit"))
-
-
-def format_opening_hours(value: str) -> str:
-    """Spell out the common `opening_hours` syntax: "Mo-Su 08:00-dusk" → "Daily 08:00–dusk"."""
-    if value == "24/7":
-        return "Open 24 hours"
-    text = value.replace("Mo-Su", "Daily").replace('"', "")
-    text = re.sub(r"\b[A-Z][a-z]\b", lambda day: DAY_NAMES.get(day[0], day[0]), text)
-    text = re.sub(r"\bPH\b", "Holidays", re.sub(r"\boff\b", "closed", text))
-    return text[:1].upper() + text[1:].replace("-", "–")
 
 
 def _get_value(tags: Tags, key: str) -> str:
