@@ -5,9 +5,11 @@ from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 
+from rollcall.badges.tasks import backfill_park_badges
 from rollcall.contributions.parks import lock_public_park
 from rollcall.core.database import db
 from rollcall.core.errors import ApiError
+from rollcall.core.jobs import enqueue_after_commit
 from rollcall.core.viewer import Viewer
 from rollcall.edits.schemas import EDITABLE_COLUMNS, EditRequest, ParkChanges
 from rollcall.geo.reverse import reverse_geocode
@@ -38,7 +40,10 @@ def apply_edit(edit: SuggestedEdit, locked_park: Park) -> None:
     """Write the changes to the park, and mark their columns so that no import undoes them."""
     values = ParkChanges.model_validate(edit.changes).model_dump(exclude_unset=True)
     if "lat" in values:
-        values |= _get_changed_place(locked_park, values["lat"], values["lng"])
+        place = _get_changed_place(locked_park, values["lat"], values["lng"])
+        values |= place
+        if place:
+            enqueue_after_commit(backfill_park_badges, locked_park.id)
     for column_name, value in values.items():
         setattr(locked_park, column_name, value)
     locked_park.edited_fields = sorted({*locked_park.edited_fields, *values})

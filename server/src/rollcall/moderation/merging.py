@@ -6,7 +6,9 @@ from sqlalchemy import delete, exists, literal, select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
+from rollcall.badges.tasks import backfill_park_badges
 from rollcall.core.database import db
+from rollcall.core.jobs import enqueue_after_commit
 from rollcall.models.conditions import ConditionReport
 from rollcall.models.edits import SuggestedEdit
 from rollcall.models.parks import Park, ParkStatus, SavedPark
@@ -39,6 +41,7 @@ def merge_parks(duplicate: Park, survivor: Park) -> None:
     refresh_park_photos(survivor.id)
     for user_id in sorted(visitor_ids):
         recompute_progress(user_id)
+    enqueue_after_commit(backfill_park_badges, survivor.id)
 
 
 def _delete_older_reviews(park_ids: list[UUID]) -> None:
