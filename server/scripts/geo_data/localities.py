@@ -15,7 +15,13 @@ from rollcall.geo.states import find_state, list_state_shapes
 
 # GeoNames feature codes: sections of a city, and abandoned, destroyed or historical places.
 DISTRICT_CODES = {"PPLX", "PPLQ", "PPLW", "PPLH"}
+SEAT_CODES = {"PPLC", "PPLA", "PPLA2", "PPLA3"}
 MIN_ABSORBING_POPULATION = 50_000
+# GeoNames gives some parts of a city the whole city's population, often from a later census.
+# A large seat of government therefore outranks places up to this many times its size,
+SEAT_POPULATION_FACTOR = 1.6
+# and a district with more than this share of its city's population counts as having none.
+MAX_DISTRICT_SHARE = 0.8
 MAX_CITY_RADIUS_KM = 25
 MAX_DISTRICT_DISTANCE_KM = 45
 # The share of a GeoNames division's places in one state from which all of them are put there.
@@ -37,6 +43,13 @@ class Place:
     country: str
     feature_code: str
     division_codes: tuple[str, ...]
+
+    @property
+    def weight(self) -> float:
+        """A place can belong only to a city of greater weight."""
+        population = self.locality.population
+        is_large_seat = self.feature_code in SEAT_CODES and population >= MIN_ABSORBING_POPULATION
+        return population * SEAT_POPULATION_FACTOR if is_large_seat else population
 
 
 def build_localities(cities_file: Path) -> list[Locality]:
@@ -101,14 +114,15 @@ def is_in_divisions_of(place: Place, city: Place) -> bool:
 
 def assign_cities(places: list[Place]) -> list[Locality]:
     """Return the localities of one state with `city_id` set."""
-    places = sorted(places, key=lambda place: -place.locality.population)
+    places = sorted(places, key=lambda place: -place.weight)
     absorb_into_large_cities(places)
     attach_districts(places)
+    clear_copied_populations(places)
     return [place.locality for place in places]
 
 
 def absorb_into_large_cities(places: list[Place]) -> None:
-    """Attach the places within a large city's radius and divisions. `places` is largest first."""
+    """Attach the places within a large city's radius and divisions. `places` is sorted by weight."""
     lats = np.array([place.locality.lat for place in places])
     lngs = np.array([place.locality.lng for place in places])
     for city_rank, city in enumerate(places):
@@ -128,16 +142,28 @@ def absorb_into_large_cities(places: list[Place]) -> None:
 def attach_districts(places: list[Place]) -> None:
     """Attach each remaining district to the larger city that is nearest relative to its area."""
     unattached = [place for place in places if place.locality.is_city]
-    cities = [place.locality for place in unattached if place.feature_code not in DISTRICT_CODES]
-    lats = np.array([city.lat for city in cities])
-    lngs = np.array([city.lng for city in cities])
-    populations = np.array([max(city.population, 1) for city in cities])
+    cities = [place for place in unattached if place.feature_code not in DISTRICT_CODES]
+    lats = np.array([city.locality.lat for city in cities])
+    lngs = np.array([city.locality.lng for city in cities])
+    populations = np.array([max(city.locality.population, 1) for city in cities])
+    weights = np.array([max(city.weight, 1) for city in cities])
     for place in unattached:
         if place.feature_code not in DISTRICT_CODES:
             continue
         district = place.locality
         distances = compute_distances_km(district.lat, district.lng, lats, lngs)
-        is_candidate = (distances <= MAX_DISTRICT_DISTANCE_KM) & (populations > district.population)
+        is_candidate = (distances <= MAX_DISTRICT_DISTANCE_KM) & (weights > place.weight)
         if is_candidate.any():
             scores = np.where(is_candidate, distances / np.sqrt(populations), np.inf)
-            place.locality = district._replace(city_id=cities[scores.argmin()].id)
+            place.locality = district._replace(city_id=cities[scores.argmin()].locality.id)
+
+
+def clear_copied_populations(places: list[Place]) -> None:
+    """A copied population would let a district reach far into the neighbouring towns."""
+    populations_by_id = {place.locality.id: place.locality.population for place in places}
+    for place in places:
+        district = place.locality
+        if district.is_city or district.population < MIN_ABSORBING_POPULATION:
+            continue
+        if district.population > MAX_DISTRICT_SHARE * populations_by_id[district.city_id]:
+            place.locality = district._replace(population=0)

@@ -28,6 +28,14 @@ def test_point_gets_the_places_that_a_rider_would_name(lat, lng, expected):
     assert (address.country, address.state.name, address.city.name) == expected
 
 
+@pytest.mark.parametrize(
+    ("lat", "lng", "expected_city"),
+    [(51.3157, 12.3198, "Leipzig"), (35.0868, -90.0568, "Memphis"), (9.535, -13.688, "Conakry")],
+)
+def test_district_with_a_larger_recorded_population_gives_its_city(lat, lng, expected_city):
+    assert reverse_geocode(lat, lng).city.name == expected_city
+
+
 def test_nearest_locality_is_never_a_postal_area():
     assert reverse_geocode(34.0447, -118.4487).locality.name == "Westwood"
 
