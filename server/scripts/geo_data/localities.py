@@ -122,7 +122,7 @@ def assign_cities(places: list[Place]) -> list[Locality]:
 
 
 def absorb_into_large_cities(places: list[Place]) -> None:
-    """Attach the places within a large city's radius and divisions. `places` is sorted by weight."""
+    """Attach the places in a large city's radius and divisions. `places` is sorted by weight."""
     lats = np.array([place.locality.lat for place in places])
     lngs = np.array([place.locality.lng for place in places])
     for city_rank, city in enumerate(places):
