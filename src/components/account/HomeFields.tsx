@@ -13,6 +13,7 @@ export function HomeFields({ form: { control } }: { form: UseFormReturn<ProfileV
   return (
     <>
       <CountryField
+        ref={country.ref}
         label={t('form.country')}
         error={fieldState.error?.message}
         value={country.value ?? null}

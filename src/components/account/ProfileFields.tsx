@@ -1,13 +1,26 @@
-import { type UseFormReturn, useController } from 'react-hook-form';
+import { type Control, type UseFormReturn, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips, FormTextField } from '@/components/ui';
 import { DISCIPLINES, HANDLE_MAX_LENGTH, type ProfileValues } from '@/lib/auth/profileSchema';
 import { HomeFields } from './HomeFields';
 
-export function ProfileFields({ form }: { form: UseFormReturn<ProfileValues> }) {
+function DisciplineField({ control }: { control: Control<ProfileValues> }) {
   const { t } = useTranslation(['account', 'common']);
-  const discipline = useController({ control: form.control, name: 'discipline' });
+  const { field, fieldState } = useController({ control, name: 'discipline' });
+  return (
+    <ChoiceChips
+      ref={field.ref}
+      label={t('form.discipline')}
+      error={fieldState.error?.message}
+      options={DISCIPLINES.map((value) => ({ value, label: t(`common:disciplines.${value}`) }))}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
+}
 
+export function ProfileFields({ form }: { form: UseFormReturn<ProfileValues> }) {
+  const { t } = useTranslation('account');
   return (
     <>
       <FormTextField
@@ -23,13 +36,7 @@ export function ProfileFields({ form }: { form: UseFormReturn<ProfileValues> }) 
         keyboardType="ascii-capable"
         returnKeyType="done"
       />
-      <ChoiceChips
-        label={t('form.discipline')}
-        error={discipline.fieldState.error?.message}
-        options={DISCIPLINES.map((value) => ({ value, label: t(`common:disciplines.${value}`) }))}
-        value={discipline.field.value}
-        onChange={discipline.field.onChange}
-      />
+      <DisciplineField control={form.control} />
       <HomeFields form={form} />
     </>
   );

@@ -29,7 +29,7 @@ export function ConditionTiles({ control, name, values }: ConditionTilesProps) {
   const { field, fieldState } = useController({ control, name });
   const label = t(`conditions.fields.${name}`);
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} error={fieldState.error?.message}>
       <Row wrap align="stretch" role="radiogroup" aria-label={label}>
         {values.map((value) => {
           const isSelected = field.value === value;

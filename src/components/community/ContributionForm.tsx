@@ -10,8 +10,6 @@ interface ContributionFormProps {
   successMessage: string;
   isDirty: boolean;
   mutation: { isPending: boolean; isSuccess: boolean; error: unknown };
-  /** Shown above the button, for a problem that may be scrolled out of view. */
-  validationMessage?: string;
   onSubmit: () => void;
   /** Replaces going back after a success. */
   onDone?: () => void;
@@ -24,7 +22,6 @@ export function ContributionForm({
   successMessage,
   isDirty,
   mutation: { isPending, isSuccess, error },
-  validationMessage,
   onSubmit,
   onDone,
   children,
@@ -42,14 +39,13 @@ export function ContributionForm({
     if (isSuccess) handleSuccess();
   }, [isSuccess]);
 
-  const problem = validationMessage ?? (error ? getErrorMessage(error) : undefined);
   return (
     <FormScreen
       {...header}
       header="close"
       footer={
         <>
-          {problem && <Banner tone="danger" message={problem} />}
+          {error ? <Banner tone="danger" message={getErrorMessage(error)} /> : null}
           <Button label={submitLabel} loading={isPending || isSuccess} onPress={() => onSubmit()} />
         </>
       }

@@ -15,6 +15,7 @@ export function PinField({ control, error }: PinFieldProps) {
   const { field, fieldState } = useController({ control, name: 'pin' });
   return (
     <Field
+      ref={field.ref}
       label={t('facts.pin')}
       hint={t(field.value ? 'parkForm.movePin' : 'parkForm.dropPin')}
       error={fieldState.error?.message ?? error}

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants';
 import { createThemedStyles } from '@/lib/theme';
 import { ActionBar } from './ActionBar';
+import { FieldScrollView } from './FieldScrollView';
 import { ScreenBanner } from './ScreenBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { LimitedText } from './textScale';
 import { useRefreshControl } from './useRefreshControl';
-import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 export interface ScreenProps extends ScreenHeaderProps {
   /** Fixed under the header, inside the screen margins: a segmented control, search, chips. */
@@ -33,7 +33,6 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
-  const scrollProps = useScrollToFocusedInput();
   // The tab bar and the action bar each cover the bottom inset.
   const bottomInset = headerProps.header === 'large' || footer ? 0 : insets.bottom;
   return (
@@ -46,15 +45,12 @@ export function Screen({
         </LimitedText>
       </View>
       {scroll ? (
-        <ScrollView
-          {...scrollProps}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
+        <FieldScrollView
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}
         >
           {children}
-        </ScrollView>
+        </FieldScrollView>
       ) : (
         <View style={[styles.screen, { paddingBottom: bottomInset }]}>{children}</View>
       )}

@@ -6,7 +6,6 @@ import {
   Modal,
   PanResponder,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -15,11 +14,11 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durations, MIN_TOUCH_TARGET, radius, spacing } from '@/constants';
 import { createThemedStyles } from '@/lib/theme';
+import { FieldScrollView } from './FieldScrollView';
 import { FillContext } from './FillContext';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { LimitedText, MAX_TEXT_SCALE, MaxTextScaleContext } from './textScale';
-import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -104,7 +103,6 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { panHandlers, motionStyle } = usePanelMotion(onClose);
-  const scrollProps = useScrollToFocusedInput();
 
   // `KeyboardAvoidingView` ignores a keyboard that was open before it mounted.
   useEffect(() => {
@@ -141,14 +139,7 @@ function SheetPanel({
           {fullHeight ? (
             children
           ) : (
-            <ScrollView
-              {...scrollProps}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <FieldScrollView contentContainerStyle={styles.content}>{children}</FieldScrollView>
           )}
           {footer && (
             <View style={styles.footer}>

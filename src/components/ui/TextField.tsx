@@ -1,4 +1,4 @@
-import { type Ref, useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { fonts, radius, spacing } from '@/constants';
 import { createThemedStyles, useTheme } from '@/lib/theme';
@@ -10,13 +10,13 @@ import { Text } from './Text';
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** Shows a character counter. Longer text is kept, so that a paste loses nothing. */
   characterLimit?: number;
-  ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, characterLimit, ...input }: TextFieldProps) {
+export function TextField({ label, hint, error, ref, characterLimit, ...input }: TextFieldProps) {
   const styles = useStyles();
   const { scheme, colors } = useTheme();
   const fillStyle = useFillStyle();
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(input.value ?? '');
   const counter = characterLimit !== undefined && (
@@ -25,8 +25,9 @@ export function TextField({ label, hint, error, characterLimit, ...input }: Text
     </Text>
   );
   return (
-    <Field label={label} hint={hint} error={error} counter={counter}>
+    <Field ref={ref} inputRef={inputRef} label={label} hint={hint} error={error} counter={counter}>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textSecondary}

@@ -28,7 +28,6 @@ export function ReportConditionsScreen({ route }: RootScreenProps<'ReportConditi
       successMessage={t('conditions.sent')}
       isDirty={formState.isDirty}
       mutation={report}
-      validationMessage={formState.errors.surface && t('conditions.incomplete')}
       onSubmit={handleSubmit((values) => report.mutate(values))}
     >
       {park && <ParkLine park={park} caption={t('conditions.anonymous')} />}

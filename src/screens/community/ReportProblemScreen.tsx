@@ -38,7 +38,7 @@ export function ReportProblemScreen({ route, navigation }: RootScreenProps<'Repo
       mutation={flag}
       onSubmit={handleSubmit((values) => flag.mutate({ ...values, targetType, targetId }))}
     >
-      <Field label={t('report.reason')} error={fieldState.error?.message}>
+      <Field ref={reason.ref} label={t('report.reason')} error={fieldState.error?.message}>
         <View role="radiogroup" aria-label={t('report.reason')}>
           <ListGroup>
             {FLAG_REASONS[targetType].map((value) => (

@@ -38,7 +38,6 @@ export function SubmitParkScreen({ navigation }: RootScreenProps<'SubmitPark'>) 
   const address = useAddress(pin);
   const [place, setPlace] = useCorrectablePlace(address.data);
   const isPinAtSea = hasErrorCode(address.error, 'no_land_here');
-  const hasErrors = Object.keys(formState.errors).length > 0;
   return (
     <ContributionForm
       title={t('submit.title')}
@@ -46,9 +45,6 @@ export function SubmitParkScreen({ navigation }: RootScreenProps<'SubmitPark'>) 
       successMessage={t('submit.sent')}
       isDirty={formState.isDirty || photos.length > 0}
       mutation={submission}
-      validationMessage={
-        formState.errors.pin?.message ?? (hasErrors ? t('validation.checkFields') : undefined)
-      }
       onSubmit={handleSubmit((values) => submission.mutate({ values, place, photos }))}
       onDone={() => navigation.popTo('MySubmissions')}
     >

@@ -34,7 +34,6 @@ function EditForm({ park }: { park: ParkDetail }) {
     suggestion.mutate({ changes: getParkChanges(initialValues, values), note: values.note });
   }
 
-  const hasErrors = Object.keys(formState.errors).length > 0;
   return (
     <ContributionForm
       title={t('edit.title')}
@@ -42,7 +41,6 @@ function EditForm({ park }: { park: ParkDetail }) {
       successMessage={t('edit.sent')}
       isDirty={formState.isDirty}
       mutation={suggestion}
-      validationMessage={hasErrors ? t('validation.checkFields') : undefined}
       onSubmit={handleSubmit(sendEdit)}
     >
       <ParkLine park={park} caption={t('edit.intro')} />

@@ -31,7 +31,7 @@ function StarsField({ control }: { control: Control<Pick<OwnReview, 'stars' | 't
   const { t } = useTranslation('community');
   const { field, fieldState } = useController({ control, name: 'stars' });
   return (
-    <Field label={t('reviews.rating')} error={fieldState.error?.message}>
+    <Field ref={field.ref} label={t('reviews.rating')} error={fieldState.error?.message}>
       <Card>
         <Stack align="center" gap="xs">
           <StarRatingInput
