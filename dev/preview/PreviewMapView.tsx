@@ -17,6 +17,7 @@ import {
   getVisibleRegion,
   type Size,
 } from './mercator';
+import { PreviewBaseMap } from './PreviewBaseMap';
 
 const SETTLE_DELAY_MS = 120;
 const MARKER_BOX_SIZE = 80;
@@ -28,7 +29,7 @@ export interface TileLayerProps {
   size: Size;
 }
 
-/** Draws the markers on a plain grid. Drag to pan, and scroll to zoom. */
+/** Draws the markers on a base map, or on offline tiles. Drag to pan, and scroll to zoom. */
 export function PreviewMapView({
   label,
   targetRegion,
@@ -78,7 +79,6 @@ export function PreviewMapView({
     setCamera({ ...camera, worldSize });
   }
 
-  const gridLine = `${colors.mapRoad} 1px, transparent 1px`;
   return (
     <View
       role="group"
@@ -91,9 +91,6 @@ export function PreviewMapView({
           flex: 1,
           touchAction: 'none',
           pointerEvents: interactive ? 'auto' : 'none',
-          backgroundImage: `linear-gradient(${gridLine}), linear-gradient(90deg, ${gridLine})`,
-          backgroundSize: '48px 48px',
-          backgroundPosition: 'center',
         }}
         onPointerDown={() => {
           dragDistance.current = 0;
@@ -102,6 +99,7 @@ export function PreviewMapView({
         onPointerUp={press}
         onWheel={({ deltaY }) => zoom(deltaY)}
       />
+      {camera && size && !offlineTiles && <PreviewBaseMap camera={camera} size={size} />}
       {camera && size && offlineTiles && TileLayer && (
         <TileLayer tiles={offlineTiles} camera={camera} size={size} />
       )}

@@ -3,7 +3,7 @@
 from flask_cors import CORS
 from flask_openapi import OpenAPI
 
-from dev.server import purchase_routes
+from dev.server import base_map_routes, purchase_routes
 from rollcall import app as production
 from rollcall.core.routing import register_routers
 from rollcall.sockets.server import attach_socket_server
@@ -13,7 +13,7 @@ PREVIEW_ORIGIN = r"^http://(localhost|127\.0\.0\.1):\d+$"
 
 def create_app() -> OpenAPI:
     app = production.create_app()
-    register_routers(app, [purchase_routes.router])
+    register_routers(app, [base_map_routes.router, purchase_routes.router])
     CORS(
         app,
         origins=PREVIEW_ORIGIN,

@@ -50,6 +50,7 @@ export function defineScenes(feature: string, scenes: Record<string, Scene>): vo
       await page.mouse.move(0, 0);
       for (const variant of screenshotVariants) {
         await applyVariant(page, variant);
+        await expect(page.getByTestId('loading-base-map')).toHaveCount(0);
         await page.screenshot({ path: getScreenshotPath(feature, name, variant) });
       }
     });
