@@ -8,9 +8,9 @@ import type { LabelledPackRow } from '@/hooks/offline/usePackRows';
 import type { PackStatus } from '@/lib/offline/packs/packRows';
 
 export interface PackHandlers {
-  onStart: () => void;
-  onCancel: () => void;
-  onDelete: () => void;
+  onStart: (row: LabelledPackRow) => void;
+  onCancel: (row: LabelledPackRow) => void;
+  onDelete: (row: LabelledPackRow) => void;
 }
 
 const actions = {
@@ -40,7 +40,7 @@ export function PackActions({ row, ...handlers }: PackHandlers & { row: Labelled
           icon={actions[name].icon}
           variant={actions[name].variant}
           label={t(`actions.${name}`, { country: row.label })}
-          onPress={handlers[actions[name].handler]}
+          onPress={() => handlers[actions[name].handler](row)}
         />
       ))}
     </Row>

@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { isNetworkError } from '@/lib/api/ApiError';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
+import { memoByValue } from '@/lib/query/memoByValue';
 import { CountryThumbnail } from './CountryThumbnail';
 import { PackActions, type PackHandlers } from './PackActions';
 
@@ -64,7 +65,10 @@ function PackFailure({ row: { error, status } }: { row: LabelledPackRow }) {
   return <Banner tone="danger" message={getErrorMessage(error)} />;
 }
 
-export function PackCard({ row, ...handlers }: PackHandlers & { row: LabelledPackRow }) {
+export const PackCard = memoByValue(function PackCard({
+  row,
+  ...handlers
+}: PackHandlers & { row: LabelledPackRow }) {
   const { t } = useTranslation('offline');
   const { formatBytes, formatNumber } = useFormat();
   const isNarrow = useIsNarrowWindow();
@@ -89,7 +93,7 @@ export function PackCard({ row, ...handlers }: PackHandlers & { row: LabelledPac
       {row.error !== undefined && <PackFailure row={row} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },

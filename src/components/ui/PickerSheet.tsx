@@ -1,9 +1,11 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants';
 import { filterByLabel, type SearchableOption } from '@/lib/format/filterByLabel';
+import { memoByValue } from '@/lib/query/memoByValue';
 import { Icon } from './Icon';
 import { Divider, ListRow } from './ListRow';
 import { type ListQuery, PagedList } from './PagedList';
@@ -34,6 +36,31 @@ export interface PickerSheetProps<Value> extends Pick<SheetProps, 'visible' | 'o
   onClear?: () => void;
 }
 
+interface OptionRowProps<Value> extends Pick<PickerSheetProps<Value>, 'onSelect' | 'onClose'> {
+  option: PickerOption<Value>;
+  isSelected: boolean;
+}
+
+function PlainOptionRow<Value>({ option, isSelected, onSelect, onClose }: OptionRowProps<Value>) {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      title={option.label}
+      subtitle={option.subtitle}
+      value={option.detail}
+      trailing={isSelected ? <Icon icon={Check} color="accentText" /> : null}
+      onPress={() => {
+        onSelect(option.value);
+        onClose();
+      }}
+    />
+  );
+}
+
+// The cast restores the type parameter, which `memo` drops.
+const OptionRow = memoByValue(PlainOptionRow) as typeof PlainOptionRow;
+
 /** A searchable single-choice list that closes itself after a choice. */
 export function PickerSheet<Value>({
   searchText,
@@ -46,6 +73,7 @@ export function PickerSheet<Value>({
   ...sheet
 }: PickerSheetProps<Value>) {
   const { t } = useTranslation('ui');
+  const listRef = useRef<FlashListRef<PickerOption<Value>>>(null);
   const clearButton = onClear && selectedKey && (
     <TextButton
       label={t('clear')}
@@ -62,12 +90,14 @@ export function PickerSheet<Value>({
         <SearchField
           placeholder={t('search')}
           value={searchText}
-          onChangeText={onSearchTextChange}
+          onChangeText={(text) => {
+            listRef.current?.scrollToOffset({ offset: 0, animated: false });
+            onSearchTextChange(text);
+          }}
         />
       </View>
       <PagedList
-        // Remounting returns the list to its top when the matches change.
-        key={searchText}
+        ref={listRef}
         query={query}
         items={options}
         keyExtractor={(option) => option.key}
@@ -79,17 +109,11 @@ export function PickerSheet<Value>({
           </Text>
         }
         renderItem={({ item }) => (
-          <ListRow
-            role="radio"
-            aria-checked={item.key === selectedKey}
-            title={item.label}
-            subtitle={item.subtitle}
-            value={item.detail}
-            trailing={item.key === selectedKey ? <Icon icon={Check} color="accentText" /> : null}
-            onPress={() => {
-              onSelect(item.value);
-              sheet.onClose();
-            }}
+          <OptionRow
+            option={item}
+            isSelected={item.key === selectedKey}
+            onSelect={onSelect}
+            onClose={sheet.onClose}
           />
         )}
       />
@@ -110,16 +134,17 @@ export function LocalPickerSheet<Value>({
   ...picker
 }: Omit<PickerSheetProps<Value>, 'searchText' | 'onSearchTextChange'>) {
   const [searchText, setSearchText] = useState('');
+  const closeSheet = useCallback(() => {
+    setSearchText('');
+    onClose();
+  }, [onClose]);
   return (
     <PickerSheet
       {...picker}
       options={filterByLabel(pinSelected(options, picker.selectedKey), searchText)}
       searchText={searchText}
       onSearchTextChange={setSearchText}
-      onClose={() => {
-        setSearchText('');
-        onClose();
-      }}
+      onClose={closeSheet}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletePackSheet } from '@/components/offline/DeletePackSheet';
 import { NoPacksOffered } from '@/components/offline/NoPacksOffered';
@@ -8,7 +8,6 @@ import { PagedList, Screen, SearchField, SectionHeader, Text, useToast } from '@
 import { useCanOpenPacks } from '@/hooks/offline/useCanOpenPacks';
 import { usePackDownloads } from '@/hooks/offline/usePackDownloads';
 import { type LabelledPackRow, usePackRows } from '@/hooks/offline/usePackRows';
-import { triggerHaptic } from '@/lib/haptics';
 
 /** A section's title, or a country. */
 type ListItem = string | LabelledPackRow;
@@ -27,12 +26,17 @@ export function OfflineMapsScreen() {
   const downloads = usePackDownloads();
   const { query, stored, storedRows, availableRows } = usePackRows(searchText, startedCountries);
 
-  async function startDownload({ country, status, label }: LabelledPackRow): Promise<void> {
-    if (status === 'available') setStartedCountries((countries) => [...countries, country]);
-    if (!(await downloads.start(country))) return;
-    triggerHaptic('success');
-    showToast(t('finished', { country: label }));
-  }
+  const startDownload = useCallback(
+    async ({ country, status, label }: LabelledPackRow) => {
+      if (status === 'available') setStartedCountries((countries) => [...countries, country]);
+      if (await downloads.start(country)) showToast(t('finished', { country: label }));
+    },
+    [downloads, showToast, t],
+  );
+  const cancelDownload = useCallback(
+    ({ country }: LabelledPackRow) => downloads.cancel(country),
+    [downloads],
+  );
 
   const items = [
     ...buildSection(t('sections.stored'), storedRows),
@@ -75,9 +79,9 @@ export function OfflineMapsScreen() {
           ) : (
             <PackCard
               row={item}
-              onStart={() => startDownload(item)}
-              onCancel={() => downloads.cancel(item.country)}
-              onDelete={() => setRowToDelete(item)}
+              onStart={startDownload}
+              onCancel={cancelDownload}
+              onDelete={setRowToDelete}
             />
           )
         }
