@@ -1,7 +1,9 @@
 import { type UseFormReturn, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CityField, CountryField, StateField } from '@/components/places';
+import { Stack } from '@/components/ui';
 import type { ProfileValues } from '@/lib/auth/profileSchema';
+import { CurrentPlaceSuggestion } from './CurrentPlaceSuggestion';
 
 /** Country, state and city. Changing one clears the narrower ones. */
 export function HomeFields({ form: { control } }: { form: UseFormReturn<ProfileValues> }) {
@@ -12,18 +14,28 @@ export function HomeFields({ form: { control } }: { form: UseFormReturn<ProfileV
 
   return (
     <>
-      <CountryField
-        ref={country.ref}
-        label={t('form.country')}
-        error={fieldState.error?.message}
-        value={country.value ?? null}
-        onChange={(code) => {
-          if (code === country.value) return;
-          country.onChange(code);
-          state.onChange(null);
-          city.onChange(null);
-        }}
-      />
+      <Stack gap="xs">
+        <CountryField
+          ref={country.ref}
+          label={t('form.country')}
+          error={fieldState.error?.message}
+          value={country.value ?? null}
+          onChange={(code) => {
+            if (code === country.value) return;
+            country.onChange(code);
+            state.onChange(null);
+            city.onChange(null);
+          }}
+        />
+        <CurrentPlaceSuggestion
+          selectedCityId={city.value?.id}
+          onAccept={(address) => {
+            country.onChange(address.country);
+            state.onChange(address.state);
+            city.onChange(address.city);
+          }}
+        />
+      </Stack>
       <StateField
         label={t('form.state')}
         country={country.value}

@@ -5,7 +5,6 @@ export const communityQueryKeys = {
   photos: (parkId: string) => ['community', 'photos', parkId],
   submissions: ['community', 'submissions'],
   ownEdits: ['community', 'ownEdits'],
-  address: (pin: object | undefined) => ['community', 'address', pin],
   nearbyParks: (pin: object | undefined) => ['community', 'nearbyParks', pin],
   allModeration: ['moderation'],
   moderation: (list: 'counts' | 'parks' | 'edits' | 'flags' | 'actions') => ['moderation', list],

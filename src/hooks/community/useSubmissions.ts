@@ -2,7 +2,6 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useQueuePhoto } from '@/hooks/photos/useQueuePhoto';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { contributionsApi } from '@/lib/api/contributions';
-import { geoApi } from '@/lib/api/geo';
 import { parksApi } from '@/lib/api/parks';
 import type { Schemas } from '@/lib/api/types';
 import type { ParkValues } from '@/lib/community/forms';
@@ -25,14 +24,6 @@ export function useOwnEdits() {
   return usePagedQuery({
     queryKey: communityQueryKeys.ownEdits,
     fetchPage: contributionsApi.listOwnEdits,
-  });
-}
-
-export function useAddress(pin: Coordinates | undefined) {
-  return useQuery({
-    queryKey: communityQueryKeys.address(pin),
-    queryFn: pin ? ({ signal }) => geoApi.reverseGeocode(pin, signal) : skipToken,
-    meta: { persist: false },
   });
 }
 

@@ -2,6 +2,7 @@ import type { Coordinates } from '@/lib/geo/distance';
 import { api } from './client';
 import type { QueryOf, ResponseOf } from './types';
 
+export type Address = ResponseOf<'/geo/reverse', 'get'>;
 export type City = ResponseOf<'/geo/cities', 'get'>['items'][number];
 export type State = ResponseOf<'/geo/states', 'get'>['items'][number];
 

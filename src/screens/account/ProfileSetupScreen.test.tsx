@@ -1,7 +1,9 @@
-import { MemoryApiError } from '@dev/memory-api/core';
+import { createMemoryApi, MemoryApiError } from '@dev/memory-api/core';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ProfileSetupScreen } from './ProfileSetupScreen';
+
+const NO_PERMISSION = { locationPermission: 'undetermined' } as const;
 
 function submitProfile(handle: string) {
   fireEvent.changeText(screen.getByLabelText('Handle'), handle);
@@ -13,6 +15,29 @@ test('the home country starts as the region of the device', async () => {
   await renderScreen(ProfileSetupScreen);
 
   expect(screen.getByRole('button', { name: 'Home country, United States' })).toBeOnTheScreen();
+});
+
+test('the place at a permitted position fills in the home with one tap', async () => {
+  const api = createMemoryApi();
+  api.on('get', '/geo/reverse', () => ({
+    country: 'ES',
+    state: { id: 'ES-CT', name: 'Catalonia' },
+    city: { id: 3128760, name: 'Barcelona' },
+    timeZone: 'Europe/Madrid',
+  }));
+  await renderScreen(ProfileSetupScreen, { api });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Use Barcelona, Catalonia' }));
+
+  expect(screen.getByRole('button', { name: 'Home country, Spain' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Home state.*Catalonia$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Home city.*Barcelona$/ })).toBeOnTheScreen();
+});
+
+test('the form does not ask for the location permission', async () => {
+  const { device } = await renderScreen(ProfileSetupScreen, { device: NO_PERMISSION });
+
+  expect(device.getState().locationPermission).toBe('undetermined');
 });
 
 test.each(['Sky_9', ' Sky_9 ', '@Sky_9'])('%p is saved as Sky_9', async (handle) => {
@@ -30,7 +55,7 @@ test.each([
   ['rémy', /no spaces or accents/],
   ['sky brown', /no spaces or accents/],
 ])('%p is refused with its cause', async (handle, expectedMessage) => {
-  const { api } = await renderScreen(ProfileSetupScreen);
+  const { api } = await renderScreen(ProfileSetupScreen, { device: NO_PERMISSION });
 
   submitProfile(handle);
 
