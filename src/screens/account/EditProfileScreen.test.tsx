@@ -11,7 +11,7 @@ test('a new handle is saved with the rest of the profile, and the screen closes'
   pressSave();
 
   await waitFor(() => expect(onGoBack).toHaveBeenCalledTimes(1));
-  expect(api.requests.at(-1)?.body).toEqual({
+  expect(api.requests.find(({ url }) => url === '/profile')?.body).toEqual({
     handle: 'remy_2',
     discipline: 'skateboard',
     homeCountry: 'US',
@@ -28,7 +28,7 @@ test('another country clears the state and the city', async () => {
   pressSave();
 
   await waitFor(() =>
-    expect(api.requests.at(-1)?.body).toMatchObject({
+    expect(api.requests.find(({ url }) => url === '/profile')?.body).toMatchObject({
       homeCountry: 'AL',
       homeStateId: null,
       homeCityId: null,
