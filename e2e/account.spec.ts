@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { waitUntilRiderIsPersisted } from './support/offline';
 import { signInThroughProvider } from './support/signInThroughProvider';
 
 async function downloadExport(page: Page, rowName: string) {
@@ -59,7 +60,7 @@ test('the next rider sees nothing of the one who signed out', async ({ page, app
 
 test('the app starts from its cache with the server unreachable', async ({ page, app }) => {
   await app.signIn('free', '/profile');
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('totalSessions'));
+  await waitUntilRiderIsPersisted(page);
   await app.setServerReachable(false);
 
   await page.reload();

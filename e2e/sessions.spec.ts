@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Schemas } from '../src/lib/api/types';
 import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
+import { waitUntilRiderIsPersisted } from './support/offline';
 import {
   checkInFromExplore,
   endSession,
@@ -127,6 +128,7 @@ test('acceptance 9: a session in airplane mode syncs with its photo on reconnect
 }) => {
   await app.signIn('rider');
   await expect(page.getByText('You’re here')).toBeVisible();
+  await waitUntilRiderIsPersisted(page);
   await app.setOffline(true);
 
   await checkInFromExplore(page);

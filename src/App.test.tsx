@@ -2,13 +2,14 @@ import { createUser } from '@dev/memory-api/account';
 import { createMemoryApi, MemoryApiError } from '@dev/memory-api/core';
 import { createPark, mountParks } from '@dev/memory-api/parks';
 import { createSimulatedDevice } from '@dev/simulatedDevice';
+import { emitAppState } from '@dev/testing/appState';
+import { setDeviceTimeZone } from '@dev/testing/deviceTimeZone';
 import { renderApp } from '@dev/testing/renderApp';
 import { createToken } from '@dev/testing/tokens';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { getCalendars } from 'expo-localization';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { endAuthSession, getAuthToken, startAuthSession } from '@/lib/auth/authSession';
 
 const user = createUser();
@@ -21,10 +22,10 @@ function setLaunchUrl(url: string | null) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
 }
 
-function emitEvent(addEventListener: unknown, eventName: string, payload: unknown) {
-  const { calls } = (addEventListener as jest.Mock).mock;
+function emitLink(url: string) {
+  const { calls } = jest.mocked(Linking.addEventListener).mock;
   return act(async () => {
-    for (const [name, listener] of calls) if (name === eventName) listener(payload);
+    for (const [, listener] of calls) listener({ url });
   });
 }
 
@@ -33,6 +34,7 @@ async function waitForPersistedProfile() {
 }
 
 beforeEach(() => setLaunchUrl(null));
+afterEach(() => jest.restoreAllMocks());
 
 describe('start', () => {
   test('without a token, Sign-in opens', async () => {
@@ -94,12 +96,11 @@ describe('start', () => {
   });
 
   test('a database that fails to open shows the error screen', async () => {
-    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(console, 'error').mockImplementation(() => {});
 
     renderApp({ dependencies: { openDatabase: () => Promise.reject(new Error('disk full')) } });
 
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
-    logError.mockRestore();
   });
 });
 
@@ -173,13 +174,11 @@ describe('the time zone', () => {
   test('is sent on return from the background after a flight', async () => {
     const { account } = renderApp();
     await findTabs();
-    const [calendar] = getCalendars();
-    jest.mocked(getCalendars).mockReturnValue([{ ...calendar, timeZone: 'Europe/Paris' }]);
+    setDeviceTimeZone('Europe/Paris');
 
-    await emitEvent(AppState.addEventListener, 'change', 'active');
+    await emitAppState('active');
 
     await waitFor(() => expect(account.user.timeZone).toBe('Europe/Paris'));
-    jest.mocked(getCalendars).mockReturnValue([calendar]);
   });
 });
 
@@ -200,7 +199,7 @@ describe('a link', () => {
     renderApp();
     await findTabs();
 
-    await emitEvent(Linking.addEventListener, 'url', { url: 'rollcall://about' });
+    await emitLink('rollcall://about');
 
     expect(await findAbout()).toBeOnTheScreen();
   });
@@ -208,8 +207,8 @@ describe('a link', () => {
   test('that arrives on Sign-in opens afterwards', async () => {
     renderApp({ token: null });
     await findSignIn();
-    await emitEvent(Linking.addEventListener, 'url', { url: 'rollcall://about' });
-    await emitEvent(Linking.addEventListener, 'url', { url: 'rollcall://auth?code=1' });
+    await emitLink('rollcall://about');
+    await emitLink('rollcall://auth?code=1');
 
     await act(() => startAuthSession(createToken(user.id)));
 

@@ -2,6 +2,7 @@ import { configureTransport } from '@/lib/api/transport';
 import { restoreAuthSession } from '@/lib/auth/authSession';
 import { createOutbox, type Outbox } from '@/lib/offline/outbox';
 import { outboxMigrations } from '@/lib/offline/outboxMigrations';
+import { OutboxSender } from '@/lib/offline/outboxSender';
 import { createUser } from '../memory-api/account';
 import { createMemoryApi } from '../memory-api/core';
 import { createSession, mountSessions } from '../memory-api/sessions';
@@ -51,4 +52,13 @@ export async function createOutboxFixture() {
       .filter(({ method }) => method !== 'get')
       .map(({ method, url }) => `${method} ${url}`);
   return { api, records, faults, database, photoStore, outbox, listWrites };
+}
+
+/** `createOutboxFixture` with a sender. Use fake timers, which its retries do not outlive. */
+export async function createSenderFixture() {
+  const fixture = await createOutboxFixture();
+  const onDelivered = jest.fn(async () => {});
+  const sender = new OutboxSender(fixture.outbox, onDelivered);
+  const readSessions = async () => (await fixture.outbox.readState()).sessions;
+  return { ...fixture, sender, onDelivered, readSessions };
 }

@@ -19,16 +19,15 @@ interface RenderAppOptions {
   dependencies?: Partial<Dependencies>;
 }
 
-// Image's static methods call a native module that jest-expo does not provide.
-jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
-jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
-
 /** Starts the whole app, with its real navigation and its persisted cache. */
 export function renderApp(options: RenderAppOptions = {}) {
   const { api = createMemoryApi(), user = createUser(), token = createToken(user.id) } = options;
   const account = mountAccount(api, user);
   const device = createSimulatedDevice();
   const dependencies = { ...createTestDependencies(api, device, token), ...options.dependencies };
+  // Image's static methods call a native module that jest-expo does not provide.
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
   render(<App dependencies={dependencies} />);
   return { account, api, dependencies, device };
 }

@@ -46,7 +46,7 @@ export async function renderSessionScreen<Props extends object>(
   return { ...result, records, outbox, photoStore: outboxOptions.photoStore };
 }
 
-/** Fixes the current time at `time` and lets it run on. Restore it with `jest.useRealTimers`. */
+/** Fixes the current time at `time` and lets it run on, until the test ends. */
 export function startClockAt(time: string): void {
   jest.useFakeTimers({ now: Date.parse(time), advanceTimers: true });
 }

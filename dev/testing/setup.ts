@@ -1,9 +1,10 @@
 import './unmountAfterEach';
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
+import { focusManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import '@/lib/i18n';
+import { setDeviceTimeZone } from './deviceTimeZone';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -39,9 +40,7 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [
     { languageTag: 'en-US', languageCode: 'en', regionCode: 'US', measurementSystem: 'us' },
   ]),
-  getCalendars: jest.fn(() => [
-    { timeZone: 'America/Los_Angeles', uses24hourClock: false, firstWeekday: 1 },
-  ]),
+  getCalendars: jest.fn(),
 }));
 
 require('react-native-reanimated').setUpTests();
@@ -54,4 +53,9 @@ timeoutManager.setTimeoutProvider({
 });
 configure({ asyncUtilTimeout: 15_000 });
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(async () => {
+  setDeviceTimeZone('America/Los_Angeles');
+  focusManager.setFocused(undefined);
+  await AsyncStorage.clear();
+});
+afterEach(() => jest.useRealTimers());

@@ -26,8 +26,6 @@ beforeEach(async () => {
   await flushWrites();
 });
 
-afterEach(() => jest.useRealTimers());
-
 test('a change of the cache is written to device storage', async () => {
   queryClient.setQueryData(['log'], 'pending');
 

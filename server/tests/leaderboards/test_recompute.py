@@ -5,7 +5,7 @@ from threading import Event
 import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
-from sqlalchemy import delete, func, select, text, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.exc import OperationalError
 
 from rollcall.core.database import db, get_engine
@@ -14,7 +14,7 @@ from rollcall.leaderboards.service import delete_leaderboard_entries
 from rollcall.models.accounts import User
 from rollcall.models.base import load_metadata
 from rollcall.models.leaderboards import LeaderboardEntry
-from tests.concurrency import run_concurrently
+from tests.concurrency import SELECT_IS_BLOCKING, run_concurrently
 from tests.leaderboards.factories import (
     create_ranked_user,
     create_ranked_users,
@@ -51,12 +51,8 @@ def list_ranked_user_ids():
 
 
 def wait_until_blocking_other_session():
-    is_blocking = text(
-        "SELECT EXISTS (SELECT FROM pg_locks"
-        " WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
-    )
     for _ in range(TIMEOUT_SECONDS * 100):
-        if db.scalar(is_blocking):
+        if db.scalar(SELECT_IS_BLOCKING):
             return
         db.execute(select(func.pg_sleep(0.01)))
     raise TimeoutError(f"No session waited for this session's locks within {TIMEOUT_SECONDS} s")

@@ -43,8 +43,6 @@ beforeEach(() => {
   render(<ZoomablePhoto />);
 });
 
-afterEach(() => jest.useRealTimers());
-
 test('a pinch keeps the point between the fingers in position', async () => {
   await performGesture('pinch', { scale: 2, focalX: 300, focalY: 400 });
 

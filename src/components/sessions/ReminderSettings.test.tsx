@@ -50,7 +50,6 @@ async function renderEnabled(name: string, options: SessionRenderOptions = {}) {
 }
 
 beforeEach(() => startClockAt('2027-04-08T12:00:00-07:00'));
-afterEach(() => jest.useRealTimers());
 
 test('a check-in moves the streak reminder from this evening to the next', async () => {
   const { waitForTimes } = await renderEnabled('Streak at risk', { me: STREAK_AT_RISK });

@@ -2,10 +2,10 @@ import { createUser } from '@dev/memory-api/account';
 import { createMemoryApi } from '@dev/memory-api/core';
 import { createFeedItem, mountFeed } from '@dev/memory-api/feed';
 import { createRider, mountFriends } from '@dev/memory-api/friends';
+import { emitAppState } from '@dev/testing/appState';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { createTestRealtime } from '@dev/testing/testRealtime';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 import { parkQueryKeys } from '@/hooks/explore/parkQueryKeys';
 import { FriendsScreen } from '@/screens/friends/FriendsScreen';
 import { useRealtime } from './useRealtime';
@@ -21,18 +21,10 @@ async function renderLiveFeed() {
   const realtime = createTestRealtime();
   mountFeed(api, items);
   mountFriends(api);
-  jest.mocked(AppState.addEventListener).mockClear();
   const dependencies = { connectRealtime: realtime.connectRealtime };
   const { queryClient } = await renderScreen(LiveFriendsScreen, { api, dependencies });
   await screen.findByText('You');
   return { api, items, queryClient, listeners: realtime.getListeners(), ...realtime };
-}
-
-async function setAppState(state: AppStateStatus) {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  await act(async () => {
-    for (const [, listener] of subscriptions) listener(state);
-  });
 }
 
 test('activity:new adds the item to the feed', async () => {
@@ -97,16 +89,16 @@ test('a revocation checks the token with the API', async () => {
 test('the connection closes in the background', async () => {
   const { openConnections } = await renderLiveFeed();
 
-  await setAppState('background');
+  await emitAppState('background');
 
   expect(openConnections.size).toBe(0);
 });
 
 test('the connection opens again in the foreground', async () => {
   const { openConnections } = await renderLiveFeed();
-  await setAppState('background');
+  await emitAppState('background');
 
-  await setAppState('active');
+  await emitAppState('active');
 
   expect(openConnections.size).toBe(1);
 });

@@ -29,7 +29,6 @@ async function renderLapsingRider() {
 }
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
 
 test('Pro lapses on screen when its period ends', async () => {
   await renderLapsingRider();

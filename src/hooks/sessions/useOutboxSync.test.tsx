@@ -1,8 +1,8 @@
+import { emitAppState } from '@dev/testing/appState';
 import { queueEndedSession } from '@dev/testing/outboxFixtures';
 import { pressButton } from '@dev/testing/pressButton';
 import { renderSessionScreen } from '@dev/testing/renderSessionScreen';
 import { act, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { RetryBanner } from '@/components/shell/RetryBanner';
 
 /** Shorter than the outbox's first retry delay, so that its backoff cannot pass a test. */
@@ -10,7 +10,6 @@ const TIMEOUT = { timeout: 1000 };
 
 /** A session failed to sync, and the device goes on reporting no network once the server answers. */
 async function renderQueuedSession() {
-  jest.mocked(AppState.addEventListener).mockClear();
   const rendered = await renderSessionScreen(RetryBanner, {
     device: { isOffline: true },
     isReachable: false,
@@ -22,7 +21,6 @@ async function renderQueuedSession() {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test('Retry drains the outbox while the device reports no network', async () => {
   const { records } = await renderQueuedSession();
@@ -35,10 +33,7 @@ test('Retry drains the outbox while the device reports no network', async () => 
 test('a return to the foreground drains the outbox while the device reports no network', async () => {
   const { records } = await renderQueuedSession();
 
-  await act(async () => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-      listener('active');
-  });
+  await emitAppState('active');
 
   await waitFor(() => expect(records.sessions).toHaveLength(1), TIMEOUT);
 });

@@ -25,8 +25,6 @@ beforeEach(async () => {
   await restoreAuthSession(tokenStore);
 });
 
-afterEach(() => jest.useRealTimers());
-
 function throwApiError(status: number, code: string, params = {}) {
   return () => {
     throw new MemoryApiError(status, code, params);

@@ -18,7 +18,6 @@ function setPermission(response: { granted: boolean; canAskAgain: boolean }) {
 }
 
 beforeEach(() => setPermission({ granted: true, canAskAgain: true }));
-afterEach(() => jest.useRealTimers());
 
 test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],

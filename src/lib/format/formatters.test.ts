@@ -10,8 +10,6 @@ function createFormattersInRegion(regionCode: string, measurementSystem: string 
   return createFormatters('en', 'system');
 }
 
-afterEach(() => jest.useRealTimers());
-
 test.each([
   [301, '301 m'],
   [999.6, '1.0 km'],

@@ -29,7 +29,6 @@ async function waitForTick(): Promise<void> {
 }
 
 beforeEach(() => startClockAt('2026-04-03T23:00:00Z'));
-afterEach(() => jest.useRealTimers());
 
 test.each([
   ['screen', ActiveSessionScreen],

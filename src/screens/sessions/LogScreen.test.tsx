@@ -31,7 +31,6 @@ const waitUntilRemoved = (text: string) =>
 
 // A Thursday.
 beforeEach(() => startClockAt('2027-04-08T20:00:00Z'));
-afterEach(() => jest.useRealTimers());
 
 test('a new rider is invited to find a park, also with no signal', async () => {
   const { onNavigate } = await renderSessionScreen(LogScreen, { isReachable: false });
