@@ -1,5 +1,6 @@
 import initSqlJs, { type SqlValue as SqlJsValue } from 'sql.js';
-import { type Database, type SqlValue, serializeTransactions } from '@/lib/device/database';
+import type { Database, SqlValue } from '@/lib/device/database';
+import { createTaskQueue } from '@/lib/device/taskQueue';
 import { migrateDatabase } from '@/lib/offline/migrateDatabase';
 
 let sqlJs: ReturnType<typeof initSqlJs> | undefined;
@@ -17,26 +18,28 @@ export async function openTestDatabase(migrations: readonly string[] = []): Prom
     return rows;
   }
 
+  async function runTransaction(task: () => Promise<void>): Promise<void> {
+    connection.exec('BEGIN');
+    try {
+      await task();
+      connection.exec('COMMIT');
+    } catch (error) {
+      connection.exec('ROLLBACK');
+      throw error;
+    }
+  }
+
+  const queueTransaction = createTaskQueue();
   const database: Database = {
     execAsync: async (sql) => void connection.exec(sql),
     runAsync: async (sql, params) => {
       selectRows(sql, params);
-      const [row] = selectRows<{ id: number }>('SELECT last_insert_rowid() AS id');
-      return { changes: connection.getRowsModified(), lastInsertRowId: row?.id ?? 0 };
+      return { changes: connection.getRowsModified() };
     },
     getAllAsync: async <Row>(sql: string, params?: SqlValue[]) => selectRows<Row>(sql, params),
     getFirstAsync: async <Row>(sql: string, params?: SqlValue[]) =>
       selectRows<Row>(sql, params)[0] ?? null,
-    withTransactionAsync: serializeTransactions(async (task) => {
-      connection.exec('BEGIN');
-      try {
-        await task();
-        connection.exec('COMMIT');
-      } catch (error) {
-        connection.exec('ROLLBACK');
-        throw error;
-      }
-    }),
+    withTransactionAsync: (task) => queueTransaction(() => runTransaction(task)),
   };
   await migrateDatabase(database, migrations);
   return database;

@@ -20,6 +20,21 @@ test('a statement without parameters binds an empty list, not undefined', async 
   expect(connection.runAsync).toHaveBeenCalledWith('DELETE FROM notes', []);
 });
 
+test('a statement starts after the previous one has ended', async () => {
+  const database = await openNativeDatabase('outbox.db');
+  const events: string[] = [];
+  connection.runAsync
+    .mockImplementationOnce(async () => {
+      await new Promise((resolve) => setTimeout(resolve));
+      events.push('first ends');
+    })
+    .mockImplementationOnce(async () => events.push('second starts'));
+
+  await Promise.all([database.runAsync('UPDATE notes'), database.runAsync('DELETE FROM notes')]);
+
+  expect(events).toEqual(['first ends', 'second starts']);
+});
+
 test('a transaction starts after the previous one has ended, even in failure', async () => {
   const database = await openNativeDatabase('outbox.db');
   const events: string[] = [];
