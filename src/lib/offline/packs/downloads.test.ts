@@ -142,6 +142,17 @@ test('a cancelled update leaves only the previous tiles', async () => {
   expect(listTiles()).toEqual(['7/21/51', '8/43/102']);
 });
 
+test('a download that is cancelled while its last tiles are written installs nothing', async () => {
+  const pack = createPack({ parks: [COVE] });
+  const { storage, store } = await createPackFixture(pack, createMemoryTileStore());
+  const controller = new AbortController();
+  storage.tileStore.writeTiles = async () => controller.abort();
+
+  await expect(downloadPack(storage, 'US', { signal: controller.signal })).rejects.toThrow();
+
+  expect(await store.getPark('cove')).toBeNull();
+});
+
 test('a part with the wrong checksum is refused', async () => {
   const { api, download } = await createFixture();
   api.on('get', '/offline-packs/{country}/parts/{checksum}', () => new ArrayBuffer(8));

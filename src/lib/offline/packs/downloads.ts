@@ -45,6 +45,7 @@ export async function downloadPack(
     await requireSpace(storage, remainingParts);
     await downloadPart(storage, manifest, part, signal);
   }
+  if (signal?.aborted) throw new Error(`The download of pack ${country} was aborted.`);
   onProgress?.(1);
   await installPack(storage.database, manifest);
   await storage.tileStore.deleteTiles(country, manifest.tileVersion);
