@@ -1,8 +1,9 @@
-import { type QueryClient, type QueryKey, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useToast } from '@/components/ui';
 import { meQueryKey } from '@/hooks/account/useMe';
+import { reloadQueries } from '@/hooks/reloadQueries';
 import { useDependencies } from '@/lib/dependencies';
 import { i18n } from '@/lib/i18n';
 import type { RealtimeListeners } from '@/lib/realtime/realtime';
@@ -12,25 +13,19 @@ function createListeners(
   queryClient: QueryClient,
   showToast: (message: string) => void,
 ): RealtimeListeners {
-  // Invalidation alone would join a query's first fetch, which may predate the event.
-  async function reloadQueries(queryKey: QueryKey) {
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
-  }
-
   return {
-    onConnect: () => void reloadQueries(friendQueryKeys.all),
+    onConnect: () => void reloadQueries(queryClient, friendQueryKeys.all),
     // The request gets 401, which ends the session.
-    onRevoked: () => void reloadQueries(meQueryKey),
+    onRevoked: () => void reloadQueries(queryClient, meQueryKey),
     events: {
-      'activity:new': () => void reloadQueries(friendQueryKeys.feed),
+      'activity:new': () => void reloadQueries(queryClient, friendQueryKeys.feed),
       'cheer:new': ({ activityId, handle }) => {
-        void reloadQueries(friendQueryKeys.feed);
-        void reloadQueries(friendQueryKeys.cheerers(activityId));
+        void reloadQueries(queryClient, friendQueryKeys.feed);
+        void reloadQueries(queryClient, friendQueryKeys.cheerers(activityId));
         showToast(i18n.t('friends:live.cheer', { handle }));
       },
       'friend:request': ({ handle, isAccepted }) => {
-        void reloadQueries(friendQueryKeys.all);
+        void reloadQueries(queryClient, friendQueryKeys.all);
         // A friendship also changes the leaderboards and the park filters.
         if (isAccepted) void queryClient.invalidateQueries();
         showToast(

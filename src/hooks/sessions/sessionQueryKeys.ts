@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { reloadQueries } from '@/hooks/reloadQueries';
 import type { LogQuery } from '@/lib/api/sessions';
 
 export const sessionQueryKeys = {
@@ -19,5 +20,5 @@ export const sessionQueryKeys = {
  */
 export function invalidateAfterSessionChange(queryClient: QueryClient): Promise<void> {
   void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'sessions' });
-  return queryClient.invalidateQueries({ queryKey: sessionQueryKeys.all });
+  return reloadQueries(queryClient, sessionQueryKeys.all);
 }
