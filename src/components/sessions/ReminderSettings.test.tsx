@@ -1,4 +1,5 @@
 import { createMemoryReminders } from '@dev/memoryReminders';
+import { setDeviceTimeZone } from '@dev/testing/deviceTimeZone';
 import { queueCheckIn } from '@dev/testing/outboxFixtures';
 import { pressButton } from '@dev/testing/pressButton';
 import {
@@ -58,6 +59,14 @@ test('a check-in moves the streak reminder from this evening to the next', async
   await pressButton('Check in');
 
   await waitForTimes('2027-04-09T18:00:00-07:00');
+});
+
+test('after a flight, the streak reminder is due at 18:00 in the new zone', async () => {
+  setDeviceTimeZone('America/New_York');
+
+  const { waitForTimes } = await renderEnabled('Streak at risk', { me: STREAK_AT_RISK });
+
+  await waitForTimes('2027-04-08T18:00:00-04:00');
 });
 
 test('a rider with no streak gets no streak reminder', async () => {

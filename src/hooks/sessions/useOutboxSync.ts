@@ -3,7 +3,7 @@ import { useStore } from 'jotai';
 import { useEffect } from 'react';
 import { subscribeToResume } from '@/lib/connection';
 import { OutboxSender } from '@/lib/offline/outboxSender';
-import { getAutoCloseTimeMs } from '@/lib/sessions/time';
+import { getAutoCloseTimeMs } from '@/lib/sessions/limits';
 import { activeSessionAtom, dueRequestKeysAtom, storedOutboxAtom } from '@/lib/stores/outbox';
 import { invalidateAfterSessionChange, sessionQueryKeys } from './sessionQueryKeys';
 import { useOutbox } from './useOutbox';

@@ -7,6 +7,8 @@ const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },
   /** Apr 3, 2027 */
   medium: { year: 'numeric', month: 'short', day: 'numeric' },
+  /** 4/3/2027 */
+  numeric: { year: 'numeric', month: 'numeric', day: 'numeric' },
   /** Saturday, April 3, 2027 */
   long: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
   /** Sat, Apr 3 */

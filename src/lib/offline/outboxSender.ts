@@ -1,6 +1,6 @@
 import { ApiError } from '@/lib/api/ApiError';
 import type { SessionSummary } from '@/lib/api/sessions';
-import { getAutoCloseTimeMs } from '@/lib/sessions/time';
+import { getAutoCloseTimeMs } from '@/lib/sessions/limits';
 import type { Outbox } from './outbox';
 import { parseRefusal, reconcileActiveSession, sendPhoto, sendSession } from './outboxRequests';
 import { selectActiveSession, selectUnsentPhotos, selectUnsentSessions } from './outboxSelectors';

@@ -6,3 +6,7 @@ export const MAX_NOTES_LENGTH = 500;
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_TRICK_COUNT = 20;
 export const MAX_TRICK_LENGTH = 40;
+
+export function getAutoCloseTimeMs({ startedAt }: { startedAt: string }): number {
+  return Date.parse(startedAt) + MAX_SESSION_DURATION_MS;
+}

@@ -1,6 +1,7 @@
 import type { MonthTotal, RideSession } from '@/lib/api/sessions';
 import type { OutboxSession, Refusal } from '@/lib/offline/outboxTypes';
-import { getAutoCloseTimeMs, getLocalDate } from './time';
+import { getAutoCloseTimeMs } from './limits';
+import { getLocalDate } from './time';
 
 /** A session as Log and its detail screen show it, whether or not the server has it yet. */
 export interface LoggedSession extends RideSession {

@@ -1,5 +1,7 @@
 import moment from 'moment';
 import type { User } from '@/lib/api/account';
+import { getDeviceTimeZone } from '@/lib/format/deviceLocale';
+import { getTimestampMs } from '@/lib/format/wallClock';
 import type { OutboxSession } from '@/lib/offline/outboxTypes';
 import { addDays, getLocalDate, getToday } from './time';
 
@@ -25,7 +27,7 @@ export function getStreakReminderTime(
 
   const today = getToday();
   const dueDate = riddenDates.some((date) => date >= today) ? addDays(today, 1) : today;
-  return moment(dueDate).hour(STREAK_REMINDER_HOUR).valueOf();
+  return getTimestampMs(moment.utc(dueDate).hour(STREAK_REMINDER_HOUR), getDeviceTimeZone());
 }
 
 export function getSessionReminderTime({ startedAt }: OutboxSession): number {

@@ -1,4 +1,5 @@
-import { getDurationSeconds, getEndTime, getLocalDate, getWeekDates } from './time';
+import { setDeviceTimeZone } from '@dev/testing/deviceTimeZone';
+import { getDurationSeconds, getEndTime, getLocalDate, getToday, getWeekDates } from './time';
 
 test.each([
   ['2026-12-31T23:30:00Z', 'Europe/Paris', '2027-01-01'],
@@ -10,6 +11,14 @@ test.each([
 
 test("a zone that the phone lacks gives the date in the phone's own zone", () => {
   expect(getLocalDate('2027-04-04T05:00:00Z', 'Europe/Unknown')).toBe('2027-04-03');
+});
+
+test("today follows the phone's zone after a flight", () => {
+  jest.useFakeTimers({ now: Date.parse('2027-04-04T05:00:00Z') });
+
+  setDeviceTimeZone('Asia/Tokyo');
+
+  expect(getToday()).toBe('2027-04-04');
 });
 
 test('a week runs from Monday to Sunday across a new year', () => {

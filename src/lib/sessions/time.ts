@@ -1,16 +1,13 @@
 import moment from 'moment';
-import { resolveTimeZone } from '@/lib/format/timeZone';
-import { MAX_SESSION_DURATION_MS } from './limits';
+import { getDeviceTimeZone } from '@/lib/format/deviceLocale';
+import { getWallClockTime } from '@/lib/format/wallClock';
+import { getAutoCloseTimeMs } from './limits';
 
 const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
 interface Span {
   startedAt: string;
   endedAt?: string | null;
-}
-
-export function getAutoCloseTimeMs({ startedAt }: Span): number {
-  return Date.parse(startedAt) + MAX_SESSION_DURATION_MS;
 }
 
 /** The length of a session so far, or in total once it has ended. */
@@ -26,15 +23,12 @@ export function getEndTime({ startedAt }: Span): string {
 
 /** The calendar date of `instant` in `timeZone`, such as `2027-04-03`. */
 export function getLocalDate(instant: string, timeZone: string): string {
-  // Hermes has Intl time zones, whereas moment would need the data of moment-timezone.
-  const text = new Date(instant).toLocaleDateString('en-US', {
-    timeZone: resolveTimeZone(timeZone),
-  });
-  return moment.utc(text, 'M/D/YYYY').format(LOCAL_DATE_FORMAT);
+  return getWallClockTime(Date.parse(instant), timeZone).format(LOCAL_DATE_FORMAT);
 }
 
+/** After a flight, `Date` and so `moment()` stay in the previous zone until Hermes restarts. */
 export function getToday(): string {
-  return moment().format(LOCAL_DATE_FORMAT);
+  return getWallClockTime(Date.now(), getDeviceTimeZone()).format(LOCAL_DATE_FORMAT);
 }
 
 export function addDays(localDate: string, dayCount: number): string {
