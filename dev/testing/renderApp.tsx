@@ -36,3 +36,6 @@ export function renderApp(options: RenderAppOptions = {}) {
 export function getRootNavigation(): NavigationProp<ParamListBase> {
   return screen.UNSAFE_getByType(TabNavigator).props.navigation;
 }
+
+export const findTabs = () => screen.findByText('Ranks');
+export const findSignIn = () => screen.findByRole('button', { name: 'Sign in to Rollcall' });

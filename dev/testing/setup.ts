@@ -5,6 +5,7 @@ import { focusManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import '@/lib/i18n';
 import { setDeviceTimeZone } from './deviceTimeZone';
+import { setLaunchUrl } from './links';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -55,6 +56,7 @@ configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
   setDeviceTimeZone('America/Los_Angeles');
+  setLaunchUrl(null);
   focusManager.setFocused(undefined);
   await AsyncStorage.clear();
 });
