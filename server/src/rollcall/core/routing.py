@@ -46,6 +46,7 @@ class Route:
     endpoint: str
     access: Access
     max_body_bytes: int | None
+    has_rate_limit: bool
     view: Callable[..., Response]
     responses: dict[str, Any]
 
@@ -100,6 +101,7 @@ class Router:
                     endpoint=f"{self.name}_{handler.__name__}",
                     access=options.get("access", Access.RIDER),
                     max_body_bytes=options.get("max_body_bytes"),
+                    has_rate_limit=limit is not None,
                     view=limiter.limit(limit)(view) if limit else view,
                     responses=_describe_responses(handler, options),
                 )
@@ -133,6 +135,13 @@ def _find_route(endpoint: str | None) -> Route | None:
 def get_route_access(endpoint: str) -> Access:
     route = _find_route(endpoint)
     return route.access if route else Access.RIDER
+
+
+@limiter.request_filter
+def _has_no_rate_limit() -> bool:
+    """Saves most reads the limiter's search for limits that apply."""
+    route = _find_route(request.endpoint)
+    return route is None or not route.has_rate_limit
 
 
 def apply_route_options() -> None:

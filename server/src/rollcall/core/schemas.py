@@ -23,7 +23,7 @@ Timestamp = Annotated[
 class ResponseModel(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel,
-        populate_by_name=True,
+        validate_by_name=True,
         json_schema_serialization_defaults_required=True,
     )
 
@@ -33,7 +33,7 @@ class RequestModel(BaseModel):
 
     model_config = ConfigDict(
         alias_generator=to_camel,
-        populate_by_name=True,
+        validate_by_name=True,
         str_strip_whitespace=True,
         allow_inf_nan=False,
     )
