@@ -15,7 +15,8 @@ export function createQueryClient(): QueryClient {
       queries: {
         // The device's network state can be wrong, so a request is always attempted.
         networkMode: 'always',
-        refetchOnReconnect: true,
+        // A result from the park store counts as fresh, and must be replaced too.
+        refetchOnReconnect: 'always',
         // A failed read shows the retry banner at once and keeps its cached data.
         retry: false,
         staleTime: 30_000,

@@ -1,7 +1,7 @@
 import { createMemoryApi, type MemoryApi, MemoryApiError } from '@dev/memory-api/core';
 import { createPark, mountParks } from '@dev/memory-api/parks';
 import { renderScreen } from '@dev/testing/renderScreen';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Databases } from '@/lib/offline/databases';
 import { createParkStore } from '@/lib/offline/parkStore';
 import { ExploreScreen } from './ExploreScreen';
@@ -99,4 +99,16 @@ test('Park Detail has one Retry with no signal', async () => {
 
   await screen.findByText('Reviews need a connection.');
   expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+});
+
+test('stored parks are replaced as soon as the connection returns', async () => {
+  api.isReachable = false;
+  const options = { api, params, prepareDatabases, device: { isOffline: true } };
+  const { device } = await renderScreen(ParkDetailScreen, options);
+  await screen.findByText(NOTICE);
+
+  api.isReachable = true;
+  act(() => device.setState({ isOffline: false }));
+
+  await waitFor(() => expect(screen.queryByText(NOTICE)).toBeNull());
 });
