@@ -1,8 +1,8 @@
 import { formatOpeningHours } from './openingHours';
 
-/** ICU puts a narrow space before "AM". */
+/** Replaces the no-break space before "AM" and "PM". */
 function formatInEnglish(note: string): string {
-  return formatOpeningHours(note, 'en-US', 'en').replaceAll('\u202f', ' ');
+  return formatOpeningHours(note, 'en-US', 'en').replaceAll('\u00a0', ' ');
 }
 
 test.each([
@@ -14,7 +14,7 @@ test.each([
   ['PH,Sa,Su 12:00-sunset', 'Holidays, Sat, Sun 12 PM–sunset'],
   ['Sa 13:00-15:00,20:00-22:00', 'Sat 1 PM–3 PM, 8 PM–10 PM'],
   ['May-Oct 07:00-23:00', 'May–Oct 7 AM–11 PM'],
-  ['Nov 7-Mar 13 12:00-19:00', 'Nov 7–Mar 13 12 PM–7 PM'],
+  ['Nov 7-Mar 13 12:00-19:00', 'Nov 7–Mar 13: 12 PM–7 PM'],
   ['Dec-Feb off "Snow, ice"', 'Dec–Feb closed (Snow, ice)'],
 ])('%s is %s', (note, expected) => {
   expect(formatInEnglish(note)).toBe(expected);

@@ -22,9 +22,11 @@ const SEPARATORS: Record<string, string> = { '-': '–', ',': ', ', ';': '\n', '
 const REFERENCE_YEAR = 2024;
 /** A quoted comment, a keyword with punctuation, a time, a date, a word, or any other character. */
 const TOKEN =
-  /"[^"]*"|24\/7(?: off)?|Mo-Su|\d\d?:\d\d|[A-Z][a-z]{2} \d\d?(?![\d:])|[A-Za-z]+|[\s\S]/g;
+  /"[^"]*"|24\/7(?: off)?|Mo-Su|\d\d?:\d\d|[A-Z][a-z]{2} \d\d?(?!:?\d)|[A-Za-z]+|[\s\S]/g;
 /** A comma also starts a rule, if it follows the end of one and precedes a day or a month. */
 const ADDITIONAL_RULE = /(:\d\d|dusk|sunset|off|"),(?=[A-Z])/g;
+/** It gets a colon, so that its last number does not run into a time. */
+const DATE_RANGE = /(-[A-Z][a-z]{2} \d\d?) /g;
 
 function isKeyword(token: string): token is keyof typeof KEYWORDS {
   return Object.hasOwn(KEYWORDS, token);
@@ -41,8 +43,8 @@ function formatToken(token: string, locale: string, language: string): string | 
   if (/^\d+:\d+$/.test(token)) {
     const [hours, minutes] = token.split(':').map(Number);
     const time = Date.UTC(REFERENCE_YEAR, 0, 1, hours, minutes);
-    // "9:00 AM" becomes "9 AM", and "09:00" stays.
-    return formatInstant(time, 'time', locale, 'UTC').replace(/:00(?=\s[ap])/i, '');
+    // "9:00 AM" becomes "9 AM" with a no-break space, and "09:00" stays.
+    return formatInstant(time, 'time', locale, 'UTC').replace(/(?::00)?\s(?=[ap])/i, '\u00a0');
   }
   const [month = '', dayOfMonth] = token.split(' ');
   if (MONTHS.includes(month)) {
@@ -58,7 +60,8 @@ function formatToken(token: string, locale: string, language: string): string | 
  */
 export function formatOpeningHours(note: string, locale: string, language: string): string {
   const compactNote = note.replace(/("[^"]*")|\s*([-,;])\s*/g, '$1$2');
-  const tokens = compactNote.replace(ADDITIONAL_RULE, '$1;').match(TOKEN) ?? [];
+  const rules = compactNote.replace(ADDITIONAL_RULE, '$1;').replace(DATE_RANGE, '$1: ');
+  const tokens = rules.match(TOKEN) ?? [];
   const words = tokens.map((token) => formatToken(token, locale, language));
   if (words.includes(undefined)) return note.replace(/;\s*/g, '\n').trim();
   return words
