@@ -1,9 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
-import { radius } from '@/constants';
-import { createRange } from '@/lib/createRange';
+import { EmptyState, ErrorState, SkeletonCards } from '@/components/ui';
 
 interface NoPacksOfferedProps {
   query: UseQueryResult;
@@ -11,18 +9,6 @@ interface NoPacksOfferedProps {
   /** Whether stored packs are listed above. */
   isBelowRows: boolean;
   onClearSearch: () => void;
-}
-
-function PackSkeletons() {
-  return (
-    <SkeletonGroup>
-      <Stack gap="md">
-        {createRange(4).map((key) => (
-          <Skeleton key={key} height={76} borderRadius={radius.card} />
-        ))}
-      </Stack>
-    </SkeletonGroup>
-  );
 }
 
 /** Takes the place of the countries to download while there are none to list. */
@@ -34,10 +20,10 @@ export function NoPacksOffered({
 }: NoPacksOfferedProps) {
   const { t } = useTranslation('offline');
   if (query.isPending) {
-    return <PackSkeletons />;
+    return <SkeletonCards count={4} thumbnailSize={52} />;
   }
   if (query.data === undefined) {
-    return <ErrorState compact error={query.error} onRetry={query.refetch} />;
+    return <ErrorState compact={isBelowRows} error={query.error} onRetry={query.refetch} />;
   }
   if (isBelowRows) {
     return null;

@@ -3,8 +3,7 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CoverArt, Icon, Row, Stack, Text } from '@/components/ui';
-import { radius } from '@/constants';
+import { Card, Icon, Row, Stack, Text } from '@/components/ui';
 
 const benefits = [
   { name: 'search', icon: Search },
@@ -13,25 +12,25 @@ const benefits = [
 ] as const;
 
 /** What a downloaded country gives, for riders who have none yet. */
-export function PackBenefits({ showsArt = false }: { showsArt?: boolean }) {
+export function PackBenefits() {
   const { t } = useTranslation('offline');
   return (
-    <Stack gap="md">
-      {showsArt && <CoverArt seed="offline" sky="night" terrain="vert" style={styles.art} />}
-      <Text variant="heading">{t('benefits.title')}</Text>
-      {benefits.map(({ name, icon }) => (
-        <Row key={name} gap="md">
-          <Icon icon={icon} size={18} color="accentText" />
-          <Text color="textSecondary" style={styles.benefit}>
-            {t(`benefits.${name}`)}
-          </Text>
-        </Row>
-      ))}
-    </Stack>
+    <Card>
+      <Stack gap="md">
+        <Text variant="heading">{t('benefits.title')}</Text>
+        {benefits.map(({ name, icon }) => (
+          <Row key={name} gap="md">
+            <Icon icon={icon} size={18} color="accentText" />
+            <Text color="textSecondary" style={styles.benefit}>
+              {t(`benefits.${name}`)}
+            </Text>
+          </Row>
+        ))}
+      </Stack>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  art: { height: 180, borderRadius: radius.input },
   benefit: { flex: 1 },
 });

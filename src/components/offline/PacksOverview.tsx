@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { UpgradeCard } from '@/components/pro/UpgradeCard';
-import { Card, StatRow } from '@/components/ui';
+import { StatRow } from '@/components/ui';
 import { useCanOpenPacks } from '@/hooks/offline/useCanOpenPacks';
 import { useFormat } from '@/hooks/useFormat';
 import { getUsedBytes, type StoredPacks } from '@/lib/offline/packs/packRows';
@@ -26,32 +26,18 @@ function StorageSummary({ stored }: { stored: StoredPacks }) {
 export function PacksOverview({ stored }: { stored: StoredPacks }) {
   const { t } = useTranslation('offline');
   const canOpenPacks = useCanOpenPacks();
-  const hasPacks = stored.installed.length > 0;
 
-  if (hasPacks) {
-    return (
-      <>
-        {!canOpenPacks && (
-          <UpgradeCard
-            benefit="offlineMaps"
-            title={t('lapsed.title')}
-            message={t('lapsed.message')}
-          />
-        )}
-        <StorageSummary stored={stored} />
-      </>
-    );
-  }
-  return canOpenPacks ? (
-    <Card>
-      <PackBenefits />
-    </Card>
-  ) : (
-    <UpgradeCard
-      benefit="offlineMaps"
-      title={t('locked.title')}
-      message={t('locked.message')}
-      preview={<PackBenefits showsArt />}
-    />
+  if (stored.installed.length === 0) return <PackBenefits />;
+  return (
+    <>
+      {!canOpenPacks && (
+        <UpgradeCard
+          benefit="offlineMaps"
+          title={t('lapsed.title')}
+          message={t('lapsed.message')}
+        />
+      )}
+      <StorageSummary stored={stored} />
+    </>
   );
 }

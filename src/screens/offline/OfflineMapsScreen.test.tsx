@@ -133,7 +133,7 @@ test('a failed list of countries keeps the downloaded ones on screen', async () 
 test('a free rider is led to the Paywall', async () => {
   const { onNavigate } = await renderOfflineMaps({ proUntil: null });
 
-  fireEvent.press(await screen.findByText('Offline maps come with Pro'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Go Pro' }));
 
   expect(onNavigate).toHaveBeenCalledWith('Paywall', { benefit: 'offlineMaps' });
 });

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletePackSheet } from '@/components/offline/DeletePackSheet';
+import { LockedOfflineMaps } from '@/components/offline/LockedOfflineMaps';
 import { NoPacksOffered } from '@/components/offline/NoPacksOffered';
 import { PackCard } from '@/components/offline/PackCard';
 import { PacksOverview } from '@/components/offline/PacksOverview';
@@ -38,10 +39,15 @@ export function OfflineMapsScreen() {
     [downloads],
   );
 
+  if (!canOpenPacks && !stored.isPending && storedRows.length === 0 && !searchText) {
+    return <LockedOfflineMaps />;
+  }
+
   const items = [
     ...buildSection(t('sections.stored'), storedRows),
     ...buildSection(t('sections.available'), availableRows),
   ];
+  const showsOverview = !searchText && !stored.isPending && (items.length > 0 || query.isPending);
   const footer =
     availableRows.length > 0 ? (
       <Text variant="caption" color="textSecondary" align="center">
@@ -69,7 +75,7 @@ export function OfflineMapsScreen() {
         // The footer shows the loading and error states, so that stored packs stay listed.
         query={canOpenPacks ? { isPending: false, error: null, refetch: query.refetch } : undefined}
         items={items}
-        header={!searchText && !stored.isPending && <PacksOverview stored={stored} />}
+        header={showsOverview && <PacksOverview stored={stored} />}
         footer={canOpenPacks && footer}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.country)}
         getItemType={(item) => typeof item}
