@@ -1,10 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { fonts } from '@/constants';
 import { useDependencies } from '@/lib/dependencies';
 import { useTheme } from '@/lib/theme';
 import { type Camera, getOffset, type Size } from './mercator';
 
 const SETTLE_DELAY_MS = 60;
+/** Closer than this the layers have no detail, so land gets a grid that shows movement. */
+const MIN_TEXTURED_WORLD_SIZE = 2 ** 20;
 
 /** The response of dev/server/base_map_routes.py, and the camera that it was drawn for. */
 interface BaseMap {
@@ -46,6 +48,7 @@ function useBaseMap(camera: Camera) {
 
 function Layers({ baseMap, camera, size }: BaseMapProps & { baseMap: BaseMap }) {
   const { colors } = useTheme();
+  const patternId = useId();
   const { paths, labels } = baseMap;
   const { x, y } = getOffset(camera, baseMap.camera);
   const scale = camera.worldSize / baseMap.camera.worldSize;
@@ -57,6 +60,20 @@ function Layers({ baseMap, camera, size }: BaseMapProps & { baseMap: BaseMap }) 
     >
       <path d={paths.states} fill={colors.mapLand} stroke={colors.border} />
       <path d={paths.urban_areas} fill={colors.elevated} fillOpacity={0.3} />
+      {camera.worldSize > MIN_TEXTURED_WORLD_SIZE && (
+        <>
+          <pattern
+            id={patternId}
+            width={44}
+            height={28}
+            patternUnits="userSpaceOnUse"
+            patternTransform="rotate(-32)"
+          >
+            <path d="M0 28V0H44" stroke={colors.mapRoad} strokeWidth={2} strokeOpacity={0.5} />
+          </pattern>
+          <path d={paths.states} fill={`url(#${patternId})`} />
+        </>
+      )}
       <path d={paths.lakes} fill={colors.mapWater} />
       <path d={paths.roads} stroke={colors.mapRoad} strokeWidth={2} />
       <path d={paths.borders} stroke={colors.textSecondary} strokeOpacity={0.5} />

@@ -168,6 +168,12 @@ defineScenes('community', {
     await waitForText(page, 'Tap the map to drop a pin on the park.');
     await scrollToText(page, 'Lit at night');
   },
+  'submit-invalid': async ({ page, app }) => {
+    await app.signIn('free', '/submit-park');
+    await scrollToText(page, 'Photos');
+    await pressButton(page, 'Submit park');
+    await expect(page.getByText('Tap the map to drop a pin on the park.')).toBeInViewport();
+  },
   submissions: async ({ page, app }) => {
     await app.signIn('free', '/submissions');
     await waitForText(page, 'Not approved');

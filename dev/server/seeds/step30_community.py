@@ -68,5 +68,6 @@ def add_visitor_reviews(random: Random) -> None:
             add_review(park_id, user_id, stars, random.choice(TEXTS_BY_STARS[stars]), visited_at)
 
     cove_id, free_id = get_park("The Cove").id, get_or_create_rider("free").id
-    add_review(cove_id, free_id, 4, TEXTS_BY_STARS[4][0], get_now() - timedelta(days=12))
+    text = "The deep end is the real thing. Pads are checked at the gate."
+    add_review(cove_id, free_id, 4, text, get_now() - timedelta(days=12))
     refresh_park_ratings([cove_id, *(visit.park_id for visit in visits)])

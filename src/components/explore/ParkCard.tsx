@@ -8,6 +8,7 @@ import { Card, Icon, Row, Stack, Tag, Text, useIsLargeText } from '@/components/
 import { radius, spacing } from '@/constants';
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { Park } from '@/lib/api/parks';
 import { type Coordinates, getDistanceMeters } from '@/lib/geo/distance';
 import { memoByValue } from '@/lib/query/memoByValue';
@@ -59,6 +60,7 @@ function ParkSummary({ park, origin }: ParkCardProps) {
   const { formatDistance } = useFormat();
   const formatPlace = useFormatPlace();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const tagLabels = getTagLabels(park, t);
   return (
     <>
@@ -69,7 +71,7 @@ function ParkSummary({ park, origin }: ParkCardProps) {
             {' · '}
           </>
         )}
-        {formatPlace(park)}
+        {isNarrow && origin && park.city ? park.city.name : formatPlace(park)}
       </Text>
       <Row wrap style={styles.status}>
         {park.avgRating === null ? (

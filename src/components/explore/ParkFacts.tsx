@@ -26,14 +26,16 @@ interface FactProps {
   label: string;
   /** Null when unknown. */
   value: string | null;
+  /** Whether the icon takes the accent. By default, that of any known value does. */
+  isHighlighted?: boolean;
 }
 
-function Fact({ icon, label, value }: FactProps) {
+function Fact({ icon, label, value, isHighlighted = Boolean(value) }: FactProps) {
   const { t } = useTranslation('explore');
   const text = value ?? t('detail.unknown');
   return (
     <Row accessible role="group" aria-label={`${label}: ${text}`} style={styles.fact}>
-      <Icon icon={icon} size={18} color={value ? 'accentText' : 'textSecondary'} />
+      <Icon icon={icon} size={18} color={isHighlighted ? 'accentText' : 'textSecondary'} />
       <Stack style={styles.factText}>
         <Text variant="control" color={value ? 'text' : 'textSecondary'}>
           {text}
@@ -103,6 +105,7 @@ export function ParkAmenities({ park }: { park: ParkDetail }) {
             icon={icon}
             label={t(`filters.switches.${name}`)}
             value={park[name] === null ? null : formatAnswer(park[name])}
+            isHighlighted={park[name] === true}
           />
         ))}
         {park.admissionNote && (

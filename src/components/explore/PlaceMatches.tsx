@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { useCityFacets } from '@/hooks/explore/useFacets';
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { isPrefixMatch } from '@/lib/format/filterByLabel';
 import { createCityPlace, type Place } from '@/lib/parks/filters';
 import { useCountryOptions } from './useCountryOptions';
@@ -20,6 +21,7 @@ interface PlaceMatchesProps {
 export function PlaceMatches({ query, onSelect }: PlaceMatchesProps) {
   const { t } = useTranslation('explore');
   const formatPlace = useFormatPlace();
+  const isNarrow = useIsNarrowWindow();
   const cities = useCityFacets({ query, limit: MAX_CITY_COUNT }).items;
   const countryMatches = useCountryOptions().options.filter((option) =>
     isPrefixMatch(option, query),
@@ -36,7 +38,7 @@ export function PlaceMatches({ query, onSelect }: PlaceMatchesProps) {
         {countries.map((country) => (
           <ListRow
             key={country.key}
-            icon={Globe}
+            icon={isNarrow ? undefined : Globe}
             title={country.label}
             value={country.detail}
             onPress={() => onSelect(country.value)}
@@ -45,7 +47,7 @@ export function PlaceMatches({ query, onSelect }: PlaceMatchesProps) {
         {cities.map((city) => (
           <ListRow
             key={city.id}
-            icon={Building}
+            icon={isNarrow ? undefined : Building}
             title={city.name}
             subtitle={formatPlace(city)}
             value={t('parkCount', { count: city.parkCount })}

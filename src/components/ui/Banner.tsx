@@ -1,6 +1,7 @@
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useTheme } from '@/lib/theme';
 import { useFillStyle } from './FillContext';
 import { Icon, type IconComponent } from './Icon';
@@ -8,6 +9,9 @@ import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { LIMITED_TEXT_SCALE, MaxTextScaleContext, useIsLargeText } from './textScale';
 import { useAnnouncement } from './useAnnouncement';
+
+/** On a small phone, a longer action goes below the message. */
+const MAX_NARROW_INLINE_LABEL_LENGTH = 10;
 
 interface BannerProps {
   message: string;
@@ -27,7 +31,10 @@ export function Banner({ message, tone = 'info', icon, actionLabel, onAction }: 
   useAnnouncement(tone === 'danger' ? message : undefined);
 
   const isInFixedBar = use(MaxTextScaleContext) === LIMITED_TEXT_SCALE;
-  const isStacked = useIsLargeText() && !isInFixedBar;
+  const isLargeText = useIsLargeText();
+  const isCrowded =
+    useIsNarrowWindow() && (actionLabel ?? '').length > MAX_NARROW_INLINE_LABEL_LENGTH;
+  const isStacked = (isLargeText || isCrowded) && !isInFixedBar;
   const isInfo = tone === 'info';
   const color = isInfo ? 'text' : tone;
   return (

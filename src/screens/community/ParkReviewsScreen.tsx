@@ -4,10 +4,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RatingCard, STARS_DESCENDING } from '@/components/community/RatingCard';
 import { ReviewCard, ReviewSkeletons } from '@/components/community/ReviewCard';
-import { Chip, ChipGroup, EmptyState, IconButton, PagedList, Screen } from '@/components/ui';
+import {
+  Chip,
+  ChipGroup,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  Skeleton,
+} from '@/components/ui';
+import { radius } from '@/constants';
 import { useParkRating, useParkReviews } from '@/hooks/community/useReviews';
 import { usePark } from '@/hooks/explore/usePark';
 import type { RootScreenProps } from '@/navigation/types';
+
+const RATING_CARD_HEIGHT = 130;
 
 interface StarFilterProps {
   stars: number | undefined;
@@ -44,7 +55,11 @@ export function ParkReviewsScreen({ route, navigation }: RootScreenProps<'ParkRe
   const { parkId } = route.params;
   const [stars, setStars] = useState<number>();
   const { data: park } = usePark(parkId);
-  const { data: rating, refetch: refetchRating } = useParkRating(parkId);
+  const {
+    data: rating,
+    isPending: isRatingPending,
+    refetch: refetchRating,
+  } = useParkRating(parkId);
   const reviews = useParkReviews(parkId, { stars });
   const openForm = () => navigation.navigate('WriteReview', { parkId });
   return (
@@ -71,7 +86,9 @@ export function ParkReviewsScreen({ route, navigation }: RootScreenProps<'ParkRe
               <RatingCard rating={rating} />
               <StarFilter stars={stars} onChange={setStars} />
             </>
-          ) : null
+          ) : (
+            isRatingPending && <Skeleton height={RATING_CARD_HEIGHT} borderRadius={radius.card} />
+          )
         }
         empty={
           stars ? (
