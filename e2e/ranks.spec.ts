@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { VIEWPORTS } from './screenshots/variants';
 import { expect, test } from './support/fixtures';
 
 const getRankRow = (page: Page, rank: number) =>
@@ -58,7 +59,7 @@ test('a Pro rider jumps to their own row', async ({ app, page, server }) => {
 test('a rider sets a home city on the local leaderboard', async ({ app, page }) => {
   await app.signIn('newcomer', '/ranks');
 
-  await page.getByRole('radio', { name: 'My city' }).click();
+  await page.getByRole('radio', { name: 'City' }).click();
   await page.getByRole('button', { name: /Home city/ }).click();
   await page.getByRole('searchbox').fill('los angeles');
   await page.getByRole('dialog').getByText('Los Angeles', { exact: true }).click();
@@ -66,3 +67,14 @@ test('a rider sets a home city on the local leaderboard', async ({ app, page }) 
   await expect(page.getByRole('radio', { name: 'Los Angeles' })).toBeChecked();
   await expect(getRankRow(page, 1)).toBeVisible();
 });
+
+for (const [size, viewport] of Object.entries(VIEWPORTS)) {
+  test(`all four scopes are on a ${size} screen`, async ({ app, page }) => {
+    await page.setViewportSize(viewport);
+
+    await app.signIn('free', '/ranks');
+
+    await expect(page.getByRole('radio')).toHaveCount(4);
+    await expect(page.getByRole('radio').last()).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -67,7 +67,7 @@ defineScenes('ranks', {
   },
   async 'no-home-city'({ app, page }) {
     await app.signIn('newcomer', '/ranks');
-    await page.getByRole('radio', { name: 'My city' }).click();
+    await page.getByRole('radio', { name: 'City' }).click();
     await expect(page.getByText('Where do you ride?')).toBeVisible();
   },
   async 'opted-out'({ app, page, server }) {

@@ -1,12 +1,9 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipGroup, SegmentedControl, Stack } from '@/components/ui';
-import { useMe } from '@/hooks/account/useMe';
-import { useFormat } from '@/hooks/useFormat';
-import type { LeaderboardScope, LeaderboardSelection } from '@/lib/api/leaderboards';
+import { SegmentedControl, Stack } from '@/components/ui';
+import type { LeaderboardSelection } from '@/lib/api/leaderboards';
+import { ScopeChips } from './ScopeChips';
 
 const CATEGORIES = ['parks', 'streak', 'sessions'] as const;
-const SCOPES = ['local', 'national', 'global', 'friends'] as const;
 
 interface LeaderboardControlsProps {
   selection: LeaderboardSelection;
@@ -15,14 +12,6 @@ interface LeaderboardControlsProps {
 
 export function LeaderboardControls({ selection, onChange }: LeaderboardControlsProps) {
   const { t } = useTranslation('ranks');
-  const { formatCountry } = useFormat();
-  const { homeCity, homeCountry } = useMe();
-  const scopeNames: Record<LeaderboardScope, string> = {
-    local: homeCity?.name ?? t('scopes.local'),
-    national: formatCountry(homeCountry),
-    global: t('scopes.global'),
-    friends: t('scopes.friends'),
-  };
 
   return (
     <Stack gap="sm">
@@ -32,18 +21,7 @@ export function LeaderboardControls({ selection, onChange }: LeaderboardControls
         value={selection.category}
         onChange={(category) => onChange({ ...selection, category })}
       />
-      <ChipGroup scroll role="radiogroup" aria-label={t('scopes.label')}>
-        {SCOPES.map((scope) => (
-          <Chip
-            key={scope}
-            role="radio"
-            label={scopeNames[scope]}
-            icon={scope === 'local' ? MapPin : undefined}
-            selected={scope === selection.scope}
-            onPress={() => onChange({ ...selection, scope })}
-          />
-        ))}
-      </ChipGroup>
+      <ScopeChips value={selection.scope} onChange={(scope) => onChange({ ...selection, scope })} />
     </Stack>
   );
 }

@@ -4,6 +4,7 @@ import { RiderName } from '@/components/friends/RiderName';
 import { Stack, Text, useIsLargeText } from '@/components/ui';
 import { radius, spacing } from '@/constants';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { LeaderboardCategory, LeaderboardItem } from '@/lib/api/leaderboards';
 import { createThemedStyles } from '@/lib/theme';
 import { RankedAvatar } from './RankedAvatar';
@@ -23,7 +24,15 @@ export const LeaderboardRow = memo(
     const { formatCountry, formatNumber } = useFormat();
     const styles = useStyles();
     const isLargeText = useIsLargeText();
+    const isNarrow = useIsNarrowWindow();
     const { rider } = item;
+
+    function describeRider({ discipline, country }: NonNullable<LeaderboardItem['rider']>): string {
+      const disciplineName = t(`common:disciplines.${discipline}`);
+      if (!showsCountry) return disciplineName;
+      return isNarrow ? formatCountry(country) : `${disciplineName} · ${formatCountry(country)}`;
+    }
+
     return (
       <RankedItemLink item={item} category={category} style={[styles.row, isOwn && styles.ownRow]}>
         <Text variant="numeral" color={isOwn ? 'accentText' : 'textSecondary'} style={styles.rank}>
@@ -34,8 +43,7 @@ export const LeaderboardRow = memo(
           <RiderName name={rider?.handle ?? t('anonymous')} isPro={rider?.isPro} />
           {rider && (
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {t(`common:disciplines.${rider.discipline}`)}
-              {showsCountry && ` · ${formatCountry(rider.country)}`}
+              {describeRider(rider)}
             </Text>
           )}
         </Stack>

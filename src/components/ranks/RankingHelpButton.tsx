@@ -7,7 +7,16 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, DividedList, Icon, ListRow, Sheet, Text, Touchable } from '@/components/ui';
+import {
+  Button,
+  DividedList,
+  Icon,
+  ListRow,
+  Sheet,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '@/components/ui';
 import { MIN_TOUCH_TARGET } from '@/constants';
 import { useStanding } from '@/hooks/ranks/useLeaderboard';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
@@ -26,6 +35,7 @@ const TOPICS = [
 export function RankingHelpButton({ selection }: { selection: LeaderboardSelection }) {
   const { t } = useTranslation(['ranks', 'common']);
   const { formatRelativeTime } = useFormat();
+  const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
   // Keeps the age current while the screen stays open.
   useCurrentTimeMs();
@@ -38,12 +48,13 @@ export function RankingHelpButton({ selection }: { selection: LeaderboardSelecti
       <Touchable
         aria-label={updateText ? `${updateText}. ${t('help.title')}` : t('help.title')}
         onPress={() => setIsOpen(true)}
-        style={styles.button}
+        style={[styles.button, isLargeText && styles.narrowButton]}
       >
         <Text
           variant="caption"
           color="textSecondary"
-          numberOfLines={1}
+          align="right"
+          numberOfLines={2}
           adjustsFontSizeToFit
           style={styles.text}
         >
@@ -82,5 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 6,
   },
+  // Leaves a large title the width of its longest translation.
+  narrowButton: { maxWidth: '45%' },
   text: { flexShrink: 1 },
 });

@@ -12,15 +12,31 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   trailingIcon?: IconComponent;
   /** Fills the chip with the accent. With `role` checkbox or radio it is also the checked state. */
   selected?: boolean;
+  /** Has almost no padding of its own, for a chip that its parent stretches. */
+  stretched?: boolean;
 }
 
 /** A pill. Without `onPress` it is a static label. */
-export function Chip({ label, icon, trailingIcon, selected = false, ...props }: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  selected = false,
+  stretched = false,
+  ...props
+}: ChipProps) {
   const { colors } = useTheme();
   const fillStyle = useFillStyle();
   const color = selected ? 'onAccent' : 'text';
   const pill = (
-    <View style={[styles.pill, fillStyle, selected && { backgroundColor: colors.accent }]}>
+    <View
+      style={[
+        styles.pill,
+        stretched && styles.stretched,
+        fillStyle,
+        selected && { backgroundColor: colors.accent },
+      ]}
+    >
       {icon && <Icon icon={icon} size={15} color={color} />}
       <Text variant="control" color={color} numberOfLines={1} style={styles.label}>
         {label}
@@ -57,5 +73,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
   },
+  stretched: { paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },
 });

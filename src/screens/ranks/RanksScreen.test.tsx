@@ -157,10 +157,16 @@ test('an empty leaderboard leads to Explore', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Tabs', { screen: 'Explore' });
 });
 
+test('the selected scope names its place', async () => {
+  await renderRanks({}, { homeCity: null, homeCountry: 'BR' });
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent('Brazil');
+});
+
 test('the local scope asks a rider without a home city for one', async () => {
   await renderRanks({}, { homeCity: null });
 
-  fireEvent.press(screen.getByRole('radio', { name: 'My city' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'City' }));
 
   expect(await screen.findByText('Where do you ride?')).toBeOnTheScreen();
 });
