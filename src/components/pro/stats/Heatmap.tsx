@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import Svg, { G, Rect, Text as SvgText } from 'react-native-svg';
@@ -11,8 +11,28 @@ import { useTheme } from '@/lib/theme';
 import { TappablePicture } from './TappablePicture';
 
 const LABEL_HEIGHT = 18;
-const LABEL_WIDTH = 28;
+const LABEL_WIDTH = 32;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 const HEIGHT = LABEL_HEIGHT + 6 * CELL_STEP + CELL_SIZE;
+
+const Cells = memo(function Cells({ days }: { days: HeatmapDay[] }) {
+  const fills = useIntensityColors();
+  return (
+    <G transform={`translate(0 ${LABEL_HEIGHT})`}>
+      {days.map(({ date, level, x, y }) => (
+        <Rect
+          key={date}
+          x={x}
+          y={y}
+          width={CELL_SIZE}
+          height={CELL_SIZE}
+          rx={4}
+          fill={fills[level]}
+        />
+      ))}
+    </G>
+  );
+});
 
 interface HeatmapProps {
   days: HeatmapDay[];
@@ -25,8 +45,9 @@ export const Heatmap = memo(function Heatmap({ days, onSelect }: HeatmapProps) {
   const { t } = useTranslation('pro');
   const { colors } = useTheme();
   const { formatLocalDate } = useFormat();
-  const fills = useIntensityColors();
   const scrollRef = useRef<ScrollView>(null);
+  // A month label that starts before this column would be clipped by the viewport.
+  const [firstWholeColumnX, setFirstWholeColumnX] = useState(0);
   const width = (days.at(-1)?.x ?? 0) + CELL_SIZE;
   const scrollToToday = () => scrollRef.current?.scrollToEnd({ animated: false });
 
@@ -41,13 +62,17 @@ export const Heatmap = memo(function Heatmap({ days, onSelect }: HeatmapProps) {
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onScroll={({ nativeEvent }) =>
+        setFirstWholeColumnX(Math.ceil(nativeEvent.contentOffset.x / CELL_STEP) * CELL_STEP)
+      }
       onLayout={scrollToToday}
       onContentSizeChange={scrollToToday}
     >
       <TappablePicture label={t('heatmap.description')} onTap={selectNearestDay}>
         <Svg width={width} height={HEIGHT}>
           {days
-            .filter(({ date }) => date.endsWith('-01'))
+            .filter(({ date, x }) => date.endsWith('-01') && x >= firstWholeColumnX)
             .map(({ date, x }) => (
               <SvgText
                 key={date}
@@ -60,19 +85,7 @@ export const Heatmap = memo(function Heatmap({ days, onSelect }: HeatmapProps) {
                 {formatLocalDate(date, 'monthShort')}
               </SvgText>
             ))}
-          <G transform={`translate(0 ${LABEL_HEIGHT})`}>
-            {days.map(({ date, level, x, y }) => (
-              <Rect
-                key={date}
-                x={x}
-                y={y}
-                width={CELL_SIZE}
-                height={CELL_SIZE}
-                rx={4}
-                fill={fills[level]}
-              />
-            ))}
-          </G>
+          <Cells days={days} />
         </Svg>
       </TappablePicture>
     </ScrollView>
