@@ -3,13 +3,15 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
+import { useStreak } from '@/hooks/sessions/useStreak';
 
 const MAX_FREEZE_COUNT = 2;
 
 export function StreakFreezeRow() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const { isPro, freezesAvailable } = useMe();
+  const { isPro } = useMe();
+  const { freezesAvailable } = useStreak();
 
   return (
     <ListRow

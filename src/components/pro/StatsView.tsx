@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState, QueryContent, type Stat, StatRow, useRefreshControl } from '@/components/ui';
 import { spacing } from '@/constants';
-import { useMe } from '@/hooks/account/useMe';
+import { useInvalidateMe, useMe } from '@/hooks/account/useMe';
 import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
 import { statsQueryKey, useBasicStats } from '@/hooks/pro/useStats';
+import { useStreak } from '@/hooks/sessions/useStreak';
 import { useFormat } from '@/hooks/useFormat';
 import { skeletons } from './skeletons';
 import { LockedStats } from './stats/LockedStats';
@@ -19,13 +20,17 @@ export function StatsView() {
   const { t } = useTranslation('pro');
   const { formatNumber } = useFormat();
   const { isPro, longestStreak } = useMe();
+  const streak = useStreak();
+  const invalidateMe = useInvalidateMe();
   const queryClient = useQueryClient();
   const openExplore = useOpenExplore();
   const stats = useBasicStats();
   const refreshControl = useRefreshControl(() =>
-    queryClient.invalidateQueries({ queryKey: statsQueryKey }),
+    Promise.all([queryClient.invalidateQueries({ queryKey: statsQueryKey }), invalidateMe()]),
   );
-  const proStats: Stat[] = isPro ? [{ label: t('stats.longest'), value: longestStreak }] : [];
+  const proStats: Stat[] = isPro
+    ? [{ label: t('stats.longest'), value: Math.max(longestStreak, streak.length) }]
+    : [];
 
   return (
     <ScrollView
@@ -35,7 +40,7 @@ export function StatsView() {
       contentContainerStyle={styles.content}
     >
       <QueryContent query={stats} skeleton={skeletons.stats}>
-        {({ currentStreak, totalSessions, parksVisited, reviewYears }) =>
+        {({ totalSessions, parksVisited, reviewYears }) =>
           totalSessions === 0 ? (
             <EmptyState
               sky="ocean"
@@ -50,7 +55,7 @@ export function StatsView() {
             <>
               <StatRow
                 stats={[
-                  { label: t('stats.streak'), value: currentStreak, color: 'streak' },
+                  { label: t('stats.streak'), value: streak.length, color: 'streak' },
                   ...proStats,
                   { label: t('stats.sessions'), value: formatNumber(totalSessions) },
                   { label: t('stats.parks'), value: formatNumber(parksVisited) },

@@ -2,17 +2,13 @@ import Flame from 'lucide-react-native/icons/flame';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, Row, Stack, Tag, Text } from '@/components/ui';
-import { useMe } from '@/hooks/account/useMe';
-import { useStreakCalendar } from '@/hooks/sessions/useStreakCalendar';
-import { getStreakStatus } from '@/lib/sessions/streak';
+import { useStreak } from '@/hooks/sessions/useStreak';
 import { StreakWeek } from './StreakWeek';
 
 export function StreakCard() {
   const { t } = useTranslation('sessions');
-  const me = useMe();
-  const { freezesAvailable } = me;
-  const { today, queuedDates } = useStreakCalendar();
-  const streak = getStreakStatus(me, queuedDates, today);
+  const streak = useStreak();
+  const { freezesAvailable } = streak;
   const hasStreak = streak.length > 0;
 
   return (

@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useAtomValue } from 'jotai';
 import { useClockValue } from '@/hooks/useClockValue';
 import { sessionsApi } from '@/lib/api/sessions';
-import { getLocalDate, getToday } from '@/lib/sessions/time';
-import { queuedSessionsAtom } from '@/lib/stores/outbox';
+import { getToday } from '@/lib/sessions/time';
 import { sessionQueryKeys } from './sessionQueryKeys';
+import { useQueuedDates } from './useStreak';
 
 export interface StreakCalendar {
   today: string;
@@ -19,14 +18,11 @@ export function useStreakCalendar(): StreakCalendar {
     queryKey: sessionQueryKeys.calendar,
     queryFn: ({ signal }) => sessionsApi.getCalendar(signal),
   });
-  const queuedDates = useAtomValue(queuedSessionsAtom)
-    .filter(({ refusal }) => !refusal)
-    .map(({ startedAt, park }) => getLocalDate(startedAt, park.timeZone));
   return {
     // A cached response's `today` may be days old.
     today: useClockValue(getToday),
     riddenDates: data?.riddenDates ?? [],
     frozenDates: data?.frozenDates ?? [],
-    queuedDates,
+    queuedDates: useQueuedDates(),
   };
 }

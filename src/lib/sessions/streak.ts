@@ -3,23 +3,45 @@ import type { User } from '@/lib/api/account';
 
 type StreakProgress = Pick<User, 'currentStreak' | 'lastSessionDate' | 'freezesAvailable'>;
 
-interface StreakStatus {
+export interface StreakStatus {
   length: number;
+  freezesAvailable: number;
   hint: 'riddenToday' | 'queuedToday' | 'start' | 'needsFreeze' | 'atRisk';
 }
 
-/** The streak as of `today`. With no signal, `progress` may be days old and lack `queuedDates`. */
+function countMissedDays(lastSessionDate: string | null, date: string): number {
+  return lastSessionDate ? moment.utc(date).diff(moment.utc(lastSessionDate), 'days') - 1 : 0;
+}
+
+/** The progress after a session on `date`. The server settles one that is not the latest. */
+function addSessionDate(progress: StreakProgress, date: string): StreakProgress {
+  const { currentStreak, lastSessionDate, freezesAvailable } = progress;
+  if (lastSessionDate && date <= lastSessionDate) return progress;
+  const missedDayCount = countMissedDays(lastSessionDate, date);
+  const isContinued = missedDayCount <= freezesAvailable;
+  return {
+    currentStreak: isContinued ? currentStreak + 1 : 1,
+    lastSessionDate: date,
+    freezesAvailable: isContinued ? freezesAvailable - missedDayCount : freezesAvailable,
+  };
+}
+
+/** The streak as of `today`. With no signal, `synced` may be days old and lack `queuedDates`. */
 export function getStreakStatus(
-  { currentStreak, lastSessionDate, freezesAvailable }: StreakProgress,
+  synced: StreakProgress,
   queuedDates: readonly string[],
   today: string,
 ): StreakStatus {
-  if (lastSessionDate && lastSessionDate >= today)
-    return { length: currentStreak, hint: 'riddenToday' };
-  if (queuedDates.includes(today)) return { length: currentStreak, hint: 'queuedToday' };
+  const progress = [...queuedDates].sort().reduce(addSessionDate, synced);
+  const { currentStreak: length, lastSessionDate, freezesAvailable } = progress;
+  if (lastSessionDate && lastSessionDate >= today) {
+    const isSynced = lastSessionDate === synced.lastSessionDate;
+    return { length, freezesAvailable, hint: isSynced ? 'riddenToday' : 'queuedToday' };
+  }
 
-  const lastDate = [lastSessionDate ?? '', ...queuedDates].sort().at(-1);
-  const missedDayCount = moment.utc(today).diff(moment.utc(lastDate || today), 'days') - 1;
-  if (currentStreak === 0 || missedDayCount > freezesAvailable) return { length: 0, hint: 'start' };
-  return { length: currentStreak, hint: missedDayCount > 0 ? 'needsFreeze' : 'atRisk' };
+  const missedDayCount = countMissedDays(lastSessionDate, today);
+  if (length === 0 || missedDayCount > freezesAvailable) {
+    return { length: 0, freezesAvailable, hint: 'start' };
+  }
+  return { length, freezesAvailable, hint: missedDayCount > 0 ? 'needsFreeze' : 'atRisk' };
 }

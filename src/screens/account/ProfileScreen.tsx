@@ -6,6 +6,7 @@ import { ProfileHeader } from '@/components/friends/ProfileHeader';
 import { BadgeShowcase } from '@/components/pro/BadgeShowcase';
 import { IconButton, Screen } from '@/components/ui';
 import { useMe } from '@/hooks/account/useMe';
+import { useStreak } from '@/hooks/sessions/useStreak';
 import { useFormat } from '@/hooks/useFormat';
 import type { TabScreenProps } from '@/navigation/types';
 
@@ -14,6 +15,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
   const queryClient = useQueryClient();
   const { formatCountry } = useFormat();
   const me = useMe();
+  const streak = useStreak();
 
   return (
     <Screen
@@ -29,7 +31,10 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
       }
       onRefresh={() => queryClient.invalidateQueries()}
     >
-      <ProfileHeader rider={me} homeName={me.homeCity?.name ?? formatCountry(me.homeCountry)} />
+      <ProfileHeader
+        rider={{ ...me, currentStreak: streak.length }}
+        homeName={me.homeCity?.name ?? formatCountry(me.homeCountry)}
+      />
       <BadgeShowcase />
       <ProfileLinks />
     </Screen>
