@@ -1,39 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useId, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { ParkCover } from '@/components/explore/ParkCover';
 import { PhotoImage } from '@/components/photos/PhotoImage';
+import { PhotoScrim } from '@/components/photos/PhotoScrim';
 import { Button, LimitedText, Row } from '@/components/ui';
-import { palettes, radius, spacing } from '@/constants';
+import { radius, spacing } from '@/constants';
 import { type GalleryPhoto, useParkPhotos } from '@/hooks/community/useParkPhotos';
 import type { ParkDetail } from '@/lib/api/parks';
 import { createThemedStyles } from '@/lib/theme';
 import { useAddParkPhotos } from './useAddParkPhotos';
 
 const MAX_CAROUSEL_PHOTO_COUNT = 8;
-
-/** Darkens the top of a photo, so that the light status bar stays readable over a bright sky. */
-function StatusBarScrim() {
-  const styles = useStyles();
-  const gradientId = useId();
-  return (
-    <View aria-hidden style={styles.scrim}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0} stopColor={palettes.dark.background} stopOpacity={0.55} />
-            <Stop offset={1} stopColor={palettes.dark.background} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-}
 
 interface CarouselProps {
   photos: readonly GalleryPhoto[];
@@ -71,7 +52,7 @@ function Carousel({ photos, height, onOpen }: CarouselProps) {
           </Pressable>
         )}
       />
-      {photos.length > 0 && <StatusBarScrim />}
+      {photos.length > 0 && <PhotoScrim edge="top" />}
       {photos.length > 1 && (
         <Row aria-hidden gap="xs" style={styles.dots}>
           {photos.map(({ id }, index) => (
@@ -130,7 +111,6 @@ export function ParkHero({ park, height }: { park: ParkDetail; height: number })
 
 const useStyles = createThemedStyles((colors) => ({
   action: { position: 'absolute', right: spacing.lg, bottom: spacing.md, maxWidth: '90%' },
-  scrim: { ...StyleSheet.absoluteFill, bottom: '60%', pointerEvents: 'none' },
   dots: {
     position: 'absolute',
     left: spacing.screen,

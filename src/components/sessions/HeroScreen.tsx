@@ -3,11 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ParkCover } from '@/components/explore/ParkCover';
 import { ActionBar, LimitedText, Row, ScreenBanner, useIsLargeText } from '@/components/ui';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants';
-import type { SessionPark } from '@/lib/api/sessions';
-import { createThemedStyles, useTheme } from '@/lib/theme';
+import { createThemedStyles } from '@/lib/theme';
+import { HeroCover, type HeroPark } from './HeroCover';
 
 const COVER_HEIGHT_RATIOS = { regular: 0.29, largeText: 0.18 };
 const SCROLL_EVENT_INTERVAL_MS = 32;
@@ -15,21 +14,20 @@ const SCROLL_EVENT_INTERVAL_MS = 32;
 export type ControlVariant = 'overlay' | 'default';
 
 interface HeroScreenProps {
-  park: Pick<SessionPark, 'id' | 'features'>;
+  park: HeroPark;
   /** Fixed at the top, spread across the width. `variant` suits what is behind them. */
   renderControls: (variant: ControlVariant) => ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** A scrolling screen under a park's cover art. Past the cover, its controls get a solid bar. */
+/** A scrolling screen under a park's cover. Past the cover, its controls get a solid bar. */
 export function HeroScreen({ park, renderControls, footer, children }: HeroScreenProps) {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const heightRatio = COVER_HEIGHT_RATIOS[isLargeText ? 'largeText' : 'regular'];
-  const height = useWindowDimensions().height * heightRatio + insets.top;
+  const height = Math.round(useWindowDimensions().height * heightRatio) + insets.top;
   const barHeight = insets.top + MIN_TOUCH_TARGET + 2 * spacing.sm;
   const isFocused = useIsFocused();
   const [isPastCover, setIsPastCover] = useState(false);
@@ -45,11 +43,7 @@ export function HeroScreen({ park, renderControls, footer, children }: HeroScree
           setIsPastCover(nativeEvent.contentOffset.y > height - barHeight)
         }
       >
-        <ParkCover
-          park={park}
-          fadeTo={scheme === 'dark' ? colors.background : undefined}
-          style={{ height }}
-        />
+        <HeroCover park={park} height={height} />
         <View style={[styles.content, !footer && { marginBottom: insets.bottom }]}>
           <ScreenBanner />
           {children}

@@ -5,7 +5,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ParkCover } from '@/components/explore/ParkCover';
+import { ParkPicture } from '@/components/explore/ParkPicture';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { Card, Icon, NumeralText, Row, Stack, Tag, Text, useIsLargeText } from '@/components/ui';
 import { radius, spacing } from '@/constants';
@@ -88,7 +88,7 @@ export const SessionCard = memoByValue(function SessionCard({
     >
       {!isLargeText && (
         <View style={styles.thumbnail}>
-          <ParkCover park={park} style={StyleSheet.absoluteFill} />
+          <ParkPicture park={park} />
           {photos[0] && <PhotoImage photo={photos[0]} style={StyleSheet.absoluteFill} />}
         </View>
       )}

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { ParkCover } from '@/components/explore/ParkCover';
+import { StyleSheet, View } from 'react-native';
+import { ParkPicture } from '@/components/explore/ParkPicture';
 import { DividedList, ErrorState, IconButton, ListRow, Sheet, SkeletonRows } from '@/components/ui';
 import { radius } from '@/constants';
 import { useLog } from '@/hooks/sessions/useLog';
@@ -62,10 +63,9 @@ export function DaySheet({ date, rideDates, onChangeDate }: DaySheetProps) {
               isAutoClosed ? undefined : formatDuration(getDurationSeconds({ startedAt, endedAt }))
             }
             leading={
-              <ParkCover
-                park={park}
-                style={{ width: 52, height: 52, borderRadius: radius.thumbnail }}
-              />
+              <View style={styles.thumbnail}>
+                <ParkPicture park={park} />
+              </View>
             }
             onPress={() => {
               onChangeDate(undefined);
@@ -77,3 +77,7 @@ export function DaySheet({ date, rideDates, onChangeDate }: DaySheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 52, height: 52, overflow: 'hidden', borderRadius: radius.thumbnail },
+});
