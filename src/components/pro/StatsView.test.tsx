@@ -38,6 +38,8 @@ function renderStats({ isPro = true, totalSessions = 147 } = {}) {
       startDate: '2026-03-29',
       sessionCounts: [1, 0, 0, 0, 0, 1, 0],
       sessionsPerWeek: 2.8,
+      topParks: [{ id: 'venice', name: 'Venice', features: [], sessionCount: 2 }],
+      topTricks: [{ name: 'ollie', sessionCount: 2 }],
     },
     states: STATES,
     mapShapes: MAP_SHAPES,
@@ -92,6 +94,17 @@ test('a tapped day lists its sessions, which open', async () => {
   await pressButton(/1 h 30 min/);
 
   expect(onNavigate).toHaveBeenCalledWith('SessionDetail', { sessionId: 'session-1' });
+});
+
+test('a top trick opens its sessions in Log', async () => {
+  const { onNavigate } = await renderStats();
+
+  await pressButton(/ollie/);
+
+  expect(onNavigate).toHaveBeenCalledWith('Tabs', {
+    screen: 'Log',
+    params: { view: 'sessions', trick: 'ollie' },
+  });
 });
 
 test('browsing days skips those with no session', async () => {

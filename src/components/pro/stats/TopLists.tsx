@@ -17,15 +17,21 @@ function RankedList({ items }: { items: RankedItem[] }) {
   const { t } = useTranslation('pro');
   const navigation = useNavigation();
   const highestCount = Math.max(...items.map((item) => item.sessionCount));
+
+  function openItem({ id, name }: RankedItem) {
+    if (id) navigation.navigate('ParkDetail', { parkId: id });
+    else navigation.navigate('Tabs', { screen: 'Log', params: { view: 'sessions', trick: name } });
+  }
+
   return (
     <View>
-      {items.map(({ id, name, sessionCount }) => (
+      {items.map((item) => (
         <BarRow
-          key={id ?? name}
-          title={name}
-          value={t('sessionCount', { count: sessionCount })}
-          progress={sessionCount / highestCount}
-          onPress={id ? () => navigation.navigate('ParkDetail', { parkId: id }) : undefined}
+          key={item.id ?? item.name}
+          title={item.name}
+          value={t('sessionCount', { count: item.sessionCount })}
+          progress={item.sessionCount / highestCount}
+          onPress={() => openItem(item)}
         />
       ))}
     </View>
