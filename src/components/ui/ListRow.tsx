@@ -105,7 +105,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1 },
+  // The padding adds height only to a row whose text is its tallest content.
+  texts: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.xs },
   value: { maxWidth: '45%', textAlign: 'right' },
   group: { paddingVertical: 0 },
 });

@@ -6,7 +6,7 @@ import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { durations, floatingShadow, radius, spacing } from '@/constants';
+import { durations, floatingShadow, MIN_TOUCH_TARGET, radius, spacing } from '@/constants';
 import { createThemedStyles } from '@/lib/theme';
 import { Confetti } from './Confetti';
 import { Icon } from './Icon';
@@ -14,6 +14,8 @@ import { Text } from './Text';
 import { LIMITED_TEXT_SCALE } from './textScale';
 
 const TOAST_DURATION_MS = 4000;
+/** Clears the screen header, so that its title and buttons stay visible. */
+const TOP_OFFSET = MIN_TOUCH_TARGET + 2 * spacing.sm;
 
 const TONES = {
   success: { icon: CircleCheck, color: 'success' },
@@ -49,7 +51,7 @@ export function ToastHost() {
     return null;
   }
   return (
-    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
       {toast.tone === 'celebration' && (
         <Confetti color="pro" radius={320} delayMs={durations.short} />
       )}
