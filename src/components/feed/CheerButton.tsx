@@ -11,6 +11,7 @@ import { Chip, Confetti } from '@/components/ui';
 import { durations } from '@/constants';
 import { useCheer } from '@/hooks/friends/useCheer';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { FeedItem } from '@/lib/api/feed';
 
 const PULSE_SCALE = 1.15;
@@ -21,6 +22,8 @@ export function CheerButton({ item }: { item: FeedItem }) {
   const { formatNumber } = useFormat();
   const { isCheered, cheerCount, toggleCheer } = useCheer(item);
   const [cheerPressCount, setCheerPressCount] = useState(0);
+  // On a narrow window, the word would truncate the rider's handle.
+  const showsCount = useIsNarrowWindow() || cheerCount > 0;
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -39,7 +42,7 @@ export function CheerButton({ item }: { item: FeedItem }) {
         role="checkbox"
         aria-label={t('cheer.label', { handle: item.actor.handle, count: cheerCount })}
         icon={HandMetal}
-        label={cheerCount > 0 ? formatNumber(cheerCount) : t('cheer.action')}
+        label={showsCount ? formatNumber(cheerCount) : t('cheer.action')}
         selected={isCheered}
         onPress={handlePress}
       />

@@ -33,7 +33,8 @@ export const FeedCard = memo(({ item, isOwn, onShowCheerers }: FeedCardProps) =>
       <RiderRow
         rider={actor}
         name={isOwn ? t('feed.you') : undefined}
-        subtitle={`${action} · ${age}`}
+        // No-break spaces move the whole age to the second line.
+        subtitle={`${action}\u00a0· ${age.replaceAll(' ', '\u00a0')}`}
       >
         {/* The key keeps a pending cheer from following a recycled row. */}
         {!isOwn && <CheerButton key={item.id} item={item} />}

@@ -1,11 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
+import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipGroup, LocalPickerSheet, Row, SearchField } from '@/components/ui';
+import { Chip, ChipGroup, IconButton, LocalPickerSheet, Row, SearchField } from '@/components/ui';
 import { useLoggedParks, useTrickHistories } from '@/hooks/sessions/useLog';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+
+const PICKER_ICONS = { park: MapPin, trick: Zap };
 
 export interface LogFilters {
   parkId?: string;
@@ -31,6 +36,7 @@ export function LogFilterBar({
 }: LogFilterBarProps) {
   const { t } = useTranslation(['sessions', 'ui']);
   const { formatLocalDate } = useFormat();
+  const isNarrow = useIsNarrowWindow();
   const [openPicker, setOpenPicker] = useState<'park' | 'trick' | null>(null);
   const parks = useLoggedParks({ enabled: openPicker === 'park' });
   const tricks = useTrickHistories();
@@ -49,12 +55,12 @@ export function LogFilterBar({
   }
 
   function renderPickerChip(picker: 'park' | 'trick') {
-    return (
-      <Chip
-        label={t(`log.filters.${picker}`)}
-        trailingIcon={ChevronDown}
-        onPress={() => setOpenPicker(picker)}
-      />
+    const props = { label: t(`log.filters.${picker}`), onPress: () => setOpenPicker(picker) };
+    // On a narrow window, only icons fit beside the search field.
+    return isNarrow ? (
+      <IconButton icon={PICKER_ICONS[picker]} {...props} />
+    ) : (
+      <Chip trailingIcon={ChevronDown} {...props} />
     );
   }
 

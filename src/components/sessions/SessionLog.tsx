@@ -42,6 +42,8 @@ export function SessionLog({ filters, onFiltersChange }: SessionLogProps) {
   const hasHistory = totalSessions > 0 || rows.length > 0 || isFiltered;
   const hasLoadFailed = log.error !== null && log.items.length === 0;
   const canFilter = isFiltered || (totalSessions > 0 && !hasLoadFailed);
+  // The card would push matches under the keyboard, and the error's Retry off a small screen.
+  const showsStreak = hasHistory && !isFiltered && !(hasLoadFailed && rows.length === 0);
   const olderSessionCount = log.firstPage?.olderSessionCount ?? 0;
 
   function clearFilters() {
@@ -70,8 +72,7 @@ export function SessionLog({ filters, onFiltersChange }: SessionLogProps) {
   const header = (
     <>
       <RefusedPhotoBanners />
-      {/* Without the card, matches stay visible above the keyboard. */}
-      {hasHistory && !isFiltered && <StreakCard />}
+      {showsStreak && <StreakCard />}
       {canFilter && (
         <LogFilterBar
           searchText={searchText}

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StatRow } from '@/components/ui';
 import { useTrickHistories } from '@/hooks/sessions/useLog';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { getToday } from '@/lib/sessions/time';
 
 /** How often, and since when, the rider has practised `trick`. */
 export function TrickHistoryCard({ trick }: { trick: string }) {
   const { t } = useTranslation('sessions');
   const { formatLocalDate, formatNumber } = useFormat();
+  const isNarrow = useIsNarrowWindow();
   const history = useTrickHistories().data?.items.find(({ name }) => name === trick);
   if (!history) return null;
 
@@ -16,6 +18,7 @@ export function TrickHistoryCard({ trick }: { trick: string }) {
     formatLocalDate(date, date.startsWith(currentYear) ? 'short' : 'medium');
   return (
     <StatRow
+      valueVariant={isNarrow ? 'numeral' : 'heading'}
       stats={[
         {
           label: t('summary.sessions'),

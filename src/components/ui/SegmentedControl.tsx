@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createThemedStyles } from '@/lib/theme';
 import type { Choice } from './ChoiceChips';
 import { useFillStyle } from './FillContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { LIMITED_TEXT_SCALE, useIsLargeText } from './textScale';
+import { LIMITED_TEXT_SCALE } from './textScale';
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
@@ -24,7 +25,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const textTargetStyle = useIsLargeText() ? styles.labelSizedTarget : styles.equalTarget;
+  const textTargetStyle = useIsNarrowWindow() ? styles.labelSizedTarget : styles.equalTarget;
   return (
     <View role="tablist" aria-label={label} style={[styles.track, useFillStyle()]}>
       {options.map((option) => {

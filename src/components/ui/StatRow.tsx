@@ -11,8 +11,14 @@ export interface Stat {
   color?: ColorName;
 }
 
+interface StatRowProps {
+  stats: readonly Stat[];
+  /** A smaller variant suits long values, such as dates. */
+  valueVariant?: 'title' | 'heading' | 'numeral';
+}
+
 /** A card of large numerals, each above its label, or beside it at large text sizes. */
-export function StatRow({ stats }: { stats: readonly Stat[] }) {
+export function StatRow({ stats, valueVariant = 'title' }: StatRowProps) {
   const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
@@ -24,7 +30,7 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
           aria-label={`${label}: ${value}`}
           style={[styles.stat, isLargeText && styles.fullRow]}
         >
-          <NumeralText variant="title" color={color}>
+          <NumeralText variant={valueVariant} color={color}>
             {String(value)}
           </NumeralText>
           <Text
@@ -51,10 +57,12 @@ const styles = StyleSheet.create({
   fullRow: {
     width: '100%',
     flexDirection: 'row-reverse',
-    gap: spacing.sm,
+    // A long value moves under its label.
+    flexWrap: 'wrap-reverse',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
-  rowLabel: { flex: 1 },
+  rowLabel: { flexGrow: 1, maxWidth: '100%' },
   stat: {
     flexGrow: 1,
     minWidth: '22%',

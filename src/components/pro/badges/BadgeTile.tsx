@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   rarity: { marginTop: spacing.xs, fontSize: 10 },
-  caption: { flexGrow: 1, fontSize: 12 },
+  caption: { flexGrow: 1, paddingHorizontal: spacing.xxs, fontSize: 12, lineHeight: 16 },
   progress: { width: '72%', marginTop: spacing.xs },
   marker: { position: 'absolute', top: 10, right: 10 },
 });
