@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '../src/lib/api/types';
+import { VIEWPORTS } from './screenshots/variants';
 import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { waitUntilRiderIsPersisted } from './support/offline';
@@ -139,9 +140,10 @@ test('acceptance 9: a session in airplane mode syncs with its photo on reconnect
   await expect(getSessionCard(page, 'No signal in the bowl')).toContainText('Waiting to sync');
   await page.reload();
   await expect(page.getByText('Waiting to sync')).toBeVisible();
+  await expect(page.getByText('1-day streak')).toBeVisible();
   await app.setOffline(false);
 
-  await expect(page.getByText('1-day streak')).toBeVisible();
+  await expect(page.getByText('Today counts. See you tomorrow')).toBeVisible();
   await expect(page.getByText('Waiting to sync')).toBeHidden();
   await expect
     .poll(() => listSessions(server))
@@ -237,4 +239,58 @@ test('a double tap enlarges a photo in the viewer', async ({ page, app }) => {
   await photo.dblclick({ delay: 50 });
 
   await expect.poll(getPhotoWidth).toBeCloseTo(2.5 * fittedWidth);
+});
+
+test.describe('on a small screen', () => {
+  test.use({ viewport: VIEWPORTS.small });
+
+  test('Retry is in view when Log fails to load', async ({ app, page }) => {
+    await app.failRequests(/^\/sessions$/);
+
+    await app.signIn('free', '/log');
+
+    await expect(getButton(page, 'Retry')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a search with no match has its action in view', async ({ app, page }) => {
+    await app.signIn('free', '/log');
+
+    await page.getByRole('searchbox').fill('mctwist');
+
+    await expect(getButton(page, 'Show all sessions')).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('a session shows the cover photo of its park in Log', async ({ app, page }) => {
+  await app.signIn('free', '/log');
+
+  await expect(getSessionCard(page, 'Culver City').first().locator('img')).toBeVisible();
+});
+
+test('a toast leaves the header uncovered', async ({ app, page }) => {
+  await app.signIn('free');
+  await checkInFromExplore(page);
+  await getButton(page, 'Discard session').click();
+  await getButton(page, 'Discard').click();
+  const headerButton = await getButton(page, 'Add a park').boundingBox();
+
+  await expect
+    .poll(async () => (await page.getByRole('alert').boundingBox())?.y)
+    .toBeGreaterThan((headerButton?.y ?? 0) + (headerButton?.height ?? 0));
+});
+
+test('Log keeps its scroll position behind a session', async ({ app, page }) => {
+  await app.signIn('pro', '/log');
+  await getSessionCard(page, 'Yesterday').hover();
+  await page.mouse.wheel(0, 1500);
+  const card = getSessionCard(page, 'Sat, Nov 28');
+  await card.scrollIntoViewIfNeeded();
+  const initialBox = await card.boundingBox();
+
+  await card.click();
+  await getButton(page, 'Edit').click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+
+  await expect.poll(() => card.boundingBox()).toEqual(initialBox);
 });
