@@ -6,7 +6,7 @@ from rollcall.core.database import db
 from rollcall.models.sessions import RideSession
 from rollcall.sessions.tasks import close_overdue_sessions
 from tests.factories import NOW
-from tests.sessions.requests import check_in, end_session, start_session
+from tests.sessions.requests import check_in, end_session, get_days_ago, log_session, start_session
 
 
 @pytest.fixture
@@ -27,6 +27,17 @@ def test_end_raises_both_counts(client, session_id):
 
     me = client.get("/me").json
     assert (me["totalSessions"], me["parksVisited"]) == (1, 1)
+
+
+def test_session_that_ends_after_midnight_extends_the_previous_streak(client, park, clock):
+    log_session(client, park, get_days_ago(1))
+    clock.move_to(datetime.fromisoformat("2027-05-15T23:30-07:00").timestamp())
+    session_id = start_session(client, park)
+    clock.shift(timedelta(hours=1))
+
+    summary = end_session(client, session_id).json
+
+    assert (summary["previousStreak"], summary["currentStreak"]) == (1, 2)
 
 
 def test_retried_end_does_not_undo_a_later_edit(client, session_id):

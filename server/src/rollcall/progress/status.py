@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from datetime import date
 from typing import Any
 
 from rollcall.core.clock import get_local_date, get_now
@@ -23,12 +24,12 @@ class StreakStatus:
     freezes_available: int
 
 
-def get_streak_status(row: Mapping[str, Any]) -> StreakStatus:
-    """`row` holds STREAK_STATUS_COLUMNS and `is_pro`.
+def get_streak_status(row: Mapping[str, Any], today: date | None = None) -> StreakStatus:
+    """`row` holds STREAK_STATUS_COLUMNS and `is_pro`. `today` defaults to the rider's.
 
     The streak is 0 once a session today could no longer continue it.
     """
-    today = get_local_date(get_now(), row["time_zone"])
+    today = today or get_local_date(get_now(), row["time_zone"])
     spent_count = row["freezes_spent_by_month"].get(format_month(today), 0)
     freezes_available = FREEZES_PER_MONTH - spent_count if row["is_pro"] else 0
 
@@ -42,6 +43,6 @@ def get_viewer_streak_status(viewer: Viewer, row: Mapping[str, Any]) -> StreakSt
     return get_streak_status({**row, "is_pro": viewer.is_pro})
 
 
-def get_user_streak_status(user: User, is_pro: bool) -> StreakStatus:
+def get_user_streak_status(user: User, is_pro: bool, today: date | None = None) -> StreakStatus:
     row = {column.key: getattr(user, column.key) for column in STREAK_STATUS_COLUMNS}
-    return get_streak_status({**row, "is_pro": is_pro})
+    return get_streak_status({**row, "is_pro": is_pro}, today)

@@ -15,7 +15,8 @@ from rollcall.sessions.schemas import SessionOutcome
 def complete_session(
     locked_user: User, session: RideSession, ended_at: datetime, *, is_pro: bool
 ) -> None:
-    previous_status = get_user_streak_status(locked_user, is_pro)
+    # After midnight, today's streak would count the session's own date as missed.
+    previous_status = get_user_streak_status(locked_user, is_pro, session.local_date)
     previous_frozen_dates = set(locked_user.frozen_dates)
     previous_parks_visited = locked_user.parks_visited
 
