@@ -1,5 +1,6 @@
 """Adding, publishing and deleting photos."""
 
+from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, delete, func, select, update
@@ -71,24 +72,28 @@ def _are_photos_published(session: RideSession) -> bool:
 def update_session_photo_publication(session: RideSession) -> None:
     """Put the session's photos on its park's page, or take them off, as its switches say."""
     is_published = _are_photos_published(session)
-    changed_ids = db.scalars(
-        update(Photo)
-        .where(Photo.session_id == session.id, Photo.is_published != is_published)
-        .values(is_published=is_published)
-        .returning(Photo.id)
-    ).all()
-    if changed_ids:
+    is_changed = (Photo.session_id == session.id) & (Photo.is_published != is_published)
+    if _lock_parks_of_photos(is_changed):
+        db.execute(update(Photo).where(is_changed).values(is_published=is_published))
         refresh_park_photos(session.park_id)
 
 
 def delete_photos(condition: ColumnElement[bool]) -> None:
     """Delete the matching photos with their files, and refresh their parks."""
+    if not _lock_parks_of_photos(condition):
+        return
     photos = db.execute(
         delete(Photo).where(condition).returning(Photo.storage_key, Photo.park_id)
     ).all()
     delete_photo_files_after_commit(photo.storage_key for photo in photos)
     for park_id in sorted({photo.park_id for photo in photos}):
         refresh_park_photos(park_id)
+
+
+def _lock_parks_of_photos(condition: ColumnElement[bool]) -> Sequence[UUID]:
+    """Call it before changing the photos: a moderator's action locks the park, then the photo."""
+    parks = select(Park.id).where(Park.id.in_(select(Photo.park_id).where(condition)))
+    return db.scalars(parks.order_by(Park.id).with_for_update(key_share=True)).all()
 
 
 def refresh_park_photos(park_id: UUID) -> None:
