@@ -50,3 +50,9 @@ test('a transaction starts after the previous one has ended, even in failure', a
 
   expect(events).toEqual(['first ends', 'second starts']);
 });
+
+test('opening a file again returns the same database', async () => {
+  const database = await openNativeDatabase('parks.db');
+
+  expect(await openNativeDatabase('parks.db')).toBe(database);
+});

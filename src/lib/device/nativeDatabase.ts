@@ -1,8 +1,20 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { OpenDatabase } from './database';
+import type { Database, OpenDatabase } from './database';
 import { createTaskQueue } from './taskQueue';
 
+const databasesByFileName = new Map<string, Database>();
+
+/**
+ * A recreated Android activity asks again. expo-sqlite would give it a second handle of the same
+ * connection, and close that connection when the first handle is garbage-collected.
+ */
 export const openNativeDatabase: OpenDatabase = async (fileName) => {
+  const database = databasesByFileName.get(fileName) ?? (await openQueuedDatabase(fileName));
+  databasesByFileName.set(fileName, database);
+  return database;
+};
+
+async function openQueuedDatabase(fileName: string): Promise<Database> {
   const database = await openDatabaseAsync(fileName);
   // expo-sqlite runs calls on a thread pool, where they reorder and read each other's `changes`.
   const queueStatement = createTaskQueue();
@@ -15,4 +27,4 @@ export const openNativeDatabase: OpenDatabase = async (fileName) => {
     getFirstAsync: (sql, params = []) => queueStatement(() => database.getFirstAsync(sql, params)),
     withTransactionAsync: (task) => queueTransaction(() => database.withTransactionAsync(task)),
   };
-};
+}
