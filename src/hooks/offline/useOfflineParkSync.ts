@@ -78,6 +78,9 @@ function useDownloadResumption(): void {
     void resumeDownloads();
     return subscribeToResume(resumeDownloads);
   }, [canOpenPacks, database, downloads]);
+
+  // The next scope, such as that of a recreated Android activity, resumes them itself.
+  useEffect(() => () => downloads.abortAll('pause'), [downloads]);
 }
 
 function roundToTenth(degrees: number): number {

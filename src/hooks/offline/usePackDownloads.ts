@@ -9,7 +9,7 @@ import {
   discardDownload,
   downloadPack,
 } from '@/lib/offline/packs/downloads';
-import type { DownloadState } from '@/lib/offline/packs/packRows';
+import type { AbortMode, DownloadState } from '@/lib/offline/packs/packRows';
 import { packQueryKeys, usePackStorage } from './usePacks';
 
 /** By country. It outlives the Offline Maps screen, so a download continues behind other screens. */
@@ -41,8 +41,13 @@ export function usePackDownloads() {
     async function start(country: string): Promise<boolean> {
       if (getState(country)?.status === 'running') return false;
       const controller = new AbortController();
+      let abortMode: AbortMode | undefined;
+      function abort(mode: AbortMode): void {
+        abortMode ??= mode;
+        controller.abort();
+      }
       const onProgress = (progress: number) =>
-        setState(country, { status: 'running', progress, abort: () => controller.abort() });
+        setState(country, { status: 'running', progress, abort });
 
       onProgress(0);
       try {
@@ -52,7 +57,8 @@ export function usePackDownloads() {
         reloadDependentQueries();
         return true;
       } catch (error) {
-        if (controller.signal.aborted) await discard(country);
+        if (abortMode === 'cancel') await discard(country);
+        else if (abortMode === 'pause') await publishState(country);
         else await publishState(country, { status: 'failed', error });
         return false;
       }
@@ -65,7 +71,7 @@ export function usePackDownloads() {
 
     async function cancel(country: string): Promise<void> {
       const state = getState(country);
-      if (state?.status === 'running') state.abort();
+      if (state?.status === 'running') state.abort('cancel');
       else await discard(country);
     }
 
@@ -75,14 +81,18 @@ export function usePackDownloads() {
       reloadDependentQueries();
     }
 
-    /** An aborted download deletes the part that it was writing. */
-    async function removeAll(): Promise<void> {
+    function abortAll(mode: AbortMode): void {
       for (const state of Object.values(atoms.get(packDownloadsAtom))) {
-        if (state?.status === 'running') state.abort();
+        if (state?.status === 'running') state.abort(mode);
       }
+    }
+
+    /** A cancelled download deletes the part that it was writing. */
+    async function removeAll(): Promise<void> {
+      abortAll('cancel');
       await deleteAllPacks(storage);
     }
 
-    return { start, cancel, remove, removeAll, getState };
+    return { start, cancel, abortAll, remove, removeAll, getState };
   }, [atoms, storage, queryClient, invalidateParks]);
 }

@@ -7,9 +7,13 @@ export interface StoredPacks {
   partial: PartialPack[];
 }
 
-/** The download of one country in this run of the app. */
+/** `pause` keeps the saved parts, and `cancel` deletes them. */
+export type AbortMode = 'pause' | 'cancel';
+
+/** The download of one country in the current rider's scope. */
 export type DownloadState =
-  { status: 'running'; progress: number; abort: () => void } | { status: 'failed'; error: unknown };
+  | { status: 'running'; progress: number; abort: (mode: AbortMode) => void }
+  | { status: 'failed'; error: unknown };
 
 export type PackStatus = 'available' | 'downloading' | 'paused' | 'current' | 'outdated' | 'locked';
 
