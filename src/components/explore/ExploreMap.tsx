@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -71,6 +73,7 @@ export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
   );
 
   const offlineTiles = useOfflineTiles(region);
+  const isFocused = useIsFocused();
 
   function pressPin(pin: ParkPin) {
     triggerHaptic('selection');
@@ -93,6 +96,8 @@ export const ExploreMap = memo(function ExploreMap(props: ExploreMapProps) {
 
   return (
     <>
+      {/* Offline tiles are dark in both themes. */}
+      {isFocused && offlineTiles && <StatusBar style="light" />}
       <MapView
         label={t('map.label')}
         targetRegion={targetRegion}

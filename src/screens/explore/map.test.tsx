@@ -1,11 +1,15 @@
 import { createMemoryApi, type MemoryApi } from '@dev/memory-api/core';
+import { createPack, mountPacks } from '@dev/memory-api/packs';
 import { mountParks } from '@dev/memory-api/parks';
 import { expectLastQuery, macba, renderExplore, venice } from '@dev/testing/explore';
+import { createMemoryTileStore } from '@dev/testing/memoryTileStore';
 import { pressButton } from '@dev/testing/pressButton';
 import { pressControl } from '@dev/testing/pressControl';
 import type { RenderOptions } from '@dev/testing/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StatusBar } from 'expo-status-bar';
 import { createRegion } from '@/lib/geo/region';
+import { downloadPack } from '@/lib/offline/packs/downloads';
 
 let api: MemoryApi;
 
@@ -17,9 +21,10 @@ beforeEach(() => {
 const getMap = () => screen.getByLabelText('Map of parks');
 
 async function renderMap(options?: RenderOptions) {
-  await renderExplore(api, options);
+  const result = await renderExplore(api, options);
   await pressControl('tab', 'Map');
   await expectLastQuery(api, '/parks/pins', {});
+  return result;
 }
 
 test('shows the card of a pressed pin', async () => {
@@ -87,4 +92,19 @@ test('leads to the list when only unconfirmed parks could match', async () => {
   await pressButton('List');
 
   expect(screen.getByRole('tab', { name: 'List' })).toBeSelected();
+});
+
+test('the status bar turns light over offline tiles', async () => {
+  mountPacks(api, [createPack({ parks: [venice] })]);
+  const tileStore = createMemoryTileStore();
+  const { device } = await renderMap({
+    me: { isPro: true, proUntil: '2999-01-01T00:00:00Z' },
+    dependencies: { tileStore },
+    prepareDatabases: ({ parks: database }) => downloadPack({ database, tileStore }, 'US'),
+  });
+
+  api.isReachable = false;
+  act(() => device.setState({ isOffline: true }));
+
+  await waitFor(() => expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('light'));
 });
