@@ -9,13 +9,18 @@ import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
-import { ActionSheet, IconButton, type SheetAction, useToast } from '@/components/ui';
+import {
+  ActionSheet,
+  type HeroControlVariant,
+  IconButton,
+  type SheetAction,
+  useToast,
+} from '@/components/ui';
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
 import type { ParkDetail } from '@/lib/api/parks';
 import { getParkUrl } from '@/lib/links';
-import type { BarButtonVariant } from './ParkDetailLayout';
 
-export function ParkMenu({ park, variant }: { park: ParkDetail; variant: BarButtonVariant }) {
+export function ParkMenu({ park, variant }: { park: ParkDetail; variant: HeroControlVariant }) {
   const { t } = useTranslation('explore');
   const navigation = useNavigation();
   const formatPlace = useFormatPlace();

@@ -1,13 +1,18 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
-import { IconButton, useToast } from '@/components/ui';
+import { type HeroControlVariant, IconButton, useToast } from '@/components/ui';
 import { useSetParkSaved } from '@/hooks/explore/useSavedParks';
 import type { ParkDetail } from '@/lib/api/parks';
 import { triggerHaptic } from '@/lib/haptics';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
-import type { BarButtonVariant } from './ParkDetailLayout';
 
-export function SaveParkButton({ park, variant }: { park: ParkDetail; variant: BarButtonVariant }) {
+export function SaveParkButton({
+  park,
+  variant,
+}: {
+  park: ParkDetail;
+  variant: HeroControlVariant;
+}) {
   const { t } = useTranslation('explore');
   const showToast = useToast();
   const setSaved = useSetParkSaved(park.id);

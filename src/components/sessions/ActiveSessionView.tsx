@@ -4,7 +4,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, Confetti, IconButton, Row, Stack, Text, useToast } from '@/components/ui';
+import {
+  Button,
+  Confetti,
+  HeroScreen,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+  useToast,
+} from '@/components/ui';
 import { durations, palettes, radius, spacing, typography } from '@/constants';
 import { useSaveDraft } from '@/hooks/sessions/useOutbox';
 import { useFormat } from '@/hooks/useFormat';
@@ -12,7 +21,7 @@ import type { OutboxSession } from '@/lib/offline/outboxTypes';
 import { createThemedStyles } from '@/lib/theme';
 import { ActiveSessionActions } from './ActiveSessionActions';
 import { DiscardSessionSheet } from './DiscardSessionSheet';
-import { type ControlVariant, HeroScreen } from './HeroScreen';
+import { HeroCover } from './HeroCover';
 import { SessionTimer } from './SessionTimer';
 import { TrickPicker } from './TrickPicker';
 
@@ -40,32 +49,34 @@ export function ActiveSessionView({ session }: { session: OutboxSession }) {
     visitNumber && t('active.visit', { count: visitNumber, ordinal: true }),
   ];
 
-  const renderControls = (variant: ControlVariant) => (
-    <>
-      <IconButton
-        icon={ChevronDown}
-        label={t('active.minimize')}
-        variant={variant}
-        onPress={() => navigation.goBack()}
-      />
-      <Row style={styles.status}>
-        <View style={styles.statusDot} />
-        <Text variant="control" color="onOverlay">
-          {t('active.ridingNow')}
-        </Text>
-      </Row>
-      <IconButton
-        icon={Trash}
-        label={t('discard.action')}
-        variant={variant}
-        onPress={() => setIsDiscarding(true)}
-      />
-    </>
-  );
   return (
     <HeroScreen
-      park={park}
-      renderControls={renderControls}
+      title={park.name}
+      status={
+        <Row style={styles.status}>
+          <View style={styles.statusDot} />
+          <Text variant="control" color="onOverlay">
+            {t('active.ridingNow')}
+          </Text>
+        </Row>
+      }
+      renderHero={(height) => <HeroCover park={park} height={height} />}
+      renderBackButton={(variant) => (
+        <IconButton
+          icon={ChevronDown}
+          label={t('active.minimize')}
+          variant={variant}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      renderActions={(variant) => (
+        <IconButton
+          icon={Trash}
+          label={t('discard.action')}
+          variant={variant}
+          onPress={() => setIsDiscarding(true)}
+        />
+      )}
       footer={<Button label={t('active.end')} onPress={() => navigation.navigate('EndSession')} />}
     >
       <Stack align="center" gap="xxs" style={styles.heading}>

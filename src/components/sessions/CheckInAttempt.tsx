@@ -13,7 +13,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { BackButton, Button, type IconComponent } from '@/components/ui';
+import { BackButton, Button, HeroScreen, type IconComponent } from '@/components/ui';
 import type { ButtonProps } from '@/components/ui/Button';
 import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
 import { useCheckIn } from '@/hooks/sessions/useCheckIn';
@@ -22,7 +22,7 @@ import { getDirectionsUrl } from '@/lib/links';
 import type { CheckInProblem } from '@/lib/sessions/checkIn';
 import { CHECK_IN_RADIUS_METERS } from '@/lib/sessions/limits';
 import { CheckInStatus } from './CheckInStatus';
-import { HeroScreen } from './HeroScreen';
+import { HeroCover } from './HeroCover';
 
 type Action =
   'retry' | 'directions' | 'appSettings' | 'locationSettings' | 'switchPark' | 'explore' | 'cancel';
@@ -86,8 +86,9 @@ export function CheckInAttempt({ park }: { park: CheckInPark }) {
 
   return (
     <HeroScreen
-      park={park}
-      renderControls={(variant) => <BackButton kind="close" variant={variant} />}
+      title={park.name}
+      renderHero={(height) => <HeroCover park={park} height={height} />}
+      renderBackButton={(variant) => <BackButton kind="close" variant={variant} />}
       footer={footer}
     >
       <CheckInStatus

@@ -5,7 +5,7 @@ import { RemotePhoto } from '@/components/photos/RemotePhoto';
 import type { SessionPark } from '@/lib/api/sessions';
 import { useTheme } from '@/lib/theme';
 
-export type HeroPark = Pick<SessionPark, 'id' | 'features' | 'coverPhotoId'>;
+type HeroPark = Pick<SessionPark, 'id' | 'features' | 'coverPhotoId'>;
 
 /** The park's cover photo over its cover art. In the dark theme, both fade into the screen. */
 export function HeroCover({ park, height }: { park: HeroPark; height: number }) {

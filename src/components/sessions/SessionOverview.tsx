@@ -8,9 +8,9 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  BackButton,
   Button,
   Card,
+  HeroScreen,
   ListGroup,
   ListRow,
   NumeralText,
@@ -25,7 +25,7 @@ import type { LoggedSession } from '@/lib/sessions/logRows';
 import { getDurationSeconds } from '@/lib/sessions/time';
 import { DeleteSessionSheet } from './DeleteSessionSheet';
 import { DiscardSessionSheet } from './DiscardSessionSheet';
-import { type ControlVariant, HeroScreen } from './HeroScreen';
+import { HeroCover } from './HeroCover';
 import { SessionNotesSection } from './SessionNotesSection';
 import { SessionNotice } from './SessionNotice';
 import { SessionPhotosSection } from './SessionPhotosSection';
@@ -86,27 +86,22 @@ export function SessionOverview({ session }: { session: LoggedSession }) {
     navigation.goBack();
   }
 
-  const renderControls = (variant: ControlVariant) => (
-    <>
-      <BackButton variant={variant} />
-      {variant === 'default' && (
-        <Text aria-hidden variant="subheading" numberOfLines={1} style={{ flex: 1 }}>
-          {session.park.name}
-        </Text>
-      )}
-      {!isQueued && (
-        <Button
-          size="small"
-          variant={variant === 'overlay' ? 'overlay' : 'secondary'}
-          icon={Pencil}
-          label={t('common:edit')}
-          onPress={() => navigation.navigate('EditSession', { sessionId })}
-        />
-      )}
-    </>
-  );
   return (
-    <HeroScreen park={session.park} renderControls={renderControls}>
+    <HeroScreen
+      title={session.park.name}
+      renderHero={(height) => <HeroCover park={session.park} height={height} />}
+      renderActions={(variant) =>
+        !isQueued && (
+          <Button
+            size="small"
+            variant={variant === 'overlay' ? 'overlay' : 'secondary'}
+            icon={Pencil}
+            label={t('common:edit')}
+            onPress={() => navigation.navigate('EditSession', { sessionId })}
+          />
+        )
+      }
+    >
       <SessionHeading session={session} />
       <SessionNotice session={session} />
       <SessionNotesSection session={session} />

@@ -18,6 +18,7 @@ export { PopIn, RiseIn } from './entrances';
 export { Field, type FieldProps } from './Field';
 export { FillContext } from './FillContext';
 export { FormTextField } from './FormTextField';
+export { type HeroControlVariant, HeroScreen } from './HeroScreen';
 export { pickBySeed } from './hash';
 export { Icon, type IconComponent } from './Icon';
 export { IconButton } from './IconButton';

@@ -5,8 +5,7 @@ import { ParkConditionsSection } from '@/components/community/ParkConditionsSect
 import { ParkHero } from '@/components/community/ParkHero';
 import { ParkReviewsSection } from '@/components/community/ParkReviewsSection';
 import { SuggestEditPrompt } from '@/components/community/SuggestEditPrompt';
-import { ParkActionBar } from '@/components/explore/ParkActionBar';
-import { ParkDetailLayout } from '@/components/explore/ParkDetailLayout';
+import { ParkActions } from '@/components/explore/ParkActions';
 import { ParkAmenities, ParkFacts } from '@/components/explore/ParkFacts';
 import { ParkHeading } from '@/components/explore/ParkHeading';
 import { ParkLocationSection } from '@/components/explore/ParkLocationSection';
@@ -16,7 +15,14 @@ import { SaveParkButton } from '@/components/explore/SaveParkButton';
 import { StoredDataNotice } from '@/components/explore/StoredDataNotice';
 import { ParkFriendsSection } from '@/components/friends/ParkFriendsSection';
 import { ParkVisitsSection } from '@/components/sessions/ParkVisitsSection';
-import { EmptyState, ErrorState, Screen, Skeleton, SkeletonGroup } from '@/components/ui';
+import {
+  EmptyState,
+  ErrorState,
+  HeroScreen,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { radius } from '@/constants';
 import { useOpenExplore } from '@/hooks/explore/useOpenExplore';
 import { usePark } from '@/hooks/explore/usePark';
@@ -29,7 +35,7 @@ function LoadedPark({ park, isStored }: { park: ParkDetail; isStored?: boolean }
   const queryClient = useQueryClient();
   useRecordParkView(park);
   return (
-    <ParkDetailLayout
+    <HeroScreen
       title={park.name}
       renderHero={(height) => <ParkHero park={park} height={height} />}
       renderActions={(variant) => (
@@ -38,7 +44,7 @@ function LoadedPark({ park, isStored }: { park: ParkDetail; isStored?: boolean }
           <ParkMenu park={park} variant={variant} />
         </>
       )}
-      footer={<ParkActionBar park={park} />}
+      footer={<ParkActions park={park} />}
       // Each section's query key holds the park's id.
       onRefresh={() =>
         queryClient.invalidateQueries({
@@ -56,13 +62,13 @@ function LoadedPark({ park, isStored }: { park: ParkDetail; isStored?: boolean }
       <ParkAmenities park={park} />
       <SuggestEditPrompt park={park} />
       <ParkLocationSection park={park} />
-    </ParkDetailLayout>
+    </HeroScreen>
   );
 }
 
 function LoadingPark() {
   return (
-    <ParkDetailLayout renderHero={(height) => <Skeleton height={height} borderRadius={0} />}>
+    <HeroScreen renderHero={(height) => <Skeleton height={height} borderRadius={0} />}>
       <SkeletonGroup>
         <Skeleton width="70%" height={30} />
         <Skeleton width="50%" />
@@ -70,7 +76,7 @@ function LoadingPark() {
         <Skeleton width="60%" height={38} borderRadius={radius.pill} />
         <Skeleton height={96} borderRadius={radius.card} />
       </SkeletonGroup>
-    </ParkDetailLayout>
+    </HeroScreen>
   );
 }
 
