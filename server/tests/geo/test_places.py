@@ -3,7 +3,7 @@ import pytest
 from rollcall.core.database import db
 from rollcall.geo.loading import load_places
 from rollcall.geo.states import list_state_outlines, list_state_shapes
-from tests.factories import UserFactory
+from tests.factories import CityFactory, UserFactory
 
 
 @pytest.fixture(autouse=True)
@@ -47,6 +47,12 @@ def test_cities_are_most_populous_first(client):
 
 def test_city_search_ignores_accents(client):
     assert list_names(client.get("/geo/cities?country=IS&query=ISAFJORD")) == ["Ísafjörður"]
+
+
+def test_city_search_accepts_an_alias(client):
+    query = {"stateId": CityFactory(name="Munich").state_id, "query": "München"}
+
+    assert list_names(client.get("/geo/cities", query_string=query)) == ["Munich"]
 
 
 def test_city_pages_continue_each_other(client):

@@ -12,15 +12,16 @@ from rollcall.geo.columns import CITY_COLUMNS
 from rollcall.geo.places import build_place_conditions, read_place
 from rollcall.geo.schemas import CitiesQuery, CityPage
 from rollcall.models.geo import City
-from rollcall.search.terms import UNCORRECTED_SEARCH_QUERY, remove_generic_words
+from rollcall.search.queries import UNCORRECTED_SEARCH_QUERY
+from rollcall.search.terms import parse_search
 
 CURSOR = CursorCodec(tuple[int, int])
 
 
 def list_cities(query: CitiesQuery) -> CityPage:
     place = read_place(query.country, query.state_id)
-    search = remove_generic_words(query.query)
-    parameters = {**place, "search": search}
+    search = parse_search(query.query)
+    parameters = place | (search._asdict() if search else {})
     if query.cursor:
         parameters["after_population"], parameters["after_id"] = CURSOR.decode(query.cursor)
     statement = _build_statement(tuple(place), bool(search), bool(query.cursor), query.limit)

@@ -17,7 +17,8 @@ from rollcall.geo.schemas import CitiesQuery
 from rollcall.models.geo import City, State
 from rollcall.models.park_totals import CityTotal, CountryTotal, StateTotal
 from rollcall.parks.schemas import CityFacetPage, CountryFacetList, StateFacetList
-from rollcall.search.terms import SEARCH_QUERY, remove_generic_words
+from rollcall.search.queries import SEARCH_QUERY
+from rollcall.search.terms import parse_search
 
 CITY_CURSOR: CursorCodec[Any] = CursorCodec(
     tuple[Annotated[int, Field(ge=1, le=MAX_INT32)], str, CityId]
@@ -42,8 +43,8 @@ def list_state_facets(country: str) -> StateFacetList:
 
 def list_city_facets(query: CitiesQuery) -> CityFacetPage:
     place = read_place(query.country, query.state_id)
-    search = remove_generic_words(query.query)
-    parameters = {**place, "search": search}
+    search = parse_search(query.query)
+    parameters = place | (search._asdict() if search else {})
     if query.cursor:
         count, name, city_id = CITY_CURSOR.decode(query.cursor)
         parameters |= {"after_count": -count, "after_name": name, "after_id": city_id}

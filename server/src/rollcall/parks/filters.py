@@ -15,7 +15,8 @@ from rollcall.parks.attributes import (
 )
 from rollcall.parks.schemas import ParkFilters
 from rollcall.parks.visits import SELECT_FRIENDS_PARK_IDS, build_is_visited
-from rollcall.search.terms import SEARCH_QUERY, remove_generic_words
+from rollcall.search.queries import SEARCH_QUERY
+from rollcall.search.terms import parse_search
 
 
 class FilterShape(NamedTuple):
@@ -27,12 +28,13 @@ class FilterShape(NamedTuple):
     friends_visited: bool
     place_columns: tuple[str, ...]
     has_search: bool
+    has_short_search: bool
 
 
 def read_filters(filters: ParkFilters, viewer_id: UUID) -> tuple[FilterShape, dict[str, Any]]:
     """Return the shape of the statement, and its parameters."""
     place = read_place(filters.country, filters.state_id, filters.city_id)
-    search = remove_generic_words(filters.query)
+    search = parse_search(filters.query)
     shape = FilterShape(
         attributes=read_attributes(filters),
         unknown_only=filters.unknown_only,
@@ -40,8 +42,9 @@ def read_filters(filters: ParkFilters, viewer_id: UUID) -> tuple[FilterShape, di
         friends_visited=filters.friends_visited,
         place_columns=tuple(place),
         has_search=search is not None,
+        has_short_search=search is not None and search.is_short_prefix,
     )
-    return shape, {**place, "search": search, "viewer_id": viewer_id}
+    return shape, {**place, **(search._asdict() if search else {}), "viewer_id": viewer_id}
 
 
 def build_condition(shape: FilterShape, *, has_box: bool = False) -> ColumnElement[bool]:

@@ -28,7 +28,7 @@ from rollcall.parks.filters import FilterShape, build_condition, read_filters
 from rollcall.parks.schemas import ParkPage, ParksQuery
 from rollcall.parks.sphere import compute_unit_vector
 from rollcall.parks.summaries import SUMMARY_COLUMNS
-from rollcall.search.terms import MAX_PREFIX_LENGTH, PREFIX_QUERY
+from rollcall.search.queries import PREFIX_QUERY
 
 DISTANCE_CURSOR: CursorCodec[Any] = CursorCodec(tuple[FiniteFloat, UUID])
 NAME_CURSOR: CursorCodec[Any] = CursorCodec(tuple[str, UUID])
@@ -50,8 +50,7 @@ def list_parks(query: ParksQuery, viewer_id: UUID) -> ParkPage:
     if query.cursor:
         parameters["after_key"], parameters["after_id"] = codec.decode(query.cursor)
 
-    has_short_search = shape.has_search and len(parameters["search"]) <= MAX_PREFIX_LENGTH
-    statement = _build_statement(shape, is_by_distance, has_short_search, bool(query.cursor))
+    statement = _build_statement(shape, is_by_distance, bool(query.cursor))
     rows = fetch_rows(statement, parameters | {"row_count": query.limit + 1})
     items, cursor = codec.split_page(sorted(rows, key=get_sort_key), query.limit, get_sort_key)
     return ParkPage.model_validate({"items": items, "next_cursor": cursor})
@@ -70,9 +69,9 @@ def _build_sort_key(is_by_distance: bool, *, uses_index: bool) -> ColumnElement[
 
 @lru_cache(STATEMENT_CACHE_SIZE)
 def _build_statement(
-    shape: FilterShape, is_by_distance: bool, has_short_search: bool, has_cursor: bool
+    shape: FilterShape, is_by_distance: bool, has_cursor: bool
 ) -> Select[*tuple[Any, ...]]:
-    uses_prefix_index = has_short_search and is_by_distance
+    uses_prefix_index = shape.has_short_search and is_by_distance
     # Sorting few matches beats walking an ordered index until the page is full.
     has_few_matches = (
         (shape.has_search and not uses_prefix_index)

@@ -1,41 +1,88 @@
-"""Turns what a rider typed into a tsquery over the `search_vector` of parks and cities.
+"""Turns what a rider typed into search terms. src/lib/offline/parks/searchTerms.ts mirrors it."""
 
-The SQL functions `list_search_words` and `build_search_query` define words and typo correction.
-src/lib/offline/parks/search.ts mirrors them for downloaded parks.
-"""
-
+import json
 import re
 import unicodedata
-
-from sqlalchemy import Text, bindparam, false, func, select, true
+from collections.abc import Iterator, Sequence
+from importlib.resources import files
+from typing import NamedTuple
 
 # These words describe every park, so they are not indexed and restrict nothing.
 GENERIC_WORDS = ("skatepark", "skate", "park")
+# "Skatepark de Lyon" must find "Lyon Skatepark".
+CONNECTING_WORDS = ("da", "de", "del", "di", "do", "du", "in", "of", "the")
 # Spaces, and the ASCII punctuation that `list_search_words` does not keep.
 SEPARATORS = re.compile(r"[\s!-$&(-/:-@]+")
+MAX_WORD_COUNT = 8
 # The longest prefix that `build_prefix_vector` indexes.
 MAX_PREFIX_LENGTH = 2
 
-# Each takes the result of `remove_generic_words` as `search`. A subquery runs once, not per row.
-_SEARCH = bindparam("search", type_=Text())
-SEARCH_QUERY = select(func.build_search_query(_SEARCH, true())).scalar_subquery()
-UNCORRECTED_SEARCH_QUERY = select(func.build_search_query(_SEARCH, false())).scalar_subquery()
-PREFIX_QUERY = select(func.build_prefix_query(_SEARCH)).scalar_subquery()
+
+class Search(NamedTuple):
+    """The fields are the parameters of `search.queries`. Every term must match."""
+
+    terms: list[str]
+    # For each term that is an alias, a tsquery of the stored names that it stands for.
+    stored_names: list[str | None]
+
+    @property
+    def is_short_prefix(self) -> bool:
+        """True when every match also matches PREFIX_QUERY."""
+        return self.stored_names == [None] and len(self.terms[0]) <= MAX_PREFIX_LENGTH
 
 
-def remove_generic_words(typed_text: str | None) -> str | None:
-    """Return the rest of `typed_text`, or None if it restricts nothing."""
-    words = [word for word in SEPARATORS.split(typed_text or "") if word]
-    if not words:
-        return typed_text or None
-    terms = [word for index, word in enumerate(words) if not _is_generic(word, index)]
-    return " ".join(terms) or None
+def parse_search(typed_text: str | None) -> Search | None:
+    """Return None if `typed_text` restricts nothing."""
+    if not typed_text:
+        return None
+    if SEPARATORS.fullmatch(typed_text):
+        return Search([typed_text], [None])
+    terms = dict(_iterate_terms(_list_words(typed_text)))
+    return Search(list(terms), list(terms.values())) if terms else None
 
 
-def _is_generic(word: str, index: int) -> bool:
-    """After the first word, a generic word also counts while it is still being typed."""
+def _fold_word(word: str) -> str:
     letters = unicodedata.normalize("NFKD", word.lower())
-    folded = "".join(letter for letter in letters if not unicodedata.combining(letter))
+    return "".join(letter for letter in letters if not unicodedata.combining(letter))
+
+
+def _list_words(text: str) -> list[str]:
+    """What follows a comma, as in "Portland, OR", is a state or country, which is not indexed."""
+    name = text.lstrip(", ").partition(",")[0]
+    words = [word for word in SEPARATORS.split(name) if word][:MAX_WORD_COUNT]
+    return [word for index, word in enumerate(words) if not _is_ignored(words, index)]
+
+
+def _is_ignored(words: Sequence[str], index: int) -> bool:
+    """A word may still be being typed: "de" may become "Denver", and a later "ska" "skate"."""
+    word = _fold_word(words[index])
+    if word in CONNECTING_WORDS:
+        return index < len(words) - 1
     if index == 0:
-        return folded in GENERIC_WORDS
-    return any(generic_word.startswith(folded) for generic_word in GENERIC_WORDS)
+        return word in GENERIC_WORDS
+    return any(generic_word.startswith(word) for generic_word in GENERIC_WORDS)
+
+
+def _iterate_terms(words: Sequence[str]) -> Iterator[tuple[str, str | None]]:
+    """Yield each alias, longest first, with its stored names, and each other word with None."""
+    while words:
+        for length in range(len(words), 0, -1):
+            stored_names = STORED_NAMES_BY_ALIAS.get(tuple(map(_fold_word, words[:length])))
+            if stored_names:
+                break
+        yield " ".join(words[:length]), stored_names
+        words = words[length:]
+
+
+def _load_aliases() -> dict[tuple[str, ...], str]:
+    """aliases.json lists what riders type for a stored name, which is folded and in lower case."""
+    content = files(__package__).joinpath("aliases.json").read_text("utf-8")
+    queries: dict[tuple[str, ...], list[str]] = {}
+    for stored_name, aliases in json.loads(content).items():
+        for alias in aliases:
+            key = tuple(map(_fold_word, _list_words(alias)))
+            queries.setdefault(key, []).append(stored_name.replace(" ", "&"))
+    return {key: "|".join(alternatives) for key, alternatives in queries.items()}
+
+
+STORED_NAMES_BY_ALIAS = _load_aliases()

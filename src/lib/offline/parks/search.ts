@@ -1,37 +1,36 @@
 import type { Database } from '@/lib/device/database';
-import { GENERIC_WORDS, listSearchWords, listWordVariants } from './searchWords';
+import { listSearchTerms } from './searchTerms';
+import { listSearchWords, listWordVariants } from './searchWords';
 import { type Clause, createClause, joinWithAnd, joinWithOr } from './sql';
 
-const MAX_TERM_COUNT = 8;
 const MIN_CORRECTABLE_LENGTH = 4;
 
 export type SearchColumn = 'search_text' | 'city_search_text';
 
 /**
- * Every term must begin a word of `column`. A term that begins no stored word stands for the words
- * one typo away from it.
+ * Every term must begin a word of `column`. An alias also stands for its stored names, and any other
+ * term that begins no stored word for the words one typo away from it.
  */
 export async function buildSearchClause(
   database: Database,
   typedText: string,
   column: SearchColumn,
 ): Promise<Clause> {
-  const words = listSearchWords(typedText).slice(0, MAX_TERM_COUNT);
-  if (words.length === 0) {
+  if (listSearchWords(typedText).length === 0) {
     return createClause('0');
   }
-  const terms = words.filter((word, index) => !isGeneric(word, index));
-  const clauses = terms.map(async (term) => {
-    const corrections = await listCorrections(database, term);
-    const needles = [` ${term}`, ...corrections.map((word) => ` ${word} `)];
-    return joinWithOr(needles.map((needle) => createClause(`instr(${column}, ?)`, needle)));
+  const buildContainsAll = (needles: string[]) =>
+    joinWithAnd(needles.map((needle) => createClause(`instr(${column}, ?)`, needle)));
+
+  const clauses = listSearchTerms(typedText).map(async ({ words, storedNames }) => {
+    const names =
+      storedNames.length > 0 ? storedNames : await listCorrections(database, words.join(' '));
+    return joinWithOr([
+      buildContainsAll(words.map((word) => ` ${word}`)),
+      ...names.map((name) => buildContainsAll(name.split(' ').map((word) => ` ${word} `))),
+    ]);
   });
   return joinWithAnd(await Promise.all(clauses));
-}
-
-/** After the first term, a generic word also counts while it is still being typed. */
-function isGeneric(term: string, index: number): boolean {
-  return GENERIC_WORDS.some((word) => word === term || (index > 0 && word.startsWith(term)));
 }
 
 async function listCorrections(database: Database, term: string): Promise<string[]> {
