@@ -39,6 +39,15 @@ def test_session_made_private_withdraws_its_badge_item(client, sign_in, friend, 
     assert client.get("/feed").json["items"] == []
 
 
+def test_deleted_session_withdraws_its_badge_item(client, sign_in, friend, park):
+    friend_client = sign_in(friend)
+    session_id = log_session(friend_client, park)["session"]["id"]
+
+    friend_client.delete(f"/sessions/{session_id}")
+
+    assert client.get("/feed").json["items"] == []
+
+
 def test_private_session_made_shared_adds_its_badge_item(client, sign_in, friend, park):
     friend_client = sign_in(friend)
     session_id = log_session(friend_client, park, isPrivate=True)["session"]["id"]

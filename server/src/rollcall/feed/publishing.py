@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import ColumnElement, delete, update
 from sqlalchemy.dialects.postgresql import insert
 
 from rollcall.core.database import db
@@ -36,18 +36,27 @@ def republish_session(session: RideSession, badge_ids: Sequence[str]) -> None:
 
     The item of a private session stays, with its cheers; the feed drops it on read.
     """
-    is_badge_item = (ActivityItem.actor_id == session.user_id) & ActivityItem.badge_id.in_(
-        badge_ids
-    )
     if session.is_private:
-        db.execute(delete(ActivityItem).where(is_badge_item))
+        withdraw_badges(session.user_id, badge_ids)
         return
     db.execute(
         update(ActivityItem)
-        .where(is_badge_item | (ActivityItem.session_id == session.id))
+        .where(
+            _build_is_badge_item(session.user_id, badge_ids)
+            | (ActivityItem.session_id == session.id)
+        )
         .values(created_at=session.ended_at)
     )
     publish_session(session, badge_ids)
+
+
+def withdraw_badges(actor_id: UUID, badge_ids: Sequence[str]) -> None:
+    """For a private or deleted session, whose time these items would reveal."""
+    db.execute(delete(ActivityItem).where(_build_is_badge_item(actor_id, badge_ids)))
+
+
+def _build_is_badge_item(actor_id: UUID, badge_ids: Sequence[str]) -> ColumnElement[bool]:
+    return (ActivityItem.actor_id == actor_id) & ActivityItem.badge_id.in_(badge_ids)
 
 
 def publish_review(review_id: UUID, author_id: UUID, created_at: datetime) -> None:

@@ -10,6 +10,7 @@ from rollcall.core.clock import get_local_date, get_now
 from rollcall.core.database import db
 from rollcall.core.errors import ApiError, NotFoundError
 from rollcall.core.viewer import VIEWER_ID, Viewer
+from rollcall.feed.publishing import withdraw_badges
 from rollcall.models.accounts import User
 from rollcall.models.parks import Park
 from rollcall.models.photos import Photo
@@ -79,6 +80,8 @@ def delete_session(viewer: Viewer, session_id: UUID) -> None:
     session = db.get(RideSession, session_id)
     if session is not None and session.user_id == viewer.id:
         delete_photos(Photo.session_id == session_id)
+        if session.outcome is not None:
+            withdraw_badges(viewer.id, session.outcome["badge_ids"])
         db.delete(session)
         if session.ended_at is not None:
             store_progress(user)
