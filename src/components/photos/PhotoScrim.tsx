@@ -36,5 +36,6 @@ export function PhotoScrim({ edge }: { edge: keyof typeof OPACITIES }) {
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', left: 0, right: 0, height: '40%', pointerEvents: 'none' },
   top: { top: 0 },
-  bottom: { bottom: 0 },
+  // The overhang covers the photo's last pixel row, which a fractional height leaves exposed.
+  bottom: { bottom: -1 },
 });
