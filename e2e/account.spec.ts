@@ -87,3 +87,19 @@ test('a deleted account’s token no longer works', async ({ page, app, server }
   const headers = { Authorization: `Bearer ${token}` };
   await expect(server.send('GET', '/me', undefined, headers)).rejects.toThrow('401');
 });
+
+test('typing in a scrolled picker shows the first matches', async ({ app, page }) => {
+  await app.signIn('free', '/profile/edit');
+  await page.getByRole('button', { name: /^Home country/ }).click();
+  const albania = page.getByRole('radio', { name: 'Albania' });
+  await albania.hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(albania).toBeHidden();
+  // react-native-web reports the end of a scroll late, and that report dismisses the keyboard.
+  await page.waitForTimeout(500);
+
+  await page.getByRole('searchbox').pressSequentially('alb', { delay: 100 });
+
+  await expect(page.getByRole('searchbox')).toHaveValue('alb');
+  await expect(albania).toBeInViewport();
+});

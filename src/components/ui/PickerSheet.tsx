@@ -74,6 +74,7 @@ export function PickerSheet<Value>({
 }: PickerSheetProps<Value>) {
   const { t } = useTranslation('ui');
   const listRef = useRef<FlashListRef<PickerOption<Value>>>(null);
+  const [listKey, setListKey] = useState(0);
   const clearButton = onClear && selectedKey && (
     <TextButton
       label={t('clear')}
@@ -91,12 +92,14 @@ export function PickerSheet<Value>({
           placeholder={t('search')}
           value={searchText}
           onChangeText={(text) => {
-            listRef.current?.scrollToOffset({ offset: 0, animated: false });
+            // Remounting returns a scrolled list to its top without dismissing the keyboard.
+            if (listRef.current?.getAbsoluteLastScrollOffset()) setListKey(listKey + 1);
             onSearchTextChange(text);
           }}
         />
       </View>
       <PagedList
+        key={listKey}
         ref={listRef}
         query={query}
         items={options}
