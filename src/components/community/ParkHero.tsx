@@ -110,7 +110,7 @@ export function ParkHero({ park, height }: { park: ParkDetail; height: number })
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  action: { position: 'absolute', right: spacing.lg, bottom: spacing.md, maxWidth: '90%' },
+  action: { position: 'absolute', right: spacing.screen, bottom: spacing.md, maxWidth: '90%' },
   dots: {
     position: 'absolute',
     left: spacing.screen,

@@ -56,7 +56,7 @@ function SessionHeading({ session }: { session: LoggedSession }) {
             </Text>
           </Stack>
           {!session.refusal && (
-            <Stack gap="xs" align="flex-end">
+            <Stack gap="xs" align="flex-end" style={{ maxWidth: '100%' }}>
               <Tag
                 icon={isPrivate ? EyeOff : Users}
                 label={t(isPrivate ? 'log.private' : 'detail.friends')}
