@@ -4,9 +4,8 @@ import click
 from flask.cli import AppGroup
 from sqlalchemy import select
 
-from rollcall.accounts.service import get_user_by_handle
+from rollcall.accounts.arguments import get_user_by_argument
 from rollcall.core.database import db
-from rollcall.core.errors import NotFoundError
 from rollcall.models.accounts import User
 
 commands = AppGroup("moderators", help="Grant, revoke and list the moderator flag.")
@@ -37,10 +36,7 @@ def list_moderators() -> None:
 
 
 def _set_flag(handle: str, *, is_moderator: bool) -> User:
-    try:
-        user = get_user_by_handle(handle.strip().removeprefix("@"))
-    except NotFoundError as error:
-        raise click.ClickException(f"No rider has the handle {handle}") from error
+    user = get_user_by_argument(handle)
     user.is_moderator = is_moderator
     db.commit()
     return user
