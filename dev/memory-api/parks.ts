@@ -64,10 +64,12 @@ export function mountParks(api: MemoryApi, parks: ParkDetail[]): void {
       .filter((park) => !cityId || park.city?.id === cityId);
   }
 
-  function selectStates(country: string) {
-    return groupParks(selectParks({ country }), ({ state }) => state?.id).flatMap(
-      ({ park, facet }) => (park.state ? [{ ...park.state, ...facet }] : []),
-    );
+  function selectStates({ country, query }: Selection) {
+    return groupParks(selectParks({ country }), ({ state }) => state?.id)
+      .flatMap(({ park: { state, country }, facet }) =>
+        state ? [{ ...state, country, ...facet }] : [],
+      )
+      .filter((state) => hasName(state, query));
   }
 
   function selectCities({ country, query }: Selection): (CityFacet & City)[] {
@@ -99,9 +101,9 @@ export function mountParks(api: MemoryApi, parks: ParkDetail[]): void {
       ...facet,
     })),
   }));
-  api.on('get', '/parks/facets/states', ({ query }) => ({ items: selectStates(query.country) }));
+  api.on('get', '/parks/facets/states', ({ query }) => ({ items: selectStates(query) }));
   api.on('get', '/parks/facets/cities', ({ query }) => createPage(selectCities(query), query));
-  api.on('get', '/geo/states', ({ query }) => ({ items: selectStates(query.country) }));
+  api.on('get', '/geo/states', ({ query }) => ({ items: selectStates(query) }));
   api.on('get', '/geo/cities', ({ query }) => createPage(selectCities(query), query));
   api.on('get', '/parks/{id}', ({ path }) => findPark(path.id));
   api.on('get', '/saved-parks', ({ query }) =>

@@ -108,6 +108,17 @@ defineScenes('explore', {
     await searchParks(fixtures.page, 'san');
     await expect(fixtures.page.getByRole('heading', { name: 'Places' })).toBeVisible();
   },
+  'search-state': async (fixtures) => {
+    await showList(fixtures);
+    await searchParks(fixtures.page, 'California');
+    await expect(getButton(fixtures.page, /^California/)).toBeVisible();
+    await expect(getParkCards(fixtures.page)).toHaveCount(0);
+  },
+  'search-shortened': async (fixtures) => {
+    await showList(fixtures);
+    await searchParks(fixtures.page, 'Paris France');
+    await expect(getButton(fixtures.page, /^Paris/)).toBeVisible();
+  },
   'search-empty': async (fixtures) => {
     await showList(fixtures);
     await searchParks(fixtures.page, 'qqqzzz');

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui';
+import { usePlaceMatches } from './usePlaceMatches';
 
 interface NoParksFoundProps {
   query: string;
@@ -14,6 +15,9 @@ interface NoParksFoundProps {
 export function NoParksFound({ query, hasFilters, isStored, onClearFilters }: NoParksFoundProps) {
   const { t } = useTranslation('explore');
   const navigation = useNavigation();
+  const places = usePlaceMatches(query);
+  // The search names a country or a state, which the list's header offers.
+  if (query && places.hasMatches && !hasFilters) return null;
 
   function getContent() {
     if (hasFilters) {

@@ -104,7 +104,15 @@ export const ParkResults = memo(function ParkResults({
         <>
           {!query && <NearbyCheckInCard />}
           {isStored && rows.length > 0 && <StoredDataNotice />}
-          {query ? <PlaceMatches query={query} onSelect={onSelectPlace} /> : <LocationBanner />}
+          {query ? (
+            <PlaceMatches
+              query={query}
+              shortensQuery={count === 0 && !results.isOutdated}
+              onSelect={onSelectPlace}
+            />
+          ) : (
+            <LocationBanner />
+          )}
           {isOfferFirst && unknownOffer}
           {showsMatches && rows.length > 0 && <MatchesHeader count={count} />}
           {!showsMatches && <UnknownsHeader count={count} onShowMatches={results.hideUnknowns} />}

@@ -1,35 +1,39 @@
 import Building from 'lucide-react-native/icons/building-2';
 import Globe from 'lucide-react-native/icons/globe';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, SectionHeader } from '@/components/ui';
-import { useCityFacets } from '@/hooks/explore/useFacets';
 import { useFormatPlace } from '@/hooks/explore/useFormatPlace';
+import { useFormat } from '@/hooks/useFormat';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
-import { isPrefixMatch } from '@/lib/format/filterByLabel';
 import { createCityPlace, type Place } from '@/lib/parks/filters';
-import { useCountryOptions } from './useCountryOptions';
+import { usePlaceMatches } from './usePlaceMatches';
 
-const MAX_CITY_COUNT = 3;
-const MAX_COUNTRY_COUNT = 2;
+const MAX_SHORTENED_WORD_COUNT = 3;
 
 interface PlaceMatchesProps {
   query: string;
+  /** Drops words from the end of `query` until a place matches: "Paris France" finds Paris. */
+  shortensQuery: boolean;
   onSelect: (place: Place) => void;
 }
 
-/** The countries and cities, anywhere in the world, whose name matches `query`. */
-export function PlaceMatches({ query, onSelect }: PlaceMatchesProps) {
+function shortenQuery(query: string): string {
+  return query.split(/\s+/).slice(0, -1).slice(0, MAX_SHORTENED_WORD_COUNT).join(' ');
+}
+
+export function PlaceMatches({ query, shortensQuery, onSelect }: PlaceMatchesProps) {
   const { t } = useTranslation('explore');
+  const { formatCountry } = useFormat();
   const formatPlace = useFormatPlace();
   const isNarrow = useIsNarrowWindow();
-  const cities = useCityFacets({ query, limit: MAX_CITY_COUNT }).items;
-  const countryMatches = useCountryOptions().options.filter((option) =>
-    isPrefixMatch(option, query),
-  );
-  // A query that fits many countries does not name one yet.
-  const countries = countryMatches.length <= MAX_COUNTRY_COUNT ? countryMatches : [];
-  if (countries.length + cities.length === 0) {
-    return null;
+  const { countries, states, cities, hasMatches, isLoading } = usePlaceMatches(query);
+
+  if (!hasMatches) {
+    const shorterQuery = shortensQuery && !isLoading && shortenQuery(query);
+    return shorterQuery ? (
+      <PlaceMatches query={shorterQuery} shortensQuery onSelect={onSelect} />
+    ) : null;
   }
   return (
     <>
@@ -42,6 +46,16 @@ export function PlaceMatches({ query, onSelect }: PlaceMatchesProps) {
             title={country.label}
             value={country.detail}
             onPress={() => onSelect(country.value)}
+          />
+        ))}
+        {states.map(({ country, ...state }) => (
+          <ListRow
+            key={state.id}
+            icon={isNarrow ? undefined : MapIcon}
+            title={state.name}
+            subtitle={formatCountry(country)}
+            value={t('parkCount', { count: state.parkCount })}
+            onPress={() => onSelect({ country, state })}
           />
         ))}
         {cities.map((city) => (

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { QueryOf } from '@/lib/api/types';
 import { parkQueryKeys } from './parkQueryKeys';
@@ -23,6 +23,19 @@ export function useStateFacets(country: string | undefined) {
     queryKey: parkQueryKeys.read('states', query, directory),
     queryFn: ({ signal }) => directory.listStateFacets(query, signal),
     enabled: country !== undefined,
+    meta,
+  });
+}
+
+/** The states of any country that have parks and whose name begins with `searchText`. */
+export function useStateSearch(searchText: string) {
+  const directory = useParkDirectory();
+  const query = { query: searchText };
+  return useQuery({
+    queryKey: parkQueryKeys.read('states', query, directory),
+    queryFn: ({ signal }) => directory.listStateFacets(query, signal),
+    enabled: searchText !== '',
+    placeholderData: keepPreviousData,
     meta,
   });
 }

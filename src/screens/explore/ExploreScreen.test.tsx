@@ -140,6 +140,33 @@ describe('search', () => {
     await expectLastQuery(api, '/parks', { country: 'US', query: undefined });
   });
 
+  test('choosing a state filters the list to it', async () => {
+    await renderExplore(api);
+    search('catal');
+
+    await pressButton(/^Catalonia/);
+
+    await expectLastQuery(api, '/parks', { country: 'ES', stateId: 'ES-CT', query: undefined });
+  });
+
+  test('a search that names a state is not reported as without a match', async () => {
+    const { queryClient } = await renderExplore(api);
+    search('catal');
+
+    await screen.findByRole('button', { name: /^Catalonia/ });
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+    expect(screen.queryByText('No parks found')).toBeNull();
+  });
+
+  test('a city followed by its region offers the city', async () => {
+    await renderExplore(api);
+
+    search('Barcelona Catalunya Spain');
+
+    expect(await screen.findByRole('button', { name: /^Barcelona/ })).toBeOnTheScreen();
+  });
+
   test('a search without a match offers to add the park', async () => {
     const { onNavigate } = await renderExplore(api);
     search('zzz');

@@ -40,8 +40,8 @@ def build_json_array(single_column_select: Select[Any]) -> ColumnElement[Any]:
 
 
 def select_once(value: ColumnElement[Any]) -> ScalarSelect[Any]:
-    """`(SELECT value)` hides a parameter from the planner, so that a write keeps one plan.
+    """`(SELECT value)` is evaluated once, not for each row.
 
-    A read does not need it, because the read-only engine forces generic plans.
+    It also hides a parameter from the planner, so that a write keeps one plan.
     """
     return select(value).scalar_subquery()

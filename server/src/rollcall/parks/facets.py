@@ -5,18 +5,18 @@ from operator import itemgetter
 from typing import Annotated, Any
 
 from pydantic import Field
-from sqlalchemy import Select, bindparam, select, tuple_
+from sqlalchemy import Select, Text, bindparam, func, select, tuple_
 
 from rollcall.core.database import fetch_rows
 from rollcall.core.pagination import CursorCodec
 from rollcall.core.schemas import MAX_INT32, CityId
-from rollcall.core.sql import STATEMENT_CACHE_SIZE, build_constant
+from rollcall.core.sql import STATEMENT_CACHE_SIZE, build_constant, select_once
 from rollcall.geo.columns import CITY_COLUMNS
 from rollcall.geo.places import build_place_conditions, read_place
 from rollcall.geo.schemas import CitiesQuery
 from rollcall.models.geo import City, State
 from rollcall.models.park_totals import CityTotal, CountryTotal, StateTotal
-from rollcall.parks.schemas import CityFacetPage, CountryFacetList, StateFacetList
+from rollcall.parks.schemas import CityFacetPage, CountryFacetList, StateFacetList, StateFacetsQuery
 from rollcall.search.queries import SEARCH_QUERY
 from rollcall.search.terms import parse_search
 
@@ -25,20 +25,24 @@ CITY_CURSOR: CursorCodec[Any] = CursorCodec(
 )
 
 SELECT_COUNTRIES = select(CountryTotal.__table__).order_by(CountryTotal.country)
+_name_prefix = select_once(func.fold_text(bindparam("query", type_=Text)))
 SELECT_STATES = (
-    select(State.id, State.name, StateTotal.park_count, StateTotal.bounds)
+    select(State.id, State.name, State.country, StateTotal.park_count, StateTotal.bounds)
     .join_from(StateTotal, State, State.id == StateTotal.state_id)
-    .where(StateTotal.country == bindparam("country"), State.country == StateTotal.country)
-    .order_by(State.sort_name)
+    .where(State.country == StateTotal.country, func.starts_with(State.sort_name, _name_prefix))
+    .order_by(State.sort_name, State.id)
 )
+SELECT_STATES_OF_COUNTRY = SELECT_STATES.where(StateTotal.country == bindparam("country"))
 
 
 def list_country_facets() -> CountryFacetList:
     return CountryFacetList.model_validate({"items": fetch_rows(SELECT_COUNTRIES)})
 
 
-def list_state_facets(country: str) -> StateFacetList:
-    return StateFacetList.model_validate({"items": fetch_rows(SELECT_STATES, {"country": country})})
+def list_state_facets(query: StateFacetsQuery) -> StateFacetList:
+    statement = SELECT_STATES_OF_COUNTRY if query.country else SELECT_STATES
+    rows = fetch_rows(statement, {"country": query.country, "query": query.query})
+    return StateFacetList.model_validate({"items": rows})
 
 
 def list_city_facets(query: CitiesQuery) -> CityFacetPage:

@@ -2,7 +2,7 @@ from rollcall.core.pagination import PageQuery
 from rollcall.core.routing import Router
 from rollcall.core.schemas import IdPath
 from rollcall.core.viewer import get_viewer
-from rollcall.geo.schemas import CitiesQuery, StatesQuery
+from rollcall.geo.schemas import CitiesQuery
 from rollcall.parks import counts, facets, listing, pins, saved, service
 from rollcall.parks.schemas import (
     CityFacetPage,
@@ -15,6 +15,7 @@ from rollcall.parks.schemas import (
     ParksQuery,
     PinsQuery,
     StateFacetList,
+    StateFacetsQuery,
 )
 
 router = Router("parks")
@@ -45,9 +46,9 @@ def list_country_facets() -> CountryFacetList:
 
 
 @router.get("/parks/facets/states")
-def list_state_facets(query: StatesQuery) -> StateFacetList:
-    """The states of a country that have parks, by name."""
-    return facets.list_state_facets(query.country)
+def list_state_facets(query: StateFacetsQuery) -> StateFacetList:
+    """The states that have parks, by name."""
+    return facets.list_state_facets(query)
 
 
 @router.get("/parks/facets/cities")

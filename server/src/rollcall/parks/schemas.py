@@ -68,6 +68,11 @@ class PinsQuery(ParkFilters):
         return self
 
 
+class StateFacetsQuery(RequestModel):
+    country: CountryCode | None = None
+    query: SearchText = Field(default="", description="The beginning of the state's name.")
+
+
 class LatestCondition(ResponseModel):
     crowd: Crowd
     surface: SurfaceCondition
@@ -150,7 +155,7 @@ class CountryFacet(Facet):
 
 
 class StateFacet(Facet, StateName):
-    pass
+    country: str
 
 
 class CityFacet(Facet, CitySummary):

@@ -41,12 +41,15 @@ export async function listCountryFacets(source: ParkSource): Promise<Schemas['Co
 
 export async function listStateFacets(
   source: ParkSource,
-  query: QueryOf<'/parks/facets/states', 'get'>,
+  { country, query }: QueryOf<'/parks/facets/states', 'get'>,
 ): Promise<Schemas['StateFacetList']> {
-  const groups = await listGroups(source, query, 'state_id', 'state_id');
-  const items = groups.flatMap(({ park, counts }) =>
-    park.state ? [{ ...park.state, ...counts }] : [],
-  );
+  const groups = await listGroups(source, { country }, 'state_id', 'state_id');
+  const prefix = foldText(query ?? '');
+  const items = groups
+    .flatMap(({ park, counts }) =>
+      park.state ? [{ ...park.state, country: park.country, ...counts }] : [],
+    )
+    .filter(({ name }) => foldText(name).startsWith(prefix));
   return { items: items.sort((a, b) => (foldText(a.name) < foldText(b.name) ? -1 : 1)) };
 }
 
